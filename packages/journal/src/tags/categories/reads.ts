@@ -1,0 +1,60 @@
+import type { Tag } from '../tag.ts';
+
+export const READS_TAGS: readonly Tag[] = [
+  {
+    id: 84,
+    category: 'Reads',
+    label: 'Reading players well',
+    tone: 'positive',
+    synonyms: ['good reads', 'great reads', 'reads were good', 'reading people well'],
+    biases: [],
+  },
+  {
+    id: 85,
+    category: 'Reads',
+    label: 'Thinking in ranges',
+    tone: 'positive',
+    synonyms: ['hand reading', 'counting combos'],
+    biases: [],
+  },
+  {
+    id: 86,
+    category: 'Reads',
+    label: 'Adjusting to the table',
+    tone: 'positive',
+    synonyms: ['adjusting well', 'adapting well', 'good adjustments'],
+    biases: [],
+  },
+  {
+    id: 87,
+    category: 'Reads',
+    label: 'Ignoring my reads',
+    tone: 'negative',
+    synonyms: ['against my read', "didn't trust my read", 'ignoring my gut'],
+    biases: ['overCalling'],
+  },
+  {
+    id: 88,
+    category: 'Reads',
+    label: 'Playing on a hunch',
+    tone: 'neutral',
+    synonyms: ['went with my gut', 'gut feeling', 'by feel'],
+    biases: [],
+  },
+  {
+    id: 89,
+    category: 'Reads',
+    label: 'Skipping the maths',
+    tone: 'negative',
+    synonyms: ['skipping the math', 'ignoring pot odds', 'ignoring the odds'],
+    biases: ['overCalling'],
+  },
+  {
+    id: 90,
+    category: 'Reads',
+    label: 'Giving off tells',
+    tone: 'negative',
+    synonyms: ['giving away tells', 'gave off tells', 'playing face up'],
+    biases: [],
+  },
+];

@@ -1,0 +1,68 @@
+import type { Tag } from '../tag.ts';
+
+export const TABLE_TAGS: readonly Tag[] = [
+  {
+    id: 91,
+    category: 'Table',
+    label: 'Enjoying the game',
+    tone: 'positive',
+    synonyms: ['having fun', 'had fun', 'enjoying myself', 'had a blast'],
+    biases: [],
+  },
+  {
+    id: 92,
+    category: 'Table',
+    label: 'Chatting a lot',
+    tone: 'neutral',
+    synonyms: ['chatty', 'talking too much', 'socialising', 'socializing'],
+    biases: [],
+  },
+  {
+    id: 93,
+    category: 'Table',
+    label: 'Keeping to myself',
+    tone: 'neutral',
+    synonyms: ['kept to myself', 'headphones on'],
+    biases: [],
+  },
+  {
+    id: 94,
+    category: 'Table',
+    label: 'Intimidated',
+    tone: 'negative',
+    synonyms: ['outclassed', 'out of my depth', 'pushed around'],
+    biases: ['overFolding', 'passivity', 'tightPreflop'],
+  },
+  {
+    id: 95,
+    category: 'Table',
+    label: 'Arguing',
+    tone: 'negative',
+    synonyms: ['got into an argument', 'berating', 'needling'],
+    biases: [],
+  },
+  {
+    id: 96,
+    category: 'Table',
+    label: 'Going easy on friends',
+    tone: 'negative',
+    synonyms: ['soft-playing', 'went easy on'],
+    biases: ['passivity'],
+  },
+  {
+    id: 97,
+    category: 'Table',
+    label: 'Picking good tables',
+    tone: 'positive',
+    synonyms: ['table selecting', 'good table selection', 'good game selection'],
+    biases: [],
+  },
+  {
+    id: 98,
+    category: 'Table',
+    label: 'Staying in a bad game',
+    tone: 'negative',
+    synonyms: ['staying in a tough game', 'should have changed tables', 'should have moved tables'],
+    biases: [],
+  },
+];

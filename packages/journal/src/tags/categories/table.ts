@@ -20,21 +20,13 @@ export const TABLE_TAGS: readonly Tag[] = [
   {
     id: 93,
     category: 'Table',
-    label: 'Keeping to myself',
-    tone: 'neutral',
-    synonyms: ['kept to myself', 'headphones on'],
-    biases: [],
-  },
-  {
-    id: 94,
-    category: 'Table',
     label: 'Intimidated',
     tone: 'negative',
     synonyms: ['outclassed', 'out of my depth', 'pushed around'],
     biases: ['overFolding', 'passivity', 'tightPreflop'],
   },
   {
-    id: 95,
+    id: 94,
     category: 'Table',
     label: 'Arguing',
     tone: 'negative',
@@ -42,7 +34,7 @@ export const TABLE_TAGS: readonly Tag[] = [
     biases: [],
   },
   {
-    id: 96,
+    id: 95,
     category: 'Table',
     label: 'Going easy on friends',
     tone: 'negative',
@@ -50,7 +42,7 @@ export const TABLE_TAGS: readonly Tag[] = [
     biases: ['passivity'],
   },
   {
-    id: 97,
+    id: 96,
     category: 'Table',
     label: 'Picking good tables',
     tone: 'positive',
@@ -58,7 +50,7 @@ export const TABLE_TAGS: readonly Tag[] = [
     biases: [],
   },
   {
-    id: 98,
+    id: 97,
     category: 'Table',
     label: 'Staying in a bad game',
     tone: 'negative',

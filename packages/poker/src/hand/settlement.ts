@@ -1,0 +1,69 @@
+import {
+  calculateFinalStacks,
+  findWinners,
+  listPots,
+  type AwardedPot,
+  type Pot,
+} from '../betting/pots.ts';
+import { replayActions } from '../betting/replay.ts';
+import { getSeat } from '../betting/state.ts';
+import type { HoleCards } from '../cards.ts';
+import type { HandOutcome, HandPlay, ShownCards } from './hand.ts';
+
+export type Showdown = Pick<HandOutcome, 'shownCards' | 'pickedWinners' | 'rake'>;
+
+export interface SettledPot extends AwardedPot {
+  /** Whether the actions or cards determine the winners, so that there is nothing to pick. */
+  isDetermined: boolean;
+}
+
+export interface Settlement {
+  /** Amounts are before rake. Empty until betting is complete. */
+  pots: SettledPot[];
+  /** Each seat's stack after the pots with a known winner are paid. */
+  finalStacks: number[];
+  /** Hero's net win or loss; null while it depends on an unknown winner or on later actions. */
+  heroResult: number | null;
+}
+
+/** chipUnit is the smallest chip in minor units: a split pot is divided into whole chips. */
+export function settleHand(play: HandPlay, showdown: Showdown, chipUnit: number): Settlement {
+  const { finalState } = replayActions(play);
+  const { heroSeatIndex, stacks } = play.setup;
+  const isBettingComplete = finalState.actorIndex === null;
+  const pots = (isBettingComplete ? listPots(finalState) : []).map((pot, potIndex) =>
+    settlePot(pot, play, showdown.shownCards, showdown.pickedWinners[potIndex] ?? []),
+  );
+  const finalStacks = calculateFinalStacks(finalState, pots, { rake: showdown.rake, chipUnit });
+  const heroPots = pots.filter((pot) => pot.eligibleSeatIndexes.includes(heroSeatIndex));
+  const isHeroResultKnown =
+    getSeat(finalState, heroSeatIndex).hasFolded ||
+    (isBettingComplete && heroPots.every((pot) => pot.winnerSeatIndexes.length > 0));
+  const heroResult = (finalStacks[heroSeatIndex] ?? 0) - (stacks[heroSeatIndex] ?? 0);
+  return { pots, finalStacks, heroResult: isHeroResultKnown ? heroResult : null };
+}
+
+/** Returns each seat's cards by seatIndex, or null where they are unknown. */
+export function listHoleCards(play: HandPlay, shownCards: ShownCards[]): (HoleCards | null)[] {
+  return play.setup.stacks.map((_, seatIndex) =>
+    seatIndex === play.setup.heroSeatIndex
+      ? play.heroCards
+      : (shownCards.find((shown) => shown.seatIndex === seatIndex)?.cards ?? null),
+  );
+}
+
+function settlePot(
+  pot: Pot,
+  play: HandPlay,
+  shownCards: ShownCards[],
+  pickedWinners: number[],
+): SettledPot {
+  const contenders = pot.eligibleSeatIndexes;
+  const derivedWinners = findWinners(contenders, listHoleCards(play, shownCards), play.board);
+  const eligiblePicks = contenders.filter((seatIndex) => pickedWinners.includes(seatIndex));
+  // An assumed card can produce the wrong winner, so the player's pick overrides it.
+  const isDetermined =
+    contenders.length === 1 || (derivedWinners.length > 0 && play.assumedCards.length === 0);
+  const isPickUsed = !isDetermined && eligiblePicks.length > 0;
+  return { ...pot, winnerSeatIndexes: isPickUsed ? eligiblePicks : derivedWinners, isDetermined };
+}

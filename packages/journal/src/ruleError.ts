@@ -1,0 +1,18 @@
+/** A refused operation that the player can correct. */
+export class RuleError extends Error {
+  /** Shown to the player. `message` is technical and never reaches a screen. */
+  readonly userMessage: string;
+
+  constructor(message: string, userMessage: string) {
+    super(message);
+    this.name = 'RuleError';
+    this.userMessage = userMessage;
+  }
+}
+
+export type FieldErrors<Input> = Partial<Record<keyof Input, RuleError>>;
+
+export function assertNoFieldErrors<Input>(errors: FieldErrors<Input>): void {
+  const [firstError] = Object.values(errors);
+  if (firstError) throw firstError;
+}

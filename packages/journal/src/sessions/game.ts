@@ -1,0 +1,41 @@
+import { formatAmount } from '../money.ts';
+import { groupDigits } from '../numberFormat.ts';
+import type { SessionValues } from './session.ts';
+
+export const DEFAULT_GAME = 'NLH';
+export const TOURNAMENT_GAME = 'Tournament';
+export const GAME_PRESETS = [
+  DEFAULT_GAME,
+  'PLO',
+  'PLO5',
+  'Limit',
+  'Short deck',
+  'Mixed',
+  TOURNAMENT_GAME,
+];
+
+/** Returns whether game, which is free text, names no-limit hold'em. */
+export function isNoLimitHoldem(game: string): boolean {
+  const letters = game.toLowerCase().replace(/[^a-z]/g, '');
+  return /^(nl|nlh|nlhe|nolimit|(nl|nolimit)?(texas)?holdem(nl|nolimit)?)$/.test(letters);
+}
+
+/** Returns "2/5" or "0.50/1", or an empty string if the big blind is unknown. */
+export function formatStakes({
+  smallBlind,
+  bigBlind,
+  currency,
+}: Pick<SessionValues, 'smallBlind' | 'bigBlind' | 'currency'>): string {
+  if (bigBlind === null) return '';
+  return [smallBlind, bigBlind]
+    .filter((blind) => blind !== null)
+    .map((blind) => groupDigits(formatAmount(blind, currency)))
+    .join('/');
+}
+
+/** Returns "2/5 NLH", leaving out what is unknown. */
+export function formatStakesAndGame(
+  session: Pick<SessionValues, 'smallBlind' | 'bigBlind' | 'currency' | 'game'>,
+): string {
+  return `${formatStakes(session)} ${session.game}`.trim();
+}

@@ -1,0 +1,24 @@
+/**
+ * A hybrid logical clock value: `<logical time>-<device ID>`. The time is base 36 at a fixed width,
+ * so versions compare as strings and the device ID breaks ties.
+ */
+export type Version = string;
+
+export type FieldVersions = Record<string, Version>;
+
+const TIME_RADIX = 36;
+const TIME_WIDTH = 9;
+
+export function formatVersion(logicalTime: number, deviceId: string): Version {
+  return `${logicalTime.toString(TIME_RADIX).padStart(TIME_WIDTH, '0')}-${deviceId}`;
+}
+
+/** Returns the logical time: epoch milliseconds, never below a time that its device had seen. */
+export function getVersionTime(version: Version): number {
+  return parseInt(version.slice(0, TIME_WIDTH), TIME_RADIX);
+}
+
+/** Parses a record's `updated_at` column. */
+export function parseFieldVersions(updatedAt: string): FieldVersions {
+  return JSON.parse(updatedAt);
+}

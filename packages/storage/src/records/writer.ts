@@ -1,0 +1,149 @@
+// The single write path: every local change to a journal table is versioned and added to the
+// outbox here, in the transaction of the change itself.
+
+import type { Kysely } from 'kysely';
+import { splitIntoChunks } from '../database/chunks.ts';
+import type { JournalTableName, RecordColumns, Schema } from '../database/schema.ts';
+import { getFieldColumns, type RecordValues } from './fields.ts';
+import { parseFieldVersions, type Version } from './version.ts';
+
+/** An open write transaction; see Store.write. */
+export interface Writer {
+  /** For reads and for local tables. Journal tables are written by the functions below. */
+  database: Kysely<Schema>;
+  /** Stamped on every field that this transaction changes. */
+  version: Version;
+  now: number;
+  createId: () => string;
+}
+
+export type NewRecord<Table extends JournalTableName> = RecordValues<Table> & { id: string };
+
+type ColumnValues = Record<string, unknown>;
+
+/** Marks records for upload. The outbox keeps one row for each record. */
+export async function addToOutbox(
+  { database, version }: Writer,
+  table: JournalTableName,
+  recordIds: readonly string[],
+): Promise<void> {
+  for (const chunk of splitIntoChunks(recordIds)) {
+    await database
+      .insertInto('outbox')
+      .values(chunk.map((id) => ({ table_name: table, record_id: id, version })))
+      .onConflict((conflict) => conflict.doUpdateSet({ version }))
+      .execute();
+  }
+}
+
+function readRow(
+  writer: Writer,
+  table: JournalTableName,
+  id: string,
+): Promise<RecordColumns & ColumnValues> {
+  return writer.database
+    .selectFrom(table)
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new Error(`${table} has no record with id ${id}`));
+}
+
+async function writeFields(
+  writer: Writer,
+  table: JournalTableName,
+  row: RecordColumns,
+  fieldNames: string[],
+  values: ColumnValues,
+): Promise<void> {
+  const versions = parseFieldVersions(row.updated_at);
+  for (const fieldName of fieldNames) versions[fieldName] = writer.version;
+  await writer.database
+    .updateTable(table)
+    .set({ ...values, updated_at: JSON.stringify(versions) })
+    .where('id', '=', row.id)
+    .execute();
+  await addToOutbox(writer, table, [row.id]);
+}
+
+/** Stamps `deleted = 0`, which then wins over any earlier delete on another device. */
+export async function restoreRecord(
+  writer: Writer,
+  table: JournalTableName,
+  id: string,
+): Promise<void> {
+  await writeFields(writer, table, await readRow(writer, table, id), ['deleted'], { deleted: 0 });
+}
+
+/** Sets the tombstone. The record's values stay, so it can be restored. */
+export async function deleteRecord(
+  writer: Writer,
+  table: JournalTableName,
+  id: string,
+): Promise<void> {
+  await writeFields(writer, table, await readRow(writer, table, id), ['deleted'], { deleted: 1 });
+}
+
+async function restoreParentSessions(writer: Writer, rows: readonly ColumnValues[]): Promise<void> {
+  for (const sessionId of new Set(rows.map((row) => row.session_id))) {
+    if (typeof sessionId === 'string') await restoreRecord(writer, 'sessions', sessionId);
+  }
+}
+
+export async function insertRecords<Table extends JournalTableName>(
+  writer: Writer,
+  table: Table,
+  records: readonly NewRecord<Table>[],
+): Promise<void> {
+  const fieldNames = Object.keys(getFieldColumns(table));
+  const versions = Object.fromEntries(fieldNames.map((fieldName) => [fieldName, writer.version]));
+  const metadata = { deleted: 0, updated_at: JSON.stringify(versions) } as const;
+  // Kysely cannot relate a generic table to its row type; NewRecord<Table> has checked the columns.
+  const database = writer.database.$extendTables<Record<string, ColumnValues>>();
+  const tableName: string = table;
+  for (const chunk of splitIntoChunks<ColumnValues>(records)) {
+    await database
+      .insertInto(tableName)
+      .values(chunk.map((record) => ({ ...record, ...metadata })))
+      .execute();
+  }
+  await addToOutbox(
+    writer,
+    table,
+    records.map(({ id }) => id),
+  );
+  await restoreParentSessions(writer, records);
+}
+
+/** Inserts one record and returns its new ID. */
+export async function insertRecord<Table extends JournalTableName>(
+  writer: Writer,
+  table: Table,
+  values: RecordValues<Table>,
+): Promise<string> {
+  const id = writer.createId();
+  await insertRecords(writer, table, [{ ...values, id }]);
+  return id;
+}
+
+/**
+ * Stamps only the fields whose value differs from the stored one, so that another device's edit of
+ * a different field survives the merge. An edit also restores the record and its session.
+ */
+export async function updateRecord<Table extends JournalTableName>(
+  writer: Writer,
+  table: Table,
+  id: string,
+  changes: Partial<RecordValues<Table>>,
+): Promise<void> {
+  const row = await readRow(writer, table, id);
+  const values: ColumnValues = changes;
+  const changedFields = Object.entries(getFieldColumns(table))
+    .filter(([, columns]) =>
+      columns.some((column) => values[column] !== undefined && values[column] !== row[column]),
+    )
+    .map(([fieldName]) => fieldName);
+  if (changedFields.length === 0) return;
+
+  await writeFields(writer, table, row, [...changedFields, 'deleted'], { ...values, deleted: 0 });
+  await restoreParentSessions(writer, [row]);
+}

@@ -71,7 +71,7 @@ const INITIAL_SCHEMA = [
   'insert into logical_clock values (0)',
   'create table local_values (key text primary key, value_json text not null) strict',
   `create table hand_drafts (
-    id text primary key, session_id text not null, saved_at integer not null,
+    id text primary key, session_id text not null, created_at integer not null,
     draft_json text not null, currency text not null
   ) strict`,
   `create table hand_metrics (

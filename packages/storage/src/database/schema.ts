@@ -137,7 +137,7 @@ interface LocalSchema {
   hand_drafts: {
     id: string;
     session_id: string;
-    saved_at: number;
+    created_at: number;
     draft_json: string;
     currency: Currency;
   };

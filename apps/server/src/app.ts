@@ -1,0 +1,54 @@
+import Fastify, { type FastifyInstance } from 'fastify';
+import { addInstallationRoutes } from './auth/installationRoutes.ts';
+import { createTokenService } from './auth/tokens.ts';
+import type { LogLevel } from './config.ts';
+import type { DatabaseConnection } from './database/connection.ts';
+import { sendError } from './http/errorHandler.ts';
+import { addHealthRoute } from './http/healthRoute.ts';
+import { HttpError } from './http/httpError.ts';
+import { createRouter } from './http/router.ts';
+
+const DEFAULT_MAX_BODY_BYTES = 128 * 1024;
+const REQUEST_RECEIVE_TIMEOUT_MS = 60_000;
+
+export interface AppDependencies {
+  connection: DatabaseConnection;
+  getNow: () => number;
+  tokenSecret: string;
+  logLevel: LogLevel;
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
+  trustedProxies?: string;
+  rateLimitMultiplier: number;
+}
+
+/** Builds the app without listening. The caller closes the dependencies. */
+export function createApp(dependencies: AppDependencies): FastifyInstance {
+  const { database, pool } = dependencies.connection;
+  const app = Fastify({
+    logger: { level: dependencies.logLevel },
+    trustProxy: dependencies.trustedProxies ?? false,
+    bodyLimit: DEFAULT_MAX_BODY_BYTES,
+    requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
+    frameworkErrors: sendError,
+    // During shutdown, a request on an open connection is served and the connection then closes.
+    return503OnClosing: false,
+  });
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request) => {
+    throw new HttpError(404, 'not_found', `No route matches ${request.method} ${request.url}`);
+  });
+
+  const tokens = createTokenService(dependencies.tokenSecret, dependencies.getNow);
+  const router = createRouter(app, {
+    pool,
+    rateLimitMultiplier: dependencies.rateLimitMultiplier,
+    authenticators: {
+      installation: (token) => tokens.verifyToken('installation', token),
+      user: (token) => tokens.verifyToken('user', token),
+    },
+  });
+
+  addHealthRoute(app, database);
+  addInstallationRoutes(router, tokens);
+  return app;
+}

@@ -1,0 +1,42 @@
+import Joi from 'joi';
+
+const LOG_LEVELS = ['error', 'warn', 'info', 'silent'] as const;
+const MIN_SECRET_LENGTH = 32;
+
+export type LogLevel = (typeof LOG_LEVELS)[number];
+
+/** The validated environment variables. docs/server.md describes each. */
+export interface Config {
+  DATABASE_URL: string;
+  TOKEN_SECRET: string;
+  HOST: string;
+  PORT: number;
+  LOG_LEVEL: LogLevel;
+  TRUSTED_PROXIES?: string;
+  RATE_LIMIT_MULTIPLIER: number;
+}
+
+const configSchema = Joi.object<Config>({
+  DATABASE_URL: Joi.string()
+    .uri({ scheme: ['postgres', 'postgresql'] })
+    .required(),
+  TOKEN_SECRET: Joi.string().min(MIN_SECRET_LENGTH).required(),
+  HOST: Joi.string().hostname().default('0.0.0.0'),
+  PORT: Joi.number().port().default(3000),
+  LOG_LEVEL: Joi.valid(...LOG_LEVELS).default('info'),
+  TRUSTED_PROXIES: Joi.string(),
+  RATE_LIMIT_MULTIPLIER: Joi.number().positive().default(1),
+});
+
+export class ConfigError extends Error {
+  override name = 'ConfigError';
+}
+
+/** Throws a ConfigError that names every invalid variable. An empty variable counts as unset. */
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = configSchema.validate(variables, { abortEarly: false, stripUnknown: true });
+  // The joi error is not attached as a cause: it holds the whole environment.
+  if (result.error) throw new ConfigError(`Invalid configuration: ${result.error.message}`);
+  return result.value;
+}

@@ -66,6 +66,15 @@ export function parseCards(text: string): Card[] {
   return (text.replace(/[\s,]/g, '').match(/..?/g) ?? []).map(parseCard);
 }
 
+/** Parses exactly two cards. Throws a SyntaxError for any other text. */
+export function parseHoleCards(text: string): HoleCards {
+  const [firstCard, secondCard, ...extraCards] = parseCards(text);
+  if (!firstCard || !secondCard || extraCards.length > 0) {
+    throw new SyntaxError(`text (${text}) must be two cards, such as AsKd`);
+  }
+  return [firstCard, secondCard];
+}
+
 export function formatCards(cards: readonly Card[]): string {
   return cards.join('');
 }

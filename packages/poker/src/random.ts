@@ -1,3 +1,5 @@
+'worklet';
+
 /** Returns a uniform number in [0, 1), like Math.random. */
 export type RandomGenerator = () => number;
 

@@ -10,20 +10,25 @@ export interface CardSet {
   readonly highMask: number;
   /** A 4-bit card count per suit in bits 0-15, clubs first, and the total from bit 16. */
   readonly counts: number;
+  /** One base-5 digit per rank for its card count: 2-8 in bits 0-16, and 9-A in bits 17-30. */
+  readonly rankKey: number;
 }
 
 export function createCardSet(cardIndexes: readonly CardIndex[]): CardSet {
   let lowMask = 0;
   let highMask = 0;
   let counts = 0;
+  let rankKey = 0;
   for (const cardIndex of cardIndexes) {
+    const rankIndex = cardIndex >> 2;
     const suitIndex = cardIndex & 3;
-    const cardBit = 1 << ((cardIndex >> 2) + 13 * (suitIndex & 1));
+    const cardBit = 1 << (rankIndex + 13 * (suitIndex & 1));
     if (suitIndex < 2) lowMask |= cardBit;
     else highMask |= cardBit;
     counts += (1 << 16) + (1 << (4 * suitIndex));
+    rankKey += (5 ** (rankIndex % 7)) << (rankIndex < 7 ? 0 : 17);
   }
-  return { lowMask, highMask, counts };
+  return { lowMask, highMask, counts, rankKey };
 }
 
 /** Returns the union of two disjoint sets. */
@@ -32,6 +37,7 @@ export function mergeCardSets(first: CardSet, second: CardSet): CardSet {
     lowMask: first.lowMask + second.lowMask,
     highMask: first.highMask + second.highMask,
     counts: first.counts + second.counts,
+    rankKey: first.rankKey + second.rankKey,
   };
 }
 

@@ -1,5 +1,10 @@
-import { findDuplicateCard, formatCards, getCardIndex, type Card } from '../cards.ts';
-import type { CardIndex } from '../cards.ts';
+import {
+  findDuplicateCard,
+  formatCards,
+  getCardIndex,
+  type Card,
+  type CardIndex,
+} from '../cards.ts';
 import { createCardSet } from './cardSet.ts';
 import { evaluateCardSets, type HandStrength } from './strength.ts';
 

@@ -13,7 +13,7 @@ function getHighestBit(mask: number): number {
 }
 
 /** Returns a mask with one bit for each straight in rankMask, from bit 0 for A-2-3-4-5. */
-function findStraights(rankMask: number): number {
+export function findStraights(rankMask: number): number {
   const withLowAce = (rankMask << 1) | (rankMask >> 12);
   const runsOfTwo = withLowAce & (withLowAce >> 1);
   return runsOfTwo & (runsOfTwo >> 2) & (withLowAce >> 4);
@@ -32,11 +32,8 @@ function evaluateFlush(lowMask: number, highMask: number, counts: number): HandS
   return (5 << 26) | ranks;
 }
 
-/** Evaluates the union of two disjoint sets, which must hold 5 to 7 cards. Allocates nothing. */
-export function evaluateCardSets(board: CardSet, holeCards: CardSet): HandStrength {
-  const lowMask = board.lowMask + holeCards.lowMask;
-  const highMask = board.highMask + holeCards.highMask;
-  const counts = board.counts + holeCards.counts;
+/** Evaluates the fields of a CardSet of 5 to 7 cards. */
+export function evaluateMasks(lowMask: number, highMask: number, counts: number): HandStrength {
   // Adding 3 carries a suit count of 5 or more into its top bit. Seven cards that hold a flush
   // cannot also hold a full house or four of a kind.
   if ((counts + 0x3333) & 0x8888) return evaluateFlush(lowMask, highMask, counts);
@@ -69,4 +66,13 @@ export function evaluateCardSets(board: CardSet, holeCards: CardSet): HandStreng
   if ((upperPairs & (upperPairs - 1)) === 0) return (2 << 26) | (pairs << 13) | kickers;
   // Of three pairs, the lowest competes for the kicker.
   return (2 << 26) | (upperPairs << 13) | getHighestBit(ranks - upperPairs);
+}
+
+/** Evaluates the union of two disjoint sets, which must hold 5 to 7 cards. Allocates nothing. */
+export function evaluateCardSets(board: CardSet, holeCards: CardSet): HandStrength {
+  return evaluateMasks(
+    board.lowMask + holeCards.lowMask,
+    board.highMask + holeCards.highMask,
+    board.counts + holeCards.counts,
+  );
 }

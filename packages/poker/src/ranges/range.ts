@@ -17,6 +17,10 @@ export function createFullRange(): Range {
   return new Float64Array(COMBO_COUNT).fill(1);
 }
 
+export function isFullRange(range: Range): boolean {
+  return range.length === COMBO_COUNT && range.every((weight) => weight === 1);
+}
+
 export function createSingleComboRange([firstCard, secondCard]: HoleCards): Range {
   const selectedCombo = getCombo(getCardIndex(firstCard), getCardIndex(secondCard));
   return createRange((combo) => (combo === selectedCombo ? 1 : 0));

@@ -1,0 +1,107 @@
+'worklet';
+
+/* eslint-disable @typescript-eslint/no-non-null-assertion -- Card and combo indexes are in bounds by construction. */
+
+import { listAssignments, type Candidate } from './assignments.ts';
+import { getEquityTables, type ComboCards } from './tables.ts';
+
+/** The distribution from which one opponent's combo is drawn. */
+export interface Proposal {
+  entries: ProposalEntry[];
+  /** By CardIndex: the probability that the combo holds that card. */
+  cardProbabilities: Float64Array;
+  /** At firstCardIndex * 52 + secondCardIndex, in either order. */
+  comboProbabilities: Float64Array;
+  /** Element i is the index of the first entry whose cumulativeProbability exceeds i / length. */
+  guideTable: number[];
+}
+
+export interface ProposalEntry {
+  combo: ComboCards;
+  probability: number;
+  cumulativeProbability: number;
+  /** The combo's share of its range, divided by probability. */
+  importanceWeight: number;
+}
+
+/** Ranges with more assignments than this rarely leave an opponent without a combo. */
+const MAX_PRUNING_ASSIGNMENT_COUNT = 1000;
+
+/** Keeps every probability positive in spite of rounding. */
+const MIN_COMPATIBILITY = 1e-9;
+
+/** If the ranges allow only a few assignments, removes the candidates that are in none. */
+function pruneCandidates(candidateLists: Candidate[][]): Candidate[][] {
+  const assignments = listAssignments(candidateLists, MAX_PRUNING_ASSIGNMENT_COUNT);
+  if (assignments === null) return candidateLists;
+  const usedCandidates = new Set(assignments.flat());
+  return candidateLists.map((candidates) =>
+    candidates.filter((candidate) => usedCandidates.has(candidate)),
+  );
+}
+
+function createGuideTable(entries: ProposalEntry[]): number[] {
+  let entryIndex = 0;
+  return entries.map((_, index) => {
+    while (entries[entryIndex]!.cumulativeProbability <= index / entries.length) entryIndex++;
+    return entryIndex;
+  });
+}
+
+function createProposal(candidates: Candidate[], compatibilities: Float64Array): Proposal {
+  let totalWeight = 0;
+  let totalScaledWeight = 0;
+  for (const { combo, weight } of candidates) {
+    totalWeight += weight;
+    totalScaledWeight += weight * compatibilities[combo.index]!;
+  }
+
+  const cardProbabilities = new Float64Array(52);
+  const comboProbabilities = new Float64Array(52 * 52);
+  let cumulativeWeight = 0;
+  const entries = candidates.map(({ combo, weight }) => {
+    const { highCardIndex, lowCardIndex } = combo;
+    const scaledWeight = weight * compatibilities[combo.index]!;
+    const probability = scaledWeight / totalScaledWeight;
+    cumulativeWeight += scaledWeight;
+    cardProbabilities[highCardIndex]! += probability;
+    cardProbabilities[lowCardIndex]! += probability;
+    comboProbabilities[highCardIndex * 52 + lowCardIndex] = probability;
+    comboProbabilities[lowCardIndex * 52 + highCardIndex] = probability;
+    return {
+      combo,
+      probability,
+      cumulativeProbability: cumulativeWeight / totalScaledWeight,
+      importanceWeight: weight / totalWeight / probability,
+    };
+  });
+  return { entries, cardProbabilities, comboProbabilities, guideTable: createGuideTable(entries) };
+}
+
+/**
+ * Returns one proposal per list, in dealing order, or null if no assignment exists.
+ *
+ * A proposal is the range scaled by each combo's compatibility: the probability that it shares no
+ * card with the opponents dealt later. That keeps the weights of whole deals close to each other,
+ * and makes them equal for one or two ranges.
+ */
+export function createProposals(candidateLists: Candidate[][]): Proposal[] | null {
+  const prunedLists = pruneCandidates(candidateLists);
+  if (prunedLists.some((candidates) => candidates.length === 0)) return null;
+
+  const { combos } = getEquityTables();
+  const compatibilities = new Float64Array(combos.length).fill(1);
+  const proposals: Proposal[] = [];
+  for (const candidates of prunedLists.slice().reverse()) {
+    const proposal = createProposal(candidates, compatibilities);
+    proposals.unshift(proposal);
+    for (const { index, highCardIndex, lowCardIndex } of combos) {
+      const conflictProbability =
+        proposal.cardProbabilities[highCardIndex]! +
+        proposal.cardProbabilities[lowCardIndex]! -
+        proposal.comboProbabilities[highCardIndex * 52 + lowCardIndex]!;
+      compatibilities[index]! *= Math.max(1 - conflictProbability, MIN_COMPATIBILITY);
+    }
+  }
+  return proposals;
+}

@@ -1,0 +1,119 @@
+'worklet';
+
+/* eslint-disable @typescript-eslint/no-non-null-assertion -- Hot loops whose indexes are in bounds by construction. */
+
+import { mergeCardSets, type CardSet } from '../evaluator/cardSet.ts';
+import { evaluateMasks } from '../evaluator/strength.ts';
+import { createRandomGenerator } from '../random.ts';
+import { listCandidates } from './assignments.ts';
+import { createProposals } from './proposals.ts';
+import { dealRanges } from './rangeDealing.ts';
+import type { Scenario } from './scenario.ts';
+import { getEquityTables } from './tables.ts';
+import { createTally, type Tally } from './tally.ts';
+
+/**
+ * Tallies dealCount random deals, or returns null if the ranges cannot be dealt together.
+ *
+ * Ranges are dealt first. Whatever they hold, the board and the random hands have the same number
+ * of completions, so drawing those from the remaining cards adds no bias.
+ *
+ * Hermes interprets bytecode, where a call costs as much as a table lookup of a hand. The loop
+ * therefore keeps card sets in local variables and inlines its xorshift32 generator.
+ */
+export function sampleDeals(scenario: Scenario, dealCount: number, seed: number): Tally | null {
+  const { hero, board, missingBoardCardCount, ranges, randomOpponentCount } = scenario;
+  const { singleCardSets, comboCardSets, hashOffsets, hashIndexes, strengthCache } =
+    getEquityTables();
+  const deadCards = mergeCardSets(hero, board);
+  const proposals = createProposals(listCandidates(ranges, deadCards));
+  if (proposals === null) return null;
+
+  const rangeCount = ranges.length;
+  const opponentCount = rangeCount + randomOpponentCount;
+  const { weightSums, squaredWeightSums } = createTally(opponentCount + 1);
+  const getRandom = createRandomGenerator(seed);
+  // An unsigned 32-bit state times one of these scales is an index in the matching table.
+  const singleScale = singleCardSets.length / 2 ** 32;
+  const comboScale = comboCardSets.length / 2 ** 32;
+  let state = (getRandom() * 2 ** 32) | 1;
+  let rangeHands: CardSet[] = [];
+
+  for (let dealIndex = 0; dealIndex < dealCount; dealIndex++) {
+    let { lowMask: usedLowMask, highMask: usedHighMask } = deadCards;
+    let weight = 1;
+    if (rangeCount > 0) {
+      const rangeDeal = dealRanges(proposals, getRandom);
+      if (rangeDeal === null) return null;
+      usedLowMask |= rangeDeal.lowMask;
+      usedHighMask |= rangeDeal.highMask;
+      rangeHands = rangeDeal.hands;
+      weight = rangeDeal.weight;
+    }
+
+    // Complete the board, two cards per draw while possible.
+    let { lowMask, highMask, counts, rankKey } = board;
+    for (let missingCount = missingBoardCardCount; missingCount > 0;) {
+      state ^= state << 13;
+      state ^= state >>> 17;
+      state ^= state << 5;
+      const cards =
+        missingCount > 1
+          ? comboCardSets[((state >>> 0) * comboScale) | 0]!
+          : singleCardSets[((state >>> 0) * singleScale) | 0]!;
+      if (cards.lowMask & usedLowMask || cards.highMask & usedHighMask) continue;
+      lowMask += cards.lowMask;
+      highMask += cards.highMask;
+      counts += cards.counts;
+      rankKey += cards.rankKey;
+      usedLowMask |= lowMask;
+      usedHighMask |= highMask;
+      missingCount -= 2;
+    }
+
+    // Evaluate hero (index -1), then each opponent until one beats hero.
+    let heroStrength = 0;
+    let winnerCount = 1;
+    let hand = hero;
+    for (let opponentIndex = -1; opponentIndex < opponentCount; opponentIndex++) {
+      if (opponentIndex >= rangeCount) {
+        do {
+          state ^= state << 13;
+          state ^= state >>> 17;
+          state ^= state << 5;
+          hand = comboCardSets[((state >>> 0) * comboScale) | 0]!;
+        } while (hand.lowMask & usedLowMask || hand.highMask & usedHighMask);
+        usedLowMask |= hand.lowMask;
+        usedHighMask |= hand.highMask;
+      } else if (opponentIndex >= 0) {
+        hand = rangeHands[opponentIndex]!;
+      }
+
+      // Without five cards of one suit, the strength depends only on the ranks.
+      const isFlush = (counts + hand.counts + 0x3333) & 0x8888;
+      const key = rankKey + hand.rankKey;
+      const hash = hashOffsets[key & 0x1ffff]! + hashIndexes[key >> 17]!;
+      let strength = isFlush ? 0 : strengthCache[hash]!;
+      if (strength === 0) {
+        strength = evaluateMasks(
+          lowMask + hand.lowMask,
+          highMask + hand.highMask,
+          counts + hand.counts,
+        );
+        if (!isFlush) strengthCache[hash] = strength;
+      }
+
+      if (opponentIndex < 0) {
+        heroStrength = strength;
+      } else if (strength > heroStrength) {
+        winnerCount = 0;
+        break;
+      } else if (strength === heroStrength) {
+        winnerCount++;
+      }
+    }
+    weightSums[winnerCount]! += weight;
+    squaredWeightSums[winnerCount]! += weight * weight;
+  }
+  return { dealCount, weightSums, squaredWeightSums };
+}

@@ -9,6 +9,9 @@ export type FieldVersions = Record<string, Version>;
 const TIME_RADIX = 36;
 const TIME_WIDTH = 9;
 
+/** The first digit is below "z", so a clock that observes the version cannot overflow its width. */
+export const VERSION_PATTERN = /^[0-9a-y][0-9a-z]{8}-[\w-]{1,64}$/;
+
 export function formatVersion(logicalTime: number, deviceId: string): Version {
   return `${logicalTime.toString(TIME_RADIX).padStart(TIME_WIDTH, '0')}-${deviceId}`;
 }

@@ -5,6 +5,8 @@ import type { Kysely } from 'kysely';
 import { splitIntoChunks } from '../database/chunks.ts';
 import type { JournalTableName, RecordColumns, Schema } from '../database/schema.ts';
 import { getFieldColumns, type RecordValues } from './fields.ts';
+import type { ColumnValues } from './journalRecord.ts';
+import { addToOutbox } from './outbox.ts';
 import { parseFieldVersions, type Version } from './version.ts';
 
 /** An open write transaction; see Store.write. */
@@ -18,23 +20,6 @@ export interface Writer {
 }
 
 export type NewRecord<Table extends JournalTableName> = RecordValues<Table> & { id: string };
-
-type ColumnValues = Record<string, unknown>;
-
-/** Marks records for upload. The outbox keeps one row for each record. */
-export async function addToOutbox(
-  { database, version }: Writer,
-  table: JournalTableName,
-  recordIds: readonly string[],
-): Promise<void> {
-  for (const chunk of splitIntoChunks(recordIds)) {
-    await database
-      .insertInto('outbox')
-      .values(chunk.map((id) => ({ table_name: table, record_id: id, version })))
-      .onConflict((conflict) => conflict.doUpdateSet({ version }))
-      .execute();
-  }
-}
 
 function readRow(
   writer: Writer,
@@ -62,7 +47,7 @@ async function writeFields(
     .set({ ...values, updated_at: JSON.stringify(versions) })
     .where('id', '=', row.id)
     .execute();
-  await addToOutbox(writer, table, [row.id]);
+  await addToOutbox(writer, [{ table, id: row.id }]);
 }
 
 /** Stamps `deleted = 0`, which then wins over any earlier delete on another device. */
@@ -108,8 +93,7 @@ export async function insertRecords<Table extends JournalTableName>(
   }
   await addToOutbox(
     writer,
-    table,
-    records.map(({ id }) => id),
+    records.map(({ id }) => ({ table, id })),
   );
   await restoreParentSessions(writer, records);
 }

@@ -1,0 +1,40 @@
+import Joi from 'joi';
+import type { JournalTableName } from '../database/schema.ts';
+import { COLUMN_SCHEMAS, idSchema, sqlBooleanSchema, versionSchema } from './columnSchemas.ts';
+import { getFieldColumns, JOURNAL_TABLE_NAMES } from './fields.ts';
+import type { JournalRecord } from './journalRecord.ts';
+
+export class InvalidRecordError extends Error {
+  constructor(message: string) {
+    super(message);
+    this.name = 'InvalidRecordError';
+  }
+}
+
+function createTableRecordSchema(table: JournalTableName): Joi.ObjectSchema {
+  const fieldNames = Object.keys(getFieldColumns(table));
+  return Joi.object({
+    table: Joi.valid(table),
+    id: idSchema,
+    versions: Object.fromEntries(fieldNames.map((fieldName) => [fieldName, versionSchema])),
+    values: { deleted: sqlBooleanSchema, ...COLUMN_SCHEMAS[table] },
+  });
+}
+
+const recordSchema = Joi.alternatives()
+  .conditional('.table', {
+    switch: JOURNAL_TABLE_NAMES.map((table) => ({
+      is: table,
+      then: createTableRecordSchema(table),
+    })),
+    otherwise: Joi.object({ table: Joi.valid(...JOURNAL_TABLE_NAMES) }),
+  })
+  .prefs({ presence: 'required', convert: false });
+
+/** Validates a record from a sync batch or a backup. Throws InvalidRecordError. */
+export function parseRecord(input: unknown): JournalRecord {
+  const { error } = recordSchema.validate(input);
+  if (error) throw new InvalidRecordError(error.message);
+  // The schema has checked input. Its own output is unusable here, since it has trimmed text.
+  return input as JournalRecord;
+}

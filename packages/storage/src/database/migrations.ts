@@ -67,6 +67,9 @@ const INITIAL_SCHEMA = [
     table_name text not null, record_id text not null, version text not null,
     primary key (table_name, record_id)
   ) strict`,
+  `create table quarantined_batches (
+    batch_id text primary key, blob text not null, reason text not null
+  ) strict`,
   'create table logical_clock (time integer not null) strict',
   'insert into logical_clock values (0)',
   'create table local_values (key text primary key, value_json text not null) strict',

@@ -1,5 +1,6 @@
 import type { Currency } from '@poker-journal/journal/currency';
 import type { SessionSource, SessionStatus } from '@poker-journal/journal/sessions/session';
+import type { QuarantineReason } from '../sync/batch.ts';
 
 export type SqlBoolean = 0 | 1;
 
@@ -131,6 +132,8 @@ export type JournalTableName = keyof JournalSchema;
 interface LocalSchema {
   /** One row for each record with changes to upload, and its highest version. */
   outbox: { table_name: JournalTableName; record_id: string; version: string };
+  /** Downloaded batches that could not be read in full. */
+  quarantined_batches: { batch_id: string; blob: string; reason: QuarantineReason };
   /** One row: the highest logical time that this device has issued or seen. */
   logical_clock: { time: number };
   local_values: { key: string; value_json: string };

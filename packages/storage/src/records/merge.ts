@@ -51,7 +51,7 @@ async function upsertRecords(
   const updates = Object.fromEntries(
     columns.map((column) => [column, sql.ref(`excluded.${column}`)]),
   );
-  // Kysely cannot relate a table variable to its row type; parseRecord has checked the columns.
+  // Kysely cannot relate a table variable to its row type; isJournalRecord has checked the columns.
   const database = writer.database.$extendTables<Record<string, ColumnValues>>();
   const tableName: string = table;
   for (const chunk of splitIntoChunks(records)) {
@@ -98,7 +98,7 @@ function getHighestVersion(records: readonly JournalRecord[]): Version {
 
 /**
  * Keeps the highest version of each field, so merging is idempotent and independent of order.
- * records must come from parseRecord. The outbox is left to the caller.
+ * records must have passed isJournalRecord. The outbox is left to the caller.
  */
 export async function mergeRecords(
   writer: Writer,

@@ -4,13 +4,6 @@ import { COLUMN_SCHEMAS, idSchema, sqlBooleanSchema, versionSchema } from './col
 import { getFieldColumns, JOURNAL_TABLE_NAMES } from './fields.ts';
 import type { JournalRecord } from './journalRecord.ts';
 
-export class InvalidRecordError extends Error {
-  constructor(message: string) {
-    super(message);
-    this.name = 'InvalidRecordError';
-  }
-}
-
 function createTableRecordSchema(table: JournalTableName): Joi.ObjectSchema {
   const fieldNames = Object.keys(getFieldColumns(table));
   return Joi.object({
@@ -31,10 +24,7 @@ const recordSchema = Joi.alternatives()
   })
   .prefs({ presence: 'required', convert: false });
 
-/** Validates a record from a sync batch or a backup. Throws InvalidRecordError. */
-export function parseRecord(input: unknown): JournalRecord {
-  const { error } = recordSchema.validate(input);
-  if (error) throw new InvalidRecordError(error.message);
-  // The schema has checked input. Its own output is unusable here, since it has trimmed text.
-  return input as JournalRecord;
+/** Validates a record from a sync batch or a backup. */
+export function isJournalRecord(input: unknown): input is JournalRecord {
+  return recordSchema.validate(input).error === undefined;
 }

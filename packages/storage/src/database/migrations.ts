@@ -73,6 +73,10 @@ const INITIAL_SCHEMA = [
   'create table logical_clock (time integer not null) strict',
   'insert into logical_clock values (0)',
   'create table local_values (key text primary key, value_json text not null) strict',
+  `create table requests (
+    id text primary key, kind text not null, parent_id text not null, created_at integer not null,
+    status text not null, failure_reason text, payload_json text not null
+  ) strict`,
   `create table hand_drafts (
     id text primary key, session_id text not null, created_at integer not null,
     draft_json text not null, currency text not null

@@ -1,6 +1,7 @@
 import type { Currency } from '@poker-journal/journal/currency';
 import type { SessionSource, SessionStatus } from '@poker-journal/journal/sessions/session';
 import type { QuarantineReason } from '../sync/batch.ts';
+import type { FailureReason, RequestStatus } from '../requests/requestQueue.ts';
 
 export type SqlBoolean = 0 | 1;
 
@@ -137,6 +138,15 @@ interface LocalSchema {
   /** One row: the highest logical time that this device has issued or seen. */
   logical_clock: { time: number };
   local_values: { key: string; value_json: string };
+  requests: {
+    id: string;
+    kind: string;
+    parent_id: string;
+    created_at: number;
+    status: RequestStatus;
+    failure_reason: FailureReason | null;
+    payload_json: string;
+  };
   hand_drafts: {
     id: string;
     session_id: string;

@@ -1,0 +1,28 @@
+import { analysisResponseSchema, type AnalysisResponse } from '@poker-journal/api/analysis';
+import { decisionMetricsSchema, handPlaySchema } from '@poker-journal/api/handSchema';
+import { CURRENCIES, type Currency } from '@poker-journal/journal/currency';
+import { MAX_ACTION_COUNT, type HandPlay } from '@poker-journal/poker/hand/hand';
+import type { DecisionMetrics } from '@poker-journal/poker/hand/metrics';
+import Joi from 'joi';
+
+/** The hand as it was submitted, so that an analysis stays readable after the hand is edited. */
+export interface HandSnapshot {
+  hand: HandPlay;
+  currency: Currency;
+  metrics: DecisionMetrics[];
+}
+
+/** The value of analyses.analysis_json. */
+export interface AnalysisContent {
+  snapshot: HandSnapshot;
+  response: AnalysisResponse;
+}
+
+export const analysisContentSchema = Joi.object<AnalysisContent>({
+  snapshot: Joi.object<HandSnapshot>({
+    hand: handPlaySchema,
+    currency: Joi.valid(...CURRENCIES),
+    metrics: Joi.array().max(MAX_ACTION_COUNT).items(decisionMetricsSchema.optional()),
+  }),
+  response: analysisResponseSchema,
+}).prefs({ presence: 'required', convert: false });

@@ -1,0 +1,115 @@
+import { formatStakes } from '../sessions/game.ts';
+import { getLocalStartTime } from '../sessions/session.ts';
+import { DAY_MS } from '../time/duration.ts';
+import { formatDate, formatMonthAndYear, getWeekdayName } from '../time/format.ts';
+import { getMonthStart } from '../time/localTime.ts';
+import { getLengthBucket, getTimeSlot, TIME_SLOTS } from './buckets.ts';
+import type { SessionResult } from './sessionResult.ts';
+import { calculateTotals, type Totals } from './totals.ts';
+
+/** In display order. */
+export const DIMENSIONS = ['month', 'venue', 'weekday', 'timeSlot', 'length', 'stakes'] as const;
+
+export type Dimension = (typeof DIMENSIONS)[number];
+export type Grouping = Dimension | 'day' | 'game';
+
+/** The key of the sessions that lack a grouping's value. */
+export const UNKNOWN_KEY = '';
+
+export interface SessionGroup {
+  key: string;
+  label: string;
+  sessions: SessionResult[];
+  totals: Totals;
+}
+
+interface GroupingDefinition {
+  /** Returns undefined if the session lacks the value. */
+  getKey: (session: SessionResult) => string | number | undefined;
+  /** Like getSortValue, receives any one session of the group. */
+  getLabel: (session: SessionResult) => string | undefined;
+  /** Groups are listed in ascending order of this value. */
+  getSortValue: (session: SessionResult, totals: Totals) => number;
+}
+
+function getWeekdayIndex(session: SessionResult): number {
+  return new Date(getLocalStartTime(session)).getUTCDay();
+}
+
+const GROUPINGS: Record<Grouping, GroupingDefinition> = {
+  day: {
+    getKey: (session) => Math.floor(getLocalStartTime(session) / DAY_MS) * DAY_MS,
+    getLabel: (session) => formatDate(getLocalStartTime(session)),
+    getSortValue: (session) => -getLocalStartTime(session),
+  },
+  month: {
+    getKey: (session) => getMonthStart(getLocalStartTime(session)),
+    getLabel: (session) => formatMonthAndYear(getLocalStartTime(session)),
+    getSortValue: (session) => -getLocalStartTime(session),
+  },
+  venue: {
+    getKey: ({ venue }) => venue?.id,
+    getLabel: ({ venue }) => venue?.name,
+    getSortValue: (_session, { profit }) => -profit,
+  },
+  weekday: {
+    getKey: getWeekdayIndex,
+    getLabel: (session) => getWeekdayName(getWeekdayIndex(session)),
+    // Sunday (index 0) is last, so that the weekend's rows are adjacent.
+    getSortValue: (session) => getWeekdayIndex(session) || 7,
+  },
+  timeSlot: {
+    getKey: (session) => getTimeSlot(session)?.fromHour,
+    getLabel: (session) => getTimeSlot(session)?.label,
+    getSortValue: (session) => TIME_SLOTS.findIndex((slot) => slot === getTimeSlot(session)),
+  },
+  length: {
+    getKey: ({ durationMs }) => getLengthBucket(durationMs)?.fromHour,
+    getLabel: ({ durationMs }) => getLengthBucket(durationMs)?.label,
+    getSortValue: ({ durationMs }) => durationMs ?? 0,
+  },
+  stakes: {
+    getKey: ({ smallBlind, bigBlind }) =>
+      bigBlind === null ? undefined : [smallBlind, bigBlind].join('-'),
+    getLabel: formatStakes,
+    getSortValue: ({ bigBlind }) => bigBlind ?? 0,
+  },
+  game: {
+    getKey: ({ game }) => game.toLowerCase(),
+    getLabel: ({ game }) => game,
+    getSortValue: (_session, { sessionCount }) => -sessionCount,
+  },
+};
+
+export function getGroupKey(session: SessionResult, grouping: Grouping): string {
+  return String(GROUPINGS[grouping].getKey(session) ?? UNKNOWN_KEY);
+}
+
+/**
+ * Partitions sessions of one currency into groups, in display order. Those that lack the value form
+ * a last group, "Unknown", so the groups add up to the total.
+ */
+export function groupSessions(
+  sessions: readonly SessionResult[],
+  grouping: Grouping,
+): SessionGroup[] {
+  const membersByKey = new Map<string, [SessionResult, ...SessionResult[]]>();
+  for (const session of sessions) {
+    const key = getGroupKey(session, grouping);
+    const members = membersByKey.get(key);
+    if (members) members.push(session);
+    else membersByKey.set(key, [session]);
+  }
+
+  const { getLabel, getSortValue } = GROUPINGS[grouping];
+  return [...membersByKey]
+    .map(([key, members]) => {
+      const totals = calculateTotals(members);
+      return {
+        group: { key, label: getLabel(members[0]) || 'Unknown', sessions: members, totals },
+        sortValue: key === UNKNOWN_KEY ? Infinity : getSortValue(members[0], totals),
+      };
+    })
+    .sort((a, b) => a.sortValue - b.sortValue)
+    .map(({ group }) => group);
+}

@@ -1,0 +1,73 @@
+import type { Currency } from '@poker-journal/journal/currency';
+import {
+  DEFAULT_INSIGHTS_FILTER,
+  filterByGameAndStakes,
+  type InsightsFilter,
+} from '@poker-journal/journal/insights/filter';
+import type { SessionResult } from '@poker-journal/journal/insights/sessionResult';
+import { calculateTotals, type Totals } from '@poker-journal/journal/insights/totals';
+import type { LocalTime } from '@poker-journal/journal/time/localTime';
+import { getPeriodDateRange } from '@poker-journal/journal/time/period';
+import { readLocalValue, type LocalValue } from '../localValues.ts';
+import { DEFAULT_CURRENCY } from '../preferences.ts';
+import { listSessionCurrencies, listSessions } from '../sessions/sessionSummaries.ts';
+import type { Reader } from '../store.ts';
+
+export const INSIGHTS_FILTER: LocalValue<InsightsFilter> = {
+  key: 'insights_filter',
+  defaultValue: DEFAULT_INSIGHTS_FILTER,
+};
+
+/** The ended sessions that match an InsightsFilter, latest first. */
+export interface InsightsSelection {
+  currency: Currency;
+  sessions: SessionResult[];
+}
+
+export interface CurrencyTotals {
+  currency: Currency;
+  totals: Totals;
+}
+
+/** Returns the first with an ended session of: selectedCurrency, the default, the last played. */
+async function resolveCurrency(
+  reader: Reader,
+  selectedCurrency: Currency | null,
+): Promise<Currency | null> {
+  const defaultCurrency = await readLocalValue(reader, DEFAULT_CURRENCY);
+  const preferredCurrencies = [selectedCurrency, defaultCurrency].filter((code) => code !== null);
+  for (const currency of [...preferredCurrencies, undefined]) {
+    const [session] = await listSessions(reader, { status: 'ended', currency }, 1);
+    if (session) return session.currency;
+  }
+  return null;
+}
+
+/** Returns null if the journal has no ended session in any currency. */
+export async function readInsightsSelection(
+  reader: Reader,
+  filter: InsightsFilter,
+  localNow: LocalTime,
+): Promise<InsightsSelection | null> {
+  const currency = await resolveCurrency(reader, filter.currency);
+  if (currency === null) return null;
+  const dateRange = getPeriodDateRange(filter.period, localNow);
+  const sessions = await listSessions(reader, { currency, dateRange });
+  return { currency, sessions: filterByGameAndStakes(sessions, filter) };
+}
+
+/** Returns each played currency's totals for the period and game. Stakes belong to one currency. */
+export async function listCurrencyTotals(
+  reader: Reader,
+  { period, game }: InsightsFilter,
+  localNow: LocalTime,
+): Promise<CurrencyTotals[]> {
+  const sessions = filterByGameAndStakes(
+    await listSessions(reader, { dateRange: getPeriodDateRange(period, localNow) }),
+    { game, stakes: null },
+  );
+  return (await listSessionCurrencies(reader)).map((currency) => ({
+    currency,
+    totals: calculateTotals(sessions.filter((session) => session.currency === currency)),
+  }));
+}

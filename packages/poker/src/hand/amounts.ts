@@ -22,7 +22,7 @@ export function mapBetAmounts<Bet extends ForcedBet | HandAction>(
   return bets.map((bet) => ({ ...bet, amount: mapAmount(bet.amount) }));
 }
 
-export function mapOutcomeAmounts(outcome: HandOutcome, mapAmount: AmountMapper): HandOutcome {
+function mapOutcomeAmounts(outcome: HandOutcome, mapAmount: AmountMapper): HandOutcome {
   return { ...outcome, rake: mapAmount(outcome.rake), result: mapAmount(outcome.result) };
 }
 
@@ -38,11 +38,19 @@ export function mapHandAmounts({ play, outcome }: Hand, mapAmount: AmountMapper)
   };
 }
 
-export function listHandAmounts(hand: Hand): number[] {
+/** Returns every amount that mapAmounts visits in value. */
+export function listAmounts<Value>(
+  value: Value,
+  mapAmounts: (value: Value, mapAmount: AmountMapper) => Value,
+): number[] {
   const amounts: number[] = [];
-  mapHandAmounts(hand, (amount) => {
+  mapAmounts(value, (amount) => {
     amounts.push(amount);
     return amount;
   });
   return amounts;
+}
+
+export function listHandAmounts(hand: Hand): number[] {
+  return listAmounts(hand, mapHandAmounts);
 }

@@ -99,3 +99,10 @@ export interface Hand {
 export function getVisibleBoard(board: readonly Card[], street: Street): Card[] {
   return board.slice(0, BOARD_CARD_COUNTS[street]);
 }
+
+export function findAssumedPart(
+  card: Card,
+  assumedCards: readonly AssumedCard[],
+): AssumedCard['part'] | undefined {
+  return assumedCards.find((assumed) => assumed.card === card)?.part;
+}

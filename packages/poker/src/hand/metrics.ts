@@ -1,14 +1,21 @@
 import { getLegalActions, isAggressiveMove } from '../betting/legalActions.ts';
-import { replayActions, type ActionHistory, type ReplayStep } from '../betting/replay.ts';
+import {
+  listHeroDecisions,
+  replayActions,
+  type ActionHistory,
+  type ReplayStep,
+} from '../betting/replay.ts';
 import {
   getCappedPot,
   getEffectiveStack,
   getPot,
   getSeat,
+  listOpponentSeats,
   type BettingState,
 } from '../betting/state.ts';
+import type { Card, HoleCards } from '../cards.ts';
 import { calculateMdf, calculatePotOdds } from '../odds.ts';
-import type { Street } from './hand.ts';
+import { getVisibleBoard, type HandPlay, type Street } from './hand.ts';
 
 /** A metric that does not apply to the decision is null. Shares are fractions of 1. */
 export interface BettingMetrics {
@@ -28,6 +35,13 @@ export interface DecisionMetrics extends BettingMetrics {
   equity: number;
 }
 
+/** Returns hero's equity against opponentCount random hands. */
+export type EquityCalculator = (input: {
+  heroCards: HoleCards;
+  board: Card[];
+  opponentCount: number;
+}) => Promise<number>;
+
 export interface CallPrice {
   callAmount: number;
   /** The pot with the bet faced, capped at what the actor can win. */
@@ -42,24 +56,44 @@ export function getCallPrice(state: BettingState): CallPrice {
 
 /** Returns the metrics of each hero decision, in order. */
 export function listBettingMetrics(history: ActionHistory): BettingMetrics[] {
-  const { heroSeatIndex } = history.setup;
   const { steps } = replayActions(history);
-  const flopState = steps.find(({ action }) => action.street === 'flop')?.stateBefore;
-  return steps
-    .filter(({ action }) => action.seatIndex === heroSeatIndex)
-    .map(({ actionIndex, action: { street }, stateBefore }) => {
-      const { callAmount, potBeforeCall } = getCallPrice(stateBefore);
-      const betStep = steps
-        .slice(0, actionIndex)
-        .findLast((step) => step.action.street === street && isAggressiveMove(step.move));
-      return {
-        actionIndex,
-        street,
-        potOdds: callAmount > 0 ? calculatePotOdds(potBeforeCall, callAmount) : null,
-        spr: flopState && street !== 'preflop' ? calculateSpr(flopState, heroSeatIndex) : null,
-        mdf: betStep ? calculateMdfAgainstBet(betStep, stateBefore) : null,
-      };
+  return listHeroDecisions(history).map((decision) => getBettingMetrics(decision, steps));
+}
+
+/** Like listBettingMetrics, with the equity on the cards that were visible at each decision. */
+export async function calculateDecisionMetrics(
+  play: HandPlay,
+  calculateEquity: EquityCalculator,
+): Promise<DecisionMetrics[]> {
+  const { steps } = replayActions(play);
+  const metrics: DecisionMetrics[] = [];
+  for (const decision of listHeroDecisions(play)) {
+    const { action, stateBefore } = decision;
+    const equity = await calculateEquity({
+      heroCards: play.heroCards,
+      board: getVisibleBoard(play.board, action.street),
+      opponentCount: listOpponentSeats(stateBefore, action.seatIndex).length,
     });
+    metrics.push({ ...getBettingMetrics(decision, steps), equity });
+  }
+  return metrics;
+}
+
+function getBettingMetrics(decision: ReplayStep, steps: ReplayStep[]): BettingMetrics {
+  const { actionIndex, stateBefore } = decision;
+  const { street, seatIndex } = decision.action;
+  const { callAmount, potBeforeCall } = getCallPrice(stateBefore);
+  const flopState = steps.find(({ action }) => action.street === 'flop')?.stateBefore;
+  const betStep = steps
+    .slice(0, actionIndex)
+    .findLast((step) => step.action.street === street && isAggressiveMove(step.move));
+  return {
+    actionIndex,
+    street,
+    potOdds: callAmount > 0 ? calculatePotOdds(potBeforeCall, callAmount) : null,
+    spr: flopState && street !== 'preflop' ? calculateSpr(flopState, seatIndex) : null,
+    mdf: betStep ? calculateMdfAgainstBet(betStep, stateBefore) : null,
+  };
 }
 
 function getContributionAfterCall(state: BettingState): number {

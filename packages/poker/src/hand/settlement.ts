@@ -8,7 +8,7 @@ import {
 import { replayActions } from '../betting/replay.ts';
 import { getSeat } from '../betting/state.ts';
 import type { HoleCards } from '../cards.ts';
-import type { HandOutcome, HandPlay, ShownCards } from './hand.ts';
+import type { HandOutcome, HandPlay, HandSetup, ShownCards } from './hand.ts';
 
 export type Showdown = Pick<HandOutcome, 'shownCards' | 'pickedWinners' | 'rake'>;
 
@@ -26,14 +26,24 @@ export interface Settlement {
   heroResult: number | null;
 }
 
-/** chipUnit is the smallest chip in minor units: a split pot is divided into whole chips. */
-export function settleHand(play: HandPlay, showdown: Showdown, chipUnit: number): Settlement {
+/** Returns the smallest chip in play: the largest power of ten that divides blinds and antes. */
+function getChipUnit({ smallBlind, bigBlind, ante, bigBlindAnte }: HandSetup): number {
+  const amounts = [smallBlind, bigBlind, ante, bigBlindAnte];
+  let chipUnit = 1;
+  while (chipUnit < bigBlind && amounts.every((amount) => amount % (chipUnit * 10) === 0)) {
+    chipUnit *= 10;
+  }
+  return chipUnit;
+}
+
+export function settleHand(play: HandPlay, showdown: Showdown): Settlement {
   const { finalState } = replayActions(play);
   const { heroSeatIndex, stacks } = play.setup;
   const isBettingComplete = finalState.actorIndex === null;
   const pots = (isBettingComplete ? listPots(finalState) : []).map((pot, potIndex) =>
     settlePot(pot, play, showdown.shownCards, showdown.pickedWinners[potIndex] ?? []),
   );
+  const chipUnit = getChipUnit(play.setup);
   const finalStacks = calculateFinalStacks(finalState, pots, { rake: showdown.rake, chipUnit });
   const heroPots = pots.filter((pot) => pot.eligibleSeatIndexes.includes(heroSeatIndex));
   const isHeroResultKnown =

@@ -5,7 +5,7 @@ const IPV6_PREFIX_GROUP_COUNT = 4;
 
 /** Returns the rate limit key of an address. One IPv6 subscriber holds a whole /64 network. */
 export function getAddressKey(clientAddress: string): string {
-  const address = clientAddress.replace(/^::ffff:(?=\d+\.)/i, '');
+  const address = clientAddress.replace(/^::ffff:(?=\d+\.)/i, '').replace(/%.*/, '');
   const ipVersion = isIP(address);
   if (ipVersion === 4) return address;
   if (ipVersion === 0) return 'invalid';

@@ -10,7 +10,7 @@ import {
   type JournalRecord,
   type RecordKey,
 } from './journalRecord.ts';
-import type { Version } from './version.ts';
+import { getMaxVersion } from './version.ts';
 import type { Writer } from './writer.ts';
 
 export interface MergeResult extends RecordKey {
@@ -90,12 +90,6 @@ async function mergeTableRecords(
   return results;
 }
 
-function getHighestVersion(records: readonly JournalRecord[]): Version {
-  return records
-    .flatMap(({ versions }) => Object.values(versions))
-    .reduce((highestVersion, version) => (version > highestVersion ? version : highestVersion));
-}
-
 /**
  * Keeps the highest version of each field, so merging is idempotent and independent of order.
  * records must have passed isJournalRecord. The outbox is left to the caller.
@@ -105,7 +99,8 @@ export async function mergeRecords(
   records: readonly JournalRecord[],
 ): Promise<MergeResult[]> {
   if (records.length === 0) return [];
-  await observeVersion(writer.database, getHighestVersion(records));
+  const versions = records.flatMap((record) => Object.values(record.versions));
+  await observeVersion(writer.database, getMaxVersion(versions));
   const resultsByTable: MergeResult[][] = [];
   for (const [table, tableRecords] of groupByTable(records)) {
     resultsByTable.push(await mergeTableRecords(writer, table, tableRecords));

@@ -2,13 +2,19 @@ import { sql } from 'kysely';
 import { splitIntoChunks } from '../database/chunks.ts';
 import type { Reader } from '../store.ts';
 import { JOURNAL_TABLE_NAMES } from './fields.ts';
-import { groupByTable, type RecordKey } from './journalRecord.ts';
-import type { Version } from './version.ts';
+import {
+  groupByTable,
+  readRecordsById,
+  type JournalRecord,
+  type RecordKey,
+} from './journalRecord.ts';
+import { getMaxVersion, type Version } from './version.ts';
 import type { Writer } from './writer.ts';
 
-export interface OutboxEntry extends RecordKey {
-  /** The version of the last transaction that marked the record. */
-  version: Version;
+export interface OutboxPage {
+  records: JournalRecord[];
+  /** Any later change to one of the records marks it with a higher version. */
+  maxVersion: Version;
 }
 
 /** Marks records for upload. The outbox keeps one row for each record. */
@@ -56,14 +62,22 @@ export async function removeFromOutbox(
   }
 }
 
-/** Returns up to limit entries, in the order in which they were first marked. */
-export function listOutboxEntries({ database }: Reader, limit: number): Promise<OutboxEntry[]> {
-  return database
+/** Returns the records of the pageSize oldest entries. */
+export async function readOutboxPage(reader: Reader, pageSize: number): Promise<OutboxPage> {
+  // The entries are read first, so that no record is older than its entry.
+  const entries = await reader.database
     .selectFrom('outbox')
     .select(['table_name as table', 'record_id as id', 'version'])
     .orderBy(sql`rowid`)
-    .limit(limit)
+    .limit(pageSize)
     .execute();
+  const records: JournalRecord[] = [];
+  for (const [table, tableEntries] of groupByTable(entries)) {
+    const recordIds = tableEntries.map(({ id }) => id);
+    const recordsById = await readRecordsById(reader, table, recordIds);
+    records.push(...recordIds.flatMap((id) => recordsById.get(id) ?? []));
+  }
+  return { records, maxVersion: getMaxVersion(entries.map(({ version }) => version)) };
 }
 
 export async function countOutboxEntries({ database }: Reader): Promise<number> {

@@ -21,6 +21,14 @@ export function getVersionTime(version: Version): number {
   return parseInt(version.slice(0, TIME_WIDTH), TIME_RADIX);
 }
 
+/** Returns the empty string, which is below every version, if versions is empty. */
+export function getMaxVersion(versions: readonly Version[]): Version {
+  return versions.reduce(
+    (maxVersion, version) => (version > maxVersion ? version : maxVersion),
+    '',
+  );
+}
+
 /** Parses a record's `updated_at` column. */
 export function parseFieldVersions(updatedAt: string): FieldVersions {
   return JSON.parse(updatedAt);

@@ -1,6 +1,7 @@
 // Each column is checked alone. A rule that spans fields, such as an end after the start, cannot
 // be required: merging two valid edits can break it.
 
+import { ANALYSIS_LENGTHS, PERSPECTIVES } from '@poker-journal/api/analysis';
 import { handSchema } from '@poker-journal/api/handSchema';
 import { CURRENCIES } from '@poker-journal/journal/currency';
 import {
@@ -13,6 +14,7 @@ import {
 } from '@poker-journal/journal/limits';
 import { TAGS } from '@poker-journal/journal/tags/catalogue';
 import Joi from 'joi';
+import { analysisContentSchema } from '../analyses/analysisContent.ts';
 import type { JournalTableName } from '../database/schema.ts';
 import type { RecordValues } from './fields.ts';
 import { VERSION_PATTERN } from './version.ts';
@@ -122,8 +124,8 @@ export const COLUMN_SCHEMAS: ColumnSchemas = {
     hand_id: idSchema,
     created_at: instantSchema,
     hand_version: versionSchema,
-    perspective: Joi.string(),
-    length: Joi.string(),
-    analysis_json: createJsonSchema(Joi.object()),
+    perspective: Joi.valid(...PERSPECTIVES),
+    length: Joi.valid(...ANALYSIS_LENGTHS),
+    analysis_json: createJsonSchema(analysisContentSchema),
   },
 };

@@ -47,16 +47,16 @@ async function upsertRecords(
   table: JournalTableName,
   records: readonly JournalRecord[],
 ): Promise<void> {
-  const columns = ['updated_at', ...Object.values(getFieldColumns(table)).flat()];
+  const columns = Object.values(getFieldColumns(table)).flat();
   const updates = Object.fromEntries(
-    columns.map((column) => [column, sql.ref(`excluded.${column}`)]),
+    [...columns, 'updated_at'].map((column) => [column, sql.ref(`excluded.${column}`)]),
   );
   // Kysely cannot relate a table variable to its row type; isJournalRecord has checked the columns.
   const database = writer.database.$extendTables<Record<string, ColumnValues>>();
   const tableName: string = table;
   for (const chunk of splitIntoChunks(records)) {
     const rows = chunk.map(({ id, versions, values }) => ({
-      ...values,
+      ...Object.fromEntries(columns.map((column) => [column, values[column]])),
       id,
       updated_at: JSON.stringify(versions),
     }));

@@ -40,11 +40,13 @@ export interface SyncManager {
   deleteAllData: () => Promise<void>;
 }
 
+type Task<Result> = (context: SyncContext) => Promise<Result>;
+
 function bindSignal(client: ApiClient, signal: AbortSignal): ApiClient {
   return { sendRequest: (endpoint, input) => client.sendRequest(endpoint, input, { signal }) };
 }
 
-export function createSyncManager(context: SyncContext): SyncManager {
+export function createSyncManager(baseContext: SyncContext): SyncManager {
   const listeners = new Set<() => void>();
   let status: SyncStatus = { state: 'off', progress: null };
   let lastTask: Promise<unknown> = Promise.resolve();
@@ -58,33 +60,32 @@ export function createSyncManager(context: SyncContext): SyncManager {
     for (const listener of listeners) listener();
   }
 
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = lastTask.then(task);
+  /** Runs task after all earlier ones. The next command aborts its requests. */
+  function enqueueTask<Result>(task: Task<Result>): Promise<Result> {
+    const client = bindSignal(baseContext.client, abortController.signal);
+    const result = lastTask.then(() => task({ ...baseContext, client }));
     lastTask = result.catch(() => undefined);
     return result;
   }
 
   function syncJournal(): Promise<void> {
     const { signal } = abortController;
-    queuedSync ??= enqueueTask(async () => {
+    queuedSync ??= enqueueTask(async (context) => {
       if (signal.aborted) return;
       queuedSync = null;
-      const state = await runSync(
-        { ...context, client: bindSignal(context.client, signal) },
-        (progress) => setStatus('syncing', progress),
-      );
+      const state = await runSync(context, (progress) => setStatus('syncing', progress));
       if (!signal.aborted) setStatus(state);
     });
     return queuedSync;
   }
 
-  function runCommand<Result>(command: () => Promise<Result>): Promise<Result> {
-    // Otherwise the command would wait for a request to time out.
+  function runCommand<Result>(command: Task<Result>): Promise<Result> {
+    // Otherwise the command could wait for a request to time out.
     abortController.abort();
     abortController = new AbortController();
     queuedSync = null;
-    const result = enqueueTask(async () => {
-      const commandResult = await command();
+    const result = enqueueTask(async (context) => {
+      const commandResult = await command(context);
       setStatus(await readLocalState(context).catch(getFailureState));
       return commandResult;
     });
@@ -99,16 +100,16 @@ export function createSyncManager(context: SyncContext): SyncManager {
       return () => listeners.delete(listener);
     },
     syncJournal,
-    startSync: () => runCommand(() => retryQuarantine(context)).catch(() => setStatus('failed')),
-    hasVault: () => runCommand(async () => (await findVault(context)) !== null),
-    createVault: (input) => runCommand(() => createVault(context, input)),
-    unlockVault: (input) => runCommand(() => unlockVault(context, input)),
-    changePassphrase: (input) => runCommand(() => changePassphrase(context, input)),
+    startSync: () => runCommand(retryQuarantine).catch(() => setStatus('failed')),
+    hasVault: async () => (await enqueueTask(findVault)) !== null,
+    createVault: (input) => runCommand((context) => createVault(context, input)),
+    unlockVault: (input) => runCommand((context) => unlockVault(context, input)),
+    changePassphrase: (input) => runCommand((context) => changePassphrase(context, input)),
     setEnabled: (isEnabled) =>
-      runCommand(() => saveLocalValue(context.store, IS_SYNC_ENABLED, isEnabled)),
-    unlinkVault: () => runCommand(() => unlinkVault(context)),
-    resetCloudData: () => runCommand(() => resetCloudData(context)),
-    eraseLocalData: () => runCommand(() => eraseLocalData(context)),
-    deleteAllData: () => runCommand(() => deleteAllData(context)),
+      runCommand(({ store }) => saveLocalValue(store, IS_SYNC_ENABLED, isEnabled)),
+    unlinkVault: () => runCommand(unlinkVault),
+    resetCloudData: () => runCommand(resetCloudData),
+    eraseLocalData: () => runCommand(eraseLocalData),
+    deleteAllData: () => runCommand(deleteAllData),
   };
 }

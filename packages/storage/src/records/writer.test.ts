@@ -1,0 +1,78 @@
+import { describe, expect, it } from 'vitest';
+import { buildEndedSession, TEST_NOW } from '../../../../test/support/sessionBuilders.ts';
+import { createTestStore } from '../../../../test/support/testStore.ts';
+import { addPastSession } from '../sessions/sessions.ts';
+import { readRecordsById } from './journalRecord.ts';
+import { countOutboxEntries } from './outbox.ts';
+import { deleteRecord, insertRecord, updateRecord } from './writer.ts';
+
+async function createSessionFixture(storeOptions = {}) {
+  const store = await createTestStore(storeOptions);
+  const id = await addPastSession(store, buildEndedSession());
+  const readSession = async () => (await readRecordsById(store, 'sessions', [id])).get(id);
+  const initialVersions = (await readSession()).versions;
+  return {
+    store,
+    id,
+    readSession,
+    updateSession: (changes) =>
+      store.write((writer) => updateRecord(writer, 'sessions', id, changes)),
+    async listStampedFields() {
+      const { versions } = await readSession();
+      return Object.keys(versions).filter((field) => versions[field] > initialVersions[field]);
+    },
+  };
+}
+
+describe('the write path', () => {
+  it('stamps only the changed field and the tombstone', async () => {
+    const { updateSession, listStampedFields } = await createSessionFixture();
+    await updateSession({ notes_text: 'Soft table', game: 'NLH' });
+    expect(await listStampedFields()).toEqual(['deleted', 'notes']);
+  });
+
+  it('stamps nothing if no value changes', async () => {
+    const { updateSession, listStampedFields } = await createSessionFixture();
+    await updateSession({ game: 'NLH' });
+    expect(await listStampedFields()).toEqual([]);
+  });
+
+  it('issues a higher version after the device clock goes back', async () => {
+    let now = TEST_NOW;
+    const { updateSession, listStampedFields } = await createSessionFixture({ getNow: () => now });
+    now -= 3_600_000;
+    await updateSession({ game: 'PLO' });
+    expect(await listStampedFields()).toContain('game');
+  });
+
+  it('keeps the values of a deleted record', async () => {
+    const { store, id, readSession } = await createSessionFixture();
+    await store.write((writer) => deleteRecord(writer, 'sessions', id));
+    expect((await readSession()).values).toMatchObject({ deleted: 1, cash_out: 90_000 });
+  });
+
+  it('stamps the tombstone of a session when a child is written', async () => {
+    const { store, id, listStampedFields } = await createSessionFixture();
+    await store.write((writer) =>
+      insertRecord(writer, 'quick_notes', { session_id: id, at: null, text: 'Tired' }),
+    );
+    expect(await listStampedFields()).toEqual(['deleted']);
+  });
+
+  it('keeps one outbox entry for a record that is edited repeatedly', async () => {
+    const store = await createTestStore();
+    const id = await store.write((writer) => insertRecord(writer, 'venues', { name: 'A' }));
+    await store.write((writer) => updateRecord(writer, 'venues', id, { name: 'B' }));
+    expect(await countOutboxEntries(store)).toBe(1);
+  });
+
+  it('rolls the outbox back with a failed transaction', async () => {
+    const store = await createTestStore();
+    const failingWrite = store.write(async (writer) => {
+      await insertRecord(writer, 'venues', { name: 'A' });
+      throw new Error('disk full');
+    });
+    await expect(failingWrite).rejects.toThrow('disk full');
+    expect(await countOutboxEntries(store)).toBe(0);
+  });
+});

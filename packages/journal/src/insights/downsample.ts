@@ -1,3 +1,6 @@
+/** More than a finger can select on a chart as wide as a phone. */
+const DEFAULT_MAX_POINT_COUNT = 240;
+
 interface ValuedPoint {
   value: number;
 }
@@ -15,7 +18,7 @@ function selectExtremes<Point extends ValuedPoint>(bucket: readonly Point[]): Po
  */
 export function downsamplePoints<Point extends ValuedPoint>(
   points: readonly Point[],
-  maxPointCount: number,
+  maxPointCount = DEFAULT_MAX_POINT_COUNT,
 ): readonly Point[] {
   if (points.length <= maxPointCount) return points;
 

@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { addHand } from '../../../../test/support/handBuilders.ts';
 import { buildEndedSession } from '../../../../test/support/sessionBuilders.ts';
 import { createTestStore } from '../../../../test/support/testStore.ts';
+import { deleteHand, setDecisionScore } from '../hands/hands.ts';
 import { deleteEntry, saveTagEvent } from '../sessions/entries.ts';
 import { addPastSession } from '../sessions/sessions.ts';
 import { readSessionBehaviour } from './behaviour.ts';
@@ -23,5 +25,16 @@ describe('readSessionBehaviour', () => {
     await deleteEntry(store, 'tag_events', await saveTagEvent(store, { sessionId, tagId: 2 }));
     const { tagIdsBySession } = await readSessionBehaviour(store);
     expect(tagIdsBySession.has(sessionId)).toBe(false);
+  });
+
+  it('lists the scores of hands that are scored and not deleted', async () => {
+    const { store, sessionId } = await createJournal();
+    await addHand(store, sessionId);
+    await setDecisionScore(store, await addHand(store, sessionId), 4);
+    const deletedHandId = await addHand(store, sessionId);
+    await setDecisionScore(store, deletedHandId, 1);
+    await deleteHand(store, deletedHandId);
+    const { scoresBySession } = await readSessionBehaviour(store);
+    expect(scoresBySession.get(sessionId)).toEqual([4]);
   });
 });

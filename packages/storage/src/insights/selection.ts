@@ -8,8 +8,7 @@ import type { SessionResult } from '@poker-journal/journal/insights/sessionResul
 import { calculateTotals, type Totals } from '@poker-journal/journal/insights/totals';
 import type { LocalTime } from '@poker-journal/journal/time/localTime';
 import { getPeriodDateRange } from '@poker-journal/journal/time/period';
-import { readLocalValue, type LocalValue } from '../localValues.ts';
-import { DEFAULT_CURRENCY } from '../preferences.ts';
+import type { LocalValue } from '../localValues.ts';
 import { listSessionCurrencies, listSessions } from '../sessions/sessionSummaries.ts';
 import type { Reader } from '../store.ts';
 
@@ -29,18 +28,15 @@ export interface CurrencyTotals {
   totals: Totals;
 }
 
-/** Returns the first with an ended session of: selectedCurrency, the default, the last played. */
+/** Returns preferredCurrency if it has an ended session, or else that of the latest one. */
 async function resolveCurrency(
   reader: Reader,
-  selectedCurrency: Currency | null,
+  preferredCurrency: Currency | null,
 ): Promise<Currency | null> {
-  const defaultCurrency = await readLocalValue(reader, DEFAULT_CURRENCY);
-  const preferredCurrencies = [selectedCurrency, defaultCurrency].filter((code) => code !== null);
-  for (const currency of [...preferredCurrencies, undefined]) {
-    const [session] = await listSessions(reader, { status: 'ended', currency }, 1);
-    if (session) return session.currency;
-  }
-  return null;
+  const currency = preferredCurrency ?? undefined;
+  const [session] = await listSessions(reader, { status: 'ended', currency }, 1);
+  if (session) return session.currency;
+  return preferredCurrency === null ? null : resolveCurrency(reader, null);
 }
 
 /** Returns null if the journal has no ended session in any currency. */

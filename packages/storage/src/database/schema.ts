@@ -1,3 +1,4 @@
+import type { AnalysisLength, Perspective } from '@poker-journal/api/analysis';
 import type { Currency } from '@poker-journal/journal/currency';
 import type { SessionSource, SessionStatus } from '@poker-journal/journal/sessions/session';
 import type { QuarantineReason } from '../sync/batch.ts';
@@ -107,8 +108,8 @@ export interface AnalysisRow extends RecordColumns {
   created_at: number;
   /** The version of the hand's `hand` field that was analysed. */
   hand_version: string;
-  perspective: string;
-  length: string;
+  perspective: Perspective;
+  length: AnalysisLength;
   analysis_json: string;
 }
 

@@ -1,10 +1,19 @@
 import type { AppDependencies } from '@poker-journal/server/app';
+import { createAppleIdClient } from '@poker-journal/server/auth/appleIdClient';
 import type { DatabaseConnection } from '@poker-journal/server/database/connection';
+import { createAppStoreVerifier } from '@poker-journal/server/entitlements/appStoreVerifier';
+import { createFakeApple, type FakeApple } from './apple/fakeApple.ts';
+
+export interface DevDependencies extends AppDependencies {
+  /** Signs the credentials and transactions that appleId and appStore accept. */
+  fakeApple: FakeApple;
+}
 
 /** The server's dependencies for development, tests and benchmarks. */
 export async function createDevDependencies(
   connection: DatabaseConnection,
-): Promise<AppDependencies> {
+): Promise<DevDependencies> {
+  const fakeApple = await createFakeApple();
   return {
     connection,
     getNow: Date.now,
@@ -12,5 +21,9 @@ export async function createDevDependencies(
     logLevel: 'warn',
     // Every local client shares one address.
     rateLimitMultiplier: 1_000,
+    fakeApple,
+    appleId: createAppleIdClient(fakeApple.appleId.clientOptions),
+    appStore: createAppStoreVerifier(fakeApple.appStore.verifierOptions),
+    mailer: { sendMail: () => Promise.resolve() },
   };
 }

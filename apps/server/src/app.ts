@@ -1,8 +1,12 @@
 import Fastify, { type FastifyInstance } from 'fastify';
+import type { AccountAdapters } from './accounts/accountAdapters.ts';
+import { addAccountRoutes } from './accounts/accountRoutes.ts';
+import { authenticateUser } from './accounts/users.ts';
 import { addInstallationRoutes } from './auth/installationRoutes.ts';
 import { createTokenService } from './auth/tokens.ts';
 import type { LogLevel } from './config.ts';
 import type { DatabaseConnection } from './database/connection.ts';
+import { addEntitlementRoutes } from './entitlements/entitlementRoutes.ts';
 import { sendError } from './http/errorHandler.ts';
 import { addHealthRoute } from './http/healthRoute.ts';
 import { HttpError } from './http/httpError.ts';
@@ -11,7 +15,7 @@ import { createRouter } from './http/router.ts';
 const DEFAULT_MAX_BODY_BYTES = 128 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = 60_000;
 
-export interface AppDependencies {
+export interface AppDependencies extends AccountAdapters {
   connection: DatabaseConnection;
   getNow: () => number;
   tokenSecret: string;
@@ -44,11 +48,13 @@ export function createApp(dependencies: AppDependencies): FastifyInstance {
     rateLimitMultiplier: dependencies.rateLimitMultiplier,
     authenticators: {
       installation: (token) => tokens.verifyToken('installation', token),
-      user: (token) => tokens.verifyToken('user', token),
+      user: (token) => authenticateUser(database, tokens, token),
     },
   });
 
   addHealthRoute(app, database);
   addInstallationRoutes(router, tokens);
+  addAccountRoutes(router, tokens, dependencies);
+  addEntitlementRoutes(router, dependencies);
   return app;
 }

@@ -14,6 +14,13 @@ export interface Config {
   LOG_LEVEL: LogLevel;
   TRUSTED_PROXIES?: string;
   RATE_LIMIT_MULTIPLIER: number;
+  APPLE_BUNDLE_ID: string;
+  APPLE_TEAM_ID: string;
+  APPLE_KEY_ID: string;
+  APPLE_PRIVATE_KEY_FILE: string;
+  APPLE_ROOT_CERTIFICATE_FILE: string;
+  SMTP_URL: string;
+  MAIL_SENDER: string;
 }
 
 const configSchema = Joi.object<Config>({
@@ -26,6 +33,15 @@ const configSchema = Joi.object<Config>({
   LOG_LEVEL: Joi.valid(...LOG_LEVELS).default('info'),
   TRUSTED_PROXIES: Joi.string(),
   RATE_LIMIT_MULTIPLIER: Joi.number().positive().default(1),
+  APPLE_BUNDLE_ID: Joi.string().default('com.pokerjournal.app'),
+  APPLE_TEAM_ID: Joi.string().required(),
+  APPLE_KEY_ID: Joi.string().required(),
+  APPLE_PRIVATE_KEY_FILE: Joi.string().required(),
+  APPLE_ROOT_CERTIFICATE_FILE: Joi.string().required(),
+  SMTP_URL: Joi.string()
+    .uri({ scheme: ['smtp', 'smtps'] })
+    .required(),
+  MAIL_SENDER: Joi.string().required(),
 });
 
 export class ConfigError extends Error {

@@ -1,3 +1,4 @@
+import { createAccountAdapters } from './accounts/accountAdapters.ts';
 import { createApp } from './app.ts';
 import { ConfigError, parseConfig } from './config.ts';
 import { openDatabase } from './database/connection.ts';
@@ -12,6 +13,7 @@ async function startServer(): Promise<void> {
   );
 
   const app = createApp({
+    ...createAccountAdapters(config),
     connection,
     getNow: Date.now,
     tokenSecret: config.TOKEN_SECRET,

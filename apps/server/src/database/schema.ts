@@ -1,7 +1,9 @@
 import type { Kysely } from 'kysely';
+import type { AccountTables } from '../accounts/tables.ts';
+import type { EntitlementTables } from '../entitlements/tables.ts';
 
 /** Table name to row type. bigint columns are read as numbers. */
-export interface Schema {
+export interface Schema extends AccountTables, EntitlementTables {
   rate_limits: { key: string; points: number; expire: number | null };
 }
 

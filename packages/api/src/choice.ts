@@ -1,6 +1,16 @@
 import type { Currency } from '@poker-journal/journal/currency';
 import { formatMoney } from '@poker-journal/journal/money';
+import { getLegalActions, getMove } from '@poker-journal/poker/betting/legalActions';
+import type { BettingState } from '@poker-journal/poker/betting/state';
+import type { HandAction } from '@poker-journal/poker/hand/hand';
 import type { Choice } from './analysis.ts';
+
+/** state is the state before action. */
+export function getChoice(state: BettingState, action: HandAction): Choice {
+  const move = getMove(state, action);
+  const amount = move === 'call' ? getLegalActions(state).callAmount : action.amount;
+  return { move, amount, isAllIn: action.type === 'allin' };
+}
 
 /** Returns "Fold", "Call $110", "Raise to $50" or "All-in $285". */
 export function formatChoice({ move, amount, isAllIn }: Choice, currency: Currency): string {

@@ -2,7 +2,7 @@
 
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- Card and combo indexes are in bounds by construction. */
 
-import { listAssignments, type Candidate } from './assignments.ts';
+import type { Candidate } from './assignments.ts';
 import { getEquityTables, type ComboCards } from './tables.ts';
 
 /** The distribution from which one opponent's combo is drawn. */
@@ -24,21 +24,8 @@ export interface ProposalEntry {
   importanceWeight: number;
 }
 
-/** Ranges with more assignments than this rarely leave an opponent without a combo. */
-const MAX_PRUNING_ASSIGNMENT_COUNT = 1000;
-
 /** Keeps every probability positive in spite of rounding. */
 const MIN_COMPATIBILITY = 1e-9;
-
-/** If the ranges allow only a few assignments, removes the candidates that are in none. */
-function pruneCandidates(candidateLists: Candidate[][]): Candidate[][] {
-  const assignments = listAssignments(candidateLists, MAX_PRUNING_ASSIGNMENT_COUNT);
-  if (assignments === null) return candidateLists;
-  const usedCandidates = new Set(assignments.flat());
-  return candidateLists.map((candidates) =>
-    candidates.filter((candidate) => usedCandidates.has(candidate)),
-  );
-}
 
 function createGuideTable(entries: ProposalEntry[]): number[] {
   let entryIndex = 0;
@@ -79,20 +66,17 @@ function createProposal(candidates: Candidate[], compatibilities: Float64Array):
 }
 
 /**
- * Returns one proposal per list, in dealing order, or null if no assignment exists.
+ * Returns one proposal per list. The lists must be in dealing order, and not empty.
  *
  * A proposal is the range scaled by each combo's compatibility: the probability that it shares no
  * card with the opponents dealt later. That keeps the weights of whole deals close to each other,
  * and makes them equal for one or two ranges.
  */
-export function createProposals(candidateLists: Candidate[][]): Proposal[] | null {
-  const prunedLists = pruneCandidates(candidateLists);
-  if (prunedLists.some((candidates) => candidates.length === 0)) return null;
-
+export function createProposals(candidateLists: Candidate[][]): Proposal[] {
   const { combos } = getEquityTables();
   const compatibilities = new Float64Array(combos.length).fill(1);
   const proposals: Proposal[] = [];
-  for (const candidates of prunedLists.slice().reverse()) {
+  for (const candidates of candidateLists.slice().reverse()) {
     const proposal = createProposal(candidates, compatibilities);
     proposals.unshift(proposal);
     for (const { index, highCardIndex, lowCardIndex } of combos) {

@@ -18,6 +18,9 @@ export interface RangeDeal {
   weight: number;
 }
 
+/** Ranges that fail this many attempts in a row are treated as impossible. */
+const MAX_ATTEMPT_COUNT = 2000;
+
 /** Rejection sampling is faster than a linear scan only above both of these values. */
 const MIN_REJECTION_ENTRY_COUNT = 24;
 const MIN_REJECTION_LIVE_PROBABILITY = 0.05;
@@ -93,7 +96,10 @@ function dealByScan(deal: RangeDeal, { entries }: Proposal, getRandom: RandomGen
  * records the weight that cancels the bias of that order. Returns null if an opponent has no combo
  * left.
  */
-function attemptRangeDeal(proposals: Proposal[], getRandom: RandomGenerator): RangeDeal | null {
+export function attemptRangeDeal(
+  proposals: Proposal[],
+  getRandom: RandomGenerator,
+): RangeDeal | null {
   const deal: RangeDeal = { hands: [], cardIndexes: [], lowMask: 0, highMask: 0, weight: 1 };
   for (const proposal of proposals) {
     const isDealt =
@@ -102,8 +108,6 @@ function attemptRangeDeal(proposals: Proposal[], getRandom: RandomGenerator): Ra
   }
   return deal;
 }
-
-const MAX_ATTEMPT_COUNT = 2000;
 
 /** Returns null if MAX_ATTEMPT_COUNT consecutive attempts fail. */
 export function dealRanges(proposals: Proposal[], getRandom: RandomGenerator): RangeDeal | null {

@@ -6,11 +6,15 @@ import { mergeCardSets, type CardSet } from '../evaluator/cardSet.ts';
 import { evaluateMasks } from '../evaluator/strength.ts';
 import { createRandomGenerator } from '../random.ts';
 import { listCandidates } from './assignments.ts';
-import { createProposals } from './proposals.ts';
+import { selectDealingOrder } from './dealingOrder.ts';
 import { dealRanges } from './rangeDealing.ts';
 import type { Scenario } from './scenario.ts';
 import { getEquityTables } from './tables.ts';
 import { createTally, type Tally } from './tally.ts';
+
+/** The 32-bit linear congruential generator of Numerical Recipes. Only its high bits are used. */
+const LCG_MULTIPLIER = 1664525;
+const LCG_INCREMENT = 1013904223;
 
 /**
  * Tallies dealCount random deals, or returns null if the ranges cannot be dealt together.
@@ -19,57 +23,59 @@ import { createTally, type Tally } from './tally.ts';
  * of completions, so drawing those from the remaining cards adds no bias.
  *
  * Hermes interprets bytecode, where a call costs as much as a table lookup of a hand. The loop
- * therefore keeps card sets in local variables and inlines its xorshift32 generator.
+ * therefore keeps card sets in local variables and inlines its random generator.
  */
 export function sampleDeals(scenario: Scenario, dealCount: number, seed: number): Tally | null {
   const { hero, board, missingBoardCardCount, ranges, randomOpponentCount } = scenario;
   const { singleCardSets, comboCardSets, hashOffsets, hashIndexes, strengthCache } =
     getEquityTables();
-  const deadCards = mergeCardSets(hero, board);
-  const proposals = createProposals(listCandidates(ranges, deadCards));
+  const getRandom = createRandomGenerator(seed);
+  const candidateLists = listCandidates(ranges, mergeCardSets(hero, board));
+  const proposals = selectDealingOrder(candidateLists, getRandom);
   if (proposals === null) return null;
 
   const rangeCount = ranges.length;
   const opponentCount = rangeCount + randomOpponentCount;
   const { weightSums, squaredWeightSums } = createTally(opponentCount + 1);
-  const getRandom = createRandomGenerator(seed);
   // An unsigned 32-bit state times one of these scales is an index in the matching table.
   const singleScale = singleCardSets.length / 2 ** 32;
   const comboScale = comboCardSets.length / 2 ** 32;
-  let state = (getRandom() * 2 ** 32) | 1;
+  let state = getRandom() * 2 ** 32;
+  // The hole cards that are dealt before the board: hero's and those of rangeHands.
+  let { lowMask: holeLowMask, highMask: holeHighMask } = hero;
   let rangeHands: CardSet[] = [];
+  let weight = 1;
 
   for (let dealIndex = 0; dealIndex < dealCount; dealIndex++) {
-    let { lowMask: usedLowMask, highMask: usedHighMask } = deadCards;
-    let weight = 1;
     if (rangeCount > 0) {
       const rangeDeal = dealRanges(proposals, getRandom);
       if (rangeDeal === null) return null;
-      usedLowMask |= rangeDeal.lowMask;
-      usedHighMask |= rangeDeal.highMask;
+      holeLowMask = hero.lowMask | rangeDeal.lowMask;
+      holeHighMask = hero.highMask | rangeDeal.highMask;
       rangeHands = rangeDeal.hands;
       weight = rangeDeal.weight;
     }
 
     // Complete the board, two cards per draw while possible.
-    let { lowMask, highMask, counts, rankKey } = board;
+    let usedLowMask = holeLowMask + board.lowMask;
+    let usedHighMask = holeHighMask + board.highMask;
+    let counts = board.counts;
+    let rankKey = board.rankKey;
     for (let missingCount = missingBoardCardCount; missingCount > 0;) {
-      state ^= state << 13;
-      state ^= state >>> 17;
-      state ^= state << 5;
+      state = (state * LCG_MULTIPLIER + LCG_INCREMENT) >>> 0;
       const cards =
         missingCount > 1
-          ? comboCardSets[((state >>> 0) * comboScale) | 0]!
-          : singleCardSets[((state >>> 0) * singleScale) | 0]!;
+          ? comboCardSets[(state * comboScale) | 0]!
+          : singleCardSets[(state * singleScale) | 0]!;
       if (cards.lowMask & usedLowMask || cards.highMask & usedHighMask) continue;
-      lowMask += cards.lowMask;
-      highMask += cards.highMask;
+      usedLowMask += cards.lowMask;
+      usedHighMask += cards.highMask;
       counts += cards.counts;
       rankKey += cards.rankKey;
-      usedLowMask |= lowMask;
-      usedHighMask |= highMask;
       missingCount -= 2;
     }
+    const lowMask = usedLowMask - holeLowMask;
+    const highMask = usedHighMask - holeHighMask;
 
     // Evaluate hero (index -1), then each opponent until one beats hero.
     let heroStrength = 0;
@@ -78,13 +84,11 @@ export function sampleDeals(scenario: Scenario, dealCount: number, seed: number)
     for (let opponentIndex = -1; opponentIndex < opponentCount; opponentIndex++) {
       if (opponentIndex >= rangeCount) {
         do {
-          state ^= state << 13;
-          state ^= state >>> 17;
-          state ^= state << 5;
-          hand = comboCardSets[((state >>> 0) * comboScale) | 0]!;
+          state = (state * LCG_MULTIPLIER + LCG_INCREMENT) >>> 0;
+          hand = comboCardSets[(state * comboScale) | 0]!;
         } while (hand.lowMask & usedLowMask || hand.highMask & usedHighMask);
-        usedLowMask |= hand.lowMask;
-        usedHighMask |= hand.highMask;
+        usedLowMask += hand.lowMask;
+        usedHighMask += hand.highMask;
       } else if (opponentIndex >= 0) {
         hand = rangeHands[opponentIndex]!;
       }

@@ -54,12 +54,22 @@ export function formatSignedMoney(amount: number, currency: Currency): string {
   return getSignPrefix(Math.round(amount)) + formatMagnitude(amount, currency);
 }
 
-/** Returns three significant digits, for chart axes and calendar cells: "$500", "−$1.25k". */
-export function formatCompactMoney(amount: number, currency: Currency): string {
+/** Like formatSignedMoney, in whole major units. For rates and other estimates. */
+export function formatRoundedSignedMoney(amount: number, currency: Currency): string {
+  return formatSignedMoney(roundToMajorUnit(amount, currency), currency);
+}
+
+/** Returns three significant digits without a sign or a symbol: "500", "1.25k". */
+export function formatCompactMagnitude(amount: number, currency: Currency): string {
   const majorUnits = Number((Math.abs(amount) / getMinorUnitScale(currency)).toPrecision(3));
   const unit = COMPACT_UNITS.find(({ size }) => majorUnits >= size);
-  const digits = unit ? `${majorUnits / unit.size}${unit.suffix}` : String(majorUnits);
-  return getSignPrefix(Math.min(amount, 0)) + CURRENCY_DEFINITIONS[currency].symbol + digits;
+  return unit ? `${majorUnits / unit.size}${unit.suffix}` : String(majorUnits);
+}
+
+/** For chart axes: "$500", "−$1.25k". */
+export function formatCompactMoney(amount: number, currency: Currency): string {
+  const { symbol } = CURRENCY_DEFINITIONS[currency];
+  return getSignPrefix(Math.min(amount, 0)) + symbol + formatCompactMagnitude(amount, currency);
 }
 
 export function roundToMajorUnit(amount: number, currency: Currency): number {

@@ -81,6 +81,10 @@ const GROUPINGS: Record<Grouping, GroupingDefinition> = {
   },
 };
 
+export function isGrouping(value: unknown): value is Grouping {
+  return Object.keys(GROUPINGS).some((grouping) => grouping === value);
+}
+
 export function getGroupKey(session: SessionResult, grouping: Grouping): string {
   return String(GROUPINGS[grouping].getKey(session) ?? UNKNOWN_KEY);
 }

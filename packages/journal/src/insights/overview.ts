@@ -5,6 +5,8 @@ import { calculateTotals, type Totals } from './totals.ts';
 
 export interface Overview {
   totals: Totals;
+  /** The sessions that the hourly figures leave out for lack of a duration. */
+  untimedSessionCount: number;
   curve: ProfitPoint[];
   largestDownswing: number;
   bestSession: SessionResult;
@@ -17,6 +19,7 @@ export function buildOverview(sessions: readonly SessionResult[]): Overview {
   const curve = buildProfitCurve(sessions);
   return {
     totals: calculateTotals(sessions),
+    untimedSessionCount: sessions.filter(({ durationMs }) => durationMs === null).length,
     curve,
     largestDownswing: calculateLargestDownswing(curve),
     bestSession: sessions.reduce((best, next) => (next.profit > best.profit ? next : best)),

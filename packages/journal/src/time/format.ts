@@ -29,6 +29,11 @@ export function formatMonthAndYear(localTime: LocalTime): string {
   return `${formatMonth(localTime)} ${new Date(localTime).getUTCFullYear()}`;
 }
 
+/** Returns "Jan 2027". */
+export function formatShortMonthAndYear(localTime: LocalTime): string {
+  return `${formatMonth(localTime).slice(0, 3)} ${new Date(localTime).getUTCFullYear()}`;
+}
+
 /** Returns "Fri". */
 export function formatShortWeekday(localTime: LocalTime): string {
   return getWeekdayName(new Date(localTime).getUTCDay()).slice(0, 3);

@@ -4,7 +4,7 @@ import { resolveCards, toCardEntry } from './assumedCards.ts';
 import type { HandDraft } from './draft.ts';
 
 /** Leaves out an incomplete flop and a single shown card. Throws unless hero has two cards. */
-function resolveDraft(draft: HandDraft): { play: HandPlay; showdown: Showdown } {
+export function resolveDraft(draft: HandDraft): { play: HandPlay; showdown: Showdown } {
   const { setup, opponentTypes, actions, pickedWinners, rake } = draft;
   const cards = resolveCards(draft);
   const holdings = cards.holeCards.flatMap(([first, second], seatIndex): ShownCards[] =>

@@ -18,6 +18,8 @@ export interface DraftRecord {
   id: string;
   session: SessionSummary;
   createdAt: number;
+  /** Whether the draft holds changes to a saved hand. */
+  isEdit: boolean;
   draft: HandDraft;
   /** Of the amounts in draft. */
   currency: Currency;
@@ -28,16 +30,22 @@ export async function listDrafts(
   reader: Reader,
   { id, sessionId }: { id?: string; sessionId?: string } = {},
 ): Promise<DraftRecord[]> {
-  let query = reader.database.selectFrom('hand_drafts').selectAll().orderBy('created_at', 'desc');
-  if (id !== undefined) query = query.where('id', '=', id);
-  if (sessionId !== undefined) query = query.where('session_id', '=', sessionId);
+  let query = reader.database
+    .selectFrom('hand_drafts')
+    .leftJoin('hands', 'hands.id', 'hand_drafts.id')
+    .selectAll('hand_drafts')
+    .select('hands.id as hand_id')
+    .orderBy('hand_drafts.created_at', 'desc');
+  if (id !== undefined) query = query.where('hand_drafts.id', '=', id);
+  if (sessionId !== undefined) query = query.where('hand_drafts.session_id', '=', sessionId);
   return (await attachSessions(reader, await query.execute())).map(({ row, session }) => {
     const { value: draft, currency } = rescaleStoredAmounts<HandDraft>(
       { value: JSON.parse(row.draft_json), currency: row.currency },
       session.currency,
       mapDraftAmounts,
     );
-    return { id: row.id, session, createdAt: row.created_at, draft, currency };
+    const isEdit = row.hand_id !== null;
+    return { id: row.id, session, createdAt: row.created_at, isEdit, draft, currency };
   });
 }
 
@@ -54,6 +62,7 @@ export async function createDraftRecord(
     id: store.createId(),
     session,
     createdAt: store.getNow(),
+    isEdit: false,
     draft: createDraft(getDefaultSetup(session, [...hands, ...drafts])),
     currency: session.currency,
   };
@@ -66,7 +75,7 @@ export async function openDraftRecord(reader: Reader, id: string): Promise<Draft
   const record = await findHand(reader, id);
   if (!record) return null;
   const { session, createdAt, currency, hand, notes, tagIds } = record;
-  return { id, session, createdAt, currency, draft: toDraft(hand, notes, tagIds) };
+  return { id, session, createdAt, isEdit: true, currency, draft: toDraft(hand, notes, tagIds) };
 }
 
 export async function saveDraft(store: Store, record: DraftRecord): Promise<void> {

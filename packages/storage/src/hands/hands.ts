@@ -9,6 +9,7 @@ import {
   deleteRecord,
   insertRecord,
   insertRecords,
+  restoreRecord,
   updateRecord,
   type Writer,
 } from '../records/writer.ts';
@@ -56,13 +57,18 @@ async function writeHandRow(writer: Writer, input: HandInput): Promise<void> {
   const values = { hand_json: JSON.stringify(hand), currency, notes_text: notes.trim() };
   const existingRow = await writer.database
     .selectFrom('hands')
-    .select('id')
+    .select('deleted')
     .where('id', '=', id)
     .executeTakeFirst();
-  if (existingRow) return updateRecord(writer, 'hands', id, values);
-  return insertRecords(writer, 'hands', [
-    { ...values, id, session_id: sessionId, created_at: createdAt, decision_score: null },
-  ]);
+  if (existingRow) {
+    await updateRecord(writer, 'hands', id, values);
+    // Another device may have deleted the hand while only its tags were being edited.
+    if (existingRow.deleted) await restoreRecord(writer, 'hands', id);
+  } else {
+    await insertRecords(writer, 'hands', [
+      { ...values, id, session_id: sessionId, created_at: createdAt, decision_score: null },
+    ]);
+  }
 }
 
 /** Validates and stores a hand and its tags in an open transaction, and deletes its draft. */

@@ -2,6 +2,7 @@
 // be required: merging two valid edits can break it.
 
 import { ANALYSIS_LENGTHS, PERSPECTIVES } from '@poker-journal/api/analysis';
+import { calculationSchema } from '@poker-journal/api/calculationSchema';
 import { handSchema } from '@poker-journal/api/handSchema';
 import { CURRENCIES } from '@poker-journal/journal/currency';
 import {
@@ -111,7 +112,7 @@ export const COLUMN_SCHEMAS: ColumnSchemas = {
   calculations: {
     session_id: idSchema,
     created_at: instantSchema,
-    calculation_json: createJsonSchema(Joi.object()),
+    calculation_json: createJsonSchema(calculationSchema),
     currency: currencySchema,
   },
   voice_reviews: {

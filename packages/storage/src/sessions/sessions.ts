@@ -11,6 +11,7 @@ import {
   type SessionSource,
 } from '@poker-journal/journal/sessions/session';
 import { findSessionErrors } from '@poker-journal/journal/sessions/validation';
+import type { CallAmounts } from '@poker-journal/poker/equity/calculation';
 import { listHandAmounts } from '@poker-journal/poker/hand/amounts';
 import { insertRecord, updateRecord, type Writer } from '../records/writer.ts';
 import type { Reader, Store } from '../store.ts';
@@ -51,6 +52,10 @@ async function assertCurrencyChangeable(
   assertRescalable(amounts, session.currency, currency);
   for (const hand of await listChildRows(reader, 'hands', session.id)) {
     assertRescalable(listHandAmounts(JSON.parse(hand.hand_json)), hand.currency, currency);
+  }
+  for (const row of await listChildRows(reader, 'calculations', session.id)) {
+    const { potBeforeCall, callAmount }: CallAmounts = JSON.parse(row.calculation_json);
+    assertRescalable([potBeforeCall, callAmount], row.currency, currency);
   }
 }
 

@@ -1,0 +1,114 @@
+import { CAPITALIZED_WORDS, COMMON_WORDS } from '../text/commonWords.ts';
+import { isCorrection } from '../text/corrections.ts';
+import { compilePhrases, compilePrefix, compileSuffix, skipWords } from '../text/patterns.ts';
+import { findPhrases, getContext, type Phrase } from '../text/phrases.ts';
+import { hasOtherSubject, isAboutOtherSession } from '../text/relevance.ts';
+import { getValues, joinTokens, type Token } from '../text/tokens.ts';
+import { PURCHASE_RULES } from './purchaseRules.ts';
+import { RESULT_RULES } from './resultRules.ts';
+import { isResult, type Statement, type StatementRule } from './statement.ts';
+
+const RULES: readonly StatementRule[] = [
+  ...PURCHASE_RULES,
+  ...RESULT_RULES,
+  { kind: 'otherAmount', patterns: compilePhrases('#') },
+];
+
+/** Adjacent words only: in "no rebuys cashed out 500", the cash-out did happen. */
+const UNREALIZED_BEFORE = compileSuffix(
+  '(no|not|never|without|zero|didnt|dont|wasnt|havent|couldnt|wouldnt|wont|refused|resisted|instead of|against)( (even|have|had|need|needed|want|to|a|any|single|going|do|get|fire|for|the|urge|quite)){0,4}',
+  '((should|could|would|might)(ve|a|nt)?|id|ill)( (have|be|been))( (been|left|quit|stopped|finished|walked away|when i was|while i was))?',
+  '(should|could|would)(ve|a)?|almost|nearly|considered|(thought|thinking|felt like|feels like)( (about|of|id|i|had|was)){0,2}',
+  '(if|wish) (i|id)( had)?|(usually|normally|typically)( i)?',
+  '(want|wanted|planned|planning|plan was|goal was|goal is|going|meant|hoping|hoped|tempted|trying|tried|supposed) to( (be|get|finish|leave))?|gonna',
+);
+
+const OTHER_ACTIVITY =
+  '(blackjack|craps|roulette|baccarat|slots|pit|sports?|tournament|tourney|satellite|high hand|jackpot|promo|promotion|tips?|food|dinner|drinks|parking|rake)';
+const OTHER_ACTIVITY_AFTER = compilePrefix(
+  `(at|on|in|for|from|playing) (the |a )?${OTHER_ACTIVITY}`,
+);
+const OTHER_ACTIVITY_BEFORE = compileSuffix(
+  `(blackjack|craps|roulette|baccarat|slots)${skipWords(2)}( and)?`,
+  'tournament|tourney',
+);
+const CONJUNCTION = /^(, )?(and|but)?( (then|still))?( (left|finished|ended|was))?$/;
+
+function createStatement(tokens: readonly Token[], phrase: Phrase<StatementRule>): Statement {
+  const amounts = getValues(phrase.tokens.filter(({ text }) => text === '#'));
+  const [statedCount] = getValues(phrase.tokens.filter(({ text }) => text === 'COUNT'));
+  const amountSum = amounts.reduce((sum, amount) => sum + amount, 0);
+  return {
+    kind: phrase.rule.kind,
+    // A list, as in "rebought for 200 and 400", becomes its length and its mean.
+    amount: amounts.length > 0 ? amountSum / amounts.length : null,
+    count: amounts.length > 1 ? amounts.length : (statedCount ?? phrase.rule.impliedCount ?? null),
+    tokens: phrase.tokens,
+    context: getContext(tokens, phrase),
+  };
+}
+
+function followsPersonName(tokens: readonly Token[], { startIndex }: Phrase): boolean {
+  const hasAuxiliary = /^(was|is|finished|ended)$/.test(tokens[startIndex - 1]?.text ?? '');
+  const subject = tokens[startIndex - (hasAuxiliary ? 2 : 1)];
+  if (!subject?.isCapitalized || !/^[a-z]+(?<!ly|ed|ing|st)$/.test(subject.text)) return false;
+  const startsWithVerb = /^(won|lost|bought|rebought|cashed|made|dropped|left|sat|got)$/.test(
+    tokens[startIndex]?.text ?? '',
+  );
+  return (
+    (hasAuxiliary || startsWithVerb) &&
+    !COMMON_WORDS.has(subject.text) &&
+    !CAPITALIZED_WORDS.has(subject.text)
+  );
+}
+
+/** Removes phrases about other people, including the second in "he sat with 500 and lost it all". */
+function selectOwnPhrases(tokens: readonly Token[]): Phrase<StatementRule>[] {
+  const ownPhrases: Phrase<StatementRule>[] = [];
+  let otherPhrase: Phrase | null = null;
+  for (const phrase of findPhrases(tokens, RULES)) {
+    const sharesOtherSubject: boolean =
+      otherPhrase !== null &&
+      CONJUNCTION.test(joinTokens(tokens.slice(otherPhrase.endIndex, phrase.startIndex)));
+    const isOther: boolean =
+      sharesOtherSubject ||
+      hasOtherSubject(getContext(tokens, phrase)) ||
+      followsPersonName(tokens, phrase);
+    otherPhrase = isOther ? phrase : null;
+    if (!isOther) ownPhrases.push(phrase);
+  }
+  return ownPhrases;
+}
+
+function isRelevant({ kind, context }: Statement): boolean {
+  return !(
+    kind === 'ignored' ||
+    UNREALIZED_BEFORE.test(context.before) ||
+    OTHER_ACTIVITY_BEFORE.test(context.before) ||
+    OTHER_ACTIVITY_AFTER.test(context.after) ||
+    isAboutOtherSession(context)
+  );
+}
+
+function getField(statement: Statement): string {
+  if (isResult(statement)) return 'result';
+  return statement.kind === 'runningTotal' ? 'buyIn' : statement.kind;
+}
+
+/** Removes each statement whose field is restated after a correction cue. */
+function removeCorrected(statements: readonly Statement[]): Statement[] {
+  const latestByField = new Map<string, Statement>();
+  const correctedStatements = new Set<Statement>();
+  for (const statement of statements) {
+    const previous = latestByField.get(getField(statement));
+    if (previous && isCorrection(statement.context)) correctedStatements.add(previous);
+    latestByField.set(getField(statement), statement);
+  }
+  return statements.filter((statement) => !correctedStatements.has(statement));
+}
+
+/** Returns the statements in transcript order. tokens must come from classifyQuantities. */
+export function findStatements(tokens: readonly Token[]): Statement[] {
+  const statements = selectOwnPhrases(tokens).map((phrase) => createStatement(tokens, phrase));
+  return removeCorrected(statements.filter(isRelevant));
+}

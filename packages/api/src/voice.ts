@@ -1,0 +1,39 @@
+import { CURRENCIES } from '@poker-journal/journal/currency';
+import {
+  MAX_AMOUNT,
+  MAX_TRANSCRIPT_LENGTH,
+  MAX_VENUE_NAME_LENGTH,
+} from '@poker-journal/journal/limits';
+import { TAGS } from '@poker-journal/journal/tags/catalogue';
+import type { VoiceExtraction } from '@poker-journal/journal/voice/extraction';
+import Joi from 'joi';
+import type { Endpoint } from './endpoint.ts';
+
+const MAX_TENDENCY_LENGTH = 80;
+
+const amountSchema = Joi.number().min(0).max(MAX_AMOUNT).allow(null);
+const offsetSchema = Joi.number().integer().min(0).max(MAX_TRANSCRIPT_LENGTH).required();
+
+/** An omitted key is an unrecognized value. */
+export const voiceExtractionSchema = Joi.object<VoiceExtraction>({
+  venue: Joi.string().max(MAX_VENUE_NAME_LENGTH).allow(null).default(null),
+  sb: amountSchema.default(null),
+  bb: amountSchema.default(null),
+  buyIn: amountSchema.default(null),
+  profit: amountSchema.min(-MAX_AMOUNT).default(null),
+  currency: Joi.valid(...CURRENCIES, null).default(null),
+  tendencies: Joi.array().max(TAGS.length).items(Joi.string().max(MAX_TENDENCY_LENGTH)).default([]),
+  phrases: Joi.array()
+    .max(MAX_TRANSCRIPT_LENGTH)
+    .items(Joi.object({ start: offsetSchema, end: offsetSchema }))
+    .default([]),
+}).prefs({ presence: 'optional', convert: false });
+
+export const EXTRACT_VOICE_FIELDS: Endpoint<{ transcript: string }, VoiceExtraction> = {
+  method: 'POST',
+  path: '/v1/voice-extractions',
+  tokenKind: 'installation',
+  isIdempotent: true,
+  inputSchema: Joi.object({ transcript: Joi.string().max(MAX_TRANSCRIPT_LENGTH).required() }),
+  outputSchema: voiceExtractionSchema,
+};

@@ -2,6 +2,7 @@ import type { AppDependencies } from '@poker-journal/server/app';
 import { createAppleIdClient } from '@poker-journal/server/auth/appleIdClient';
 import type { DatabaseConnection } from '@poker-journal/server/database/connection';
 import { createAppStoreVerifier } from '@poker-journal/server/entitlements/appStoreVerifier';
+import { RuleBasedVoiceExtractor } from '@poker-journal/server/voice/ruleBasedVoiceExtractor';
 import { createFakeApple, type FakeApple } from './apple/fakeApple.ts';
 
 export interface DevDependencies extends AppDependencies {
@@ -21,6 +22,7 @@ export async function createDevDependencies(
     logLevel: 'warn',
     // Every local client shares one address.
     rateLimitMultiplier: 1_000,
+    voiceExtractor: new RuleBasedVoiceExtractor(),
     fakeApple,
     appleId: createAppleIdClient(fakeApple.appleId.clientOptions),
     appStore: createAppStoreVerifier(fakeApple.appStore.verifierOptions),

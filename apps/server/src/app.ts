@@ -11,6 +11,8 @@ import { sendError } from './http/errorHandler.ts';
 import { addHealthRoute } from './http/healthRoute.ts';
 import { HttpError } from './http/httpError.ts';
 import { createRouter } from './http/router.ts';
+import type { VoiceExtractor } from './voice/voiceExtractor.ts';
+import { addVoiceRoutes } from './voice/voiceRoutes.ts';
 
 const DEFAULT_MAX_BODY_BYTES = 128 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = 60_000;
@@ -23,6 +25,7 @@ export interface AppDependencies extends AccountAdapters {
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies?: string;
   rateLimitMultiplier: number;
+  voiceExtractor: VoiceExtractor;
 }
 
 /** Builds the app without listening. The caller closes the dependencies. */
@@ -56,5 +59,6 @@ export function createApp(dependencies: AppDependencies): FastifyInstance {
   addInstallationRoutes(router, tokens);
   addAccountRoutes(router, tokens, dependencies);
   addEntitlementRoutes(router, dependencies);
+  addVoiceRoutes(router, dependencies.voiceExtractor);
   return app;
 }

@@ -3,6 +3,7 @@ import { createApp } from './app.ts';
 import { ConfigError, parseConfig } from './config.ts';
 import { openDatabase } from './database/connection.ts';
 import { closeOnSignal } from './shutdown.ts';
+import { RuleBasedVoiceExtractor } from './voice/ruleBasedVoiceExtractor.ts';
 
 async function startServer(): Promise<void> {
   const config = parseConfig(process.env);
@@ -20,6 +21,7 @@ async function startServer(): Promise<void> {
     logLevel: config.LOG_LEVEL,
     trustedProxies: config.TRUSTED_PROXIES,
     rateLimitMultiplier: config.RATE_LIMIT_MULTIPLIER,
+    voiceExtractor: new RuleBasedVoiceExtractor(),
   });
   app.addHook('onClose', connection.close);
   closeOnSignal(app);

@@ -12,22 +12,20 @@ import type { Endpoint } from './endpoint.ts';
 const MAX_TENDENCY_LENGTH = 80;
 
 const amountSchema = Joi.number().min(0).max(MAX_AMOUNT).allow(null);
-const offsetSchema = Joi.number().integer().min(0).max(MAX_TRANSCRIPT_LENGTH).required();
+const offsetSchema = Joi.number().integer().min(0).max(MAX_TRANSCRIPT_LENGTH);
 
-/** An omitted key is an unrecognized value. */
 export const voiceExtractionSchema = Joi.object<VoiceExtraction>({
-  venue: Joi.string().max(MAX_VENUE_NAME_LENGTH).allow(null).default(null),
-  sb: amountSchema.default(null),
-  bb: amountSchema.default(null),
-  buyIn: amountSchema.default(null),
-  profit: amountSchema.min(-MAX_AMOUNT).default(null),
-  currency: Joi.valid(...CURRENCIES, null).default(null),
-  tendencies: Joi.array().max(TAGS.length).items(Joi.string().max(MAX_TENDENCY_LENGTH)).default([]),
+  venue: Joi.string().max(MAX_VENUE_NAME_LENGTH).allow(null),
+  sb: amountSchema,
+  bb: amountSchema,
+  buyIn: amountSchema,
+  profit: amountSchema.min(-MAX_AMOUNT),
+  currency: Joi.valid(...CURRENCIES, null),
+  tendencies: Joi.array().max(TAGS.length).items(Joi.string().max(MAX_TENDENCY_LENGTH).optional()),
   phrases: Joi.array()
     .max(MAX_TRANSCRIPT_LENGTH)
-    .items(Joi.object({ start: offsetSchema, end: offsetSchema }))
-    .default([]),
-}).prefs({ presence: 'optional', convert: false });
+    .items(Joi.object({ start: offsetSchema, end: offsetSchema }).optional()),
+}).prefs({ presence: 'required', convert: false });
 
 export const EXTRACT_VOICE_FIELDS: Endpoint<{ transcript: string }, VoiceExtraction> = {
   method: 'POST',

@@ -48,15 +48,14 @@ it('locates the phrases that the fields were read from', async () => {
 
 it('returns a valid response for arbitrary text', async () => {
   const textArbitrary = fc.oneof(fc.string({ unit: 'binary' }), fc.string(), pokerTextArbitrary);
-  await fc.assert(
-    fc.asyncProperty(textArbitrary, expectValidResponse),
-    { seed: 1, numRuns: 1000 },
-  );
+  await fc.assert(fc.asyncProperty(textArbitrary, expectValidResponse), { seed: 1, numRuns: 1000 });
 });
 
 it('returns a valid response for text at the transcript limit', async () => {
   await fc.assert(
-    fc.asyncProperty(pokerTextArbitrary, (text) => expectValidResponse(''.padEnd(MAX_TRANSCRIPT_LENGTH, `${text} `))),
+    fc.asyncProperty(pokerTextArbitrary, (text) =>
+      expectValidResponse(''.padEnd(MAX_TRANSCRIPT_LENGTH, `${text} `)),
+    ),
     { seed: 1, numRuns: 20 },
   );
 });

@@ -77,6 +77,9 @@ const INITIAL_SCHEMA = [
     id text primary key, kind text not null, parent_id text not null, created_at integer not null,
     status text not null, failure_reason text, payload_json text not null
   ) strict`,
+  `create table voice_drafts (
+    id text primary key, created_at integer not null, transcript text not null, extracted_json text
+  ) strict`,
   `create table hand_drafts (
     id text primary key, session_id text not null, created_at integer not null,
     draft_json text not null, currency text not null

@@ -148,6 +148,13 @@ interface LocalSchema {
     failure_reason: FailureReason | null;
     payload_json: string;
   };
+  /** extracted_json is null until the server has answered. */
+  voice_drafts: {
+    id: string;
+    created_at: number;
+    transcript: string;
+    extracted_json: string | null;
+  };
   hand_drafts: {
     id: string;
     session_id: string;

@@ -1,6 +1,6 @@
 import { CAPITALIZED_WORDS, COMMON_WORDS } from '../text/commonWords.ts';
 import { isCorrection } from '../text/corrections.ts';
-import { compilePhrases, compilePrefix, compileSuffix, skipWords } from '../text/patterns.ts';
+import { compilePrefix, compileSuffix, skipWords } from '../text/patterns.ts';
 import { findPhrases, getContext, type Phrase } from '../text/phrases.ts';
 import { hasOtherSubject, isAboutOtherSession } from '../text/relevance.ts';
 import { getValues, joinTokens, type Token } from '../text/tokens.ts';
@@ -11,7 +11,7 @@ import { isResult, type Statement, type StatementRule } from './statement.ts';
 const RULES: readonly StatementRule[] = [
   ...PURCHASE_RULES,
   ...RESULT_RULES,
-  { kind: 'otherAmount', patterns: compilePhrases('#') },
+  defineRule('otherAmount', { 'five hundred': '#' }),
 ];
 
 /** Adjacent words only: in "no rebuys cashed out 500", the cash-out did happen. */

@@ -1,7 +1,11 @@
+import { availableParallelism } from 'node:os';
+import { MAX_PROVIDER_NAME_LENGTH } from '@poker-journal/api/analysis';
 import Joi from 'joi';
 
 const LOG_LEVELS = ['error', 'warn', 'info', 'silent'] as const;
 const MIN_SECRET_LENGTH = 32;
+/** One core is left for the event loop. */
+export const DEFAULT_ANALYSIS_THREAD_COUNT = Math.min(Math.max(availableParallelism() - 1, 1), 8);
 
 export type LogLevel = (typeof LOG_LEVELS)[number];
 
@@ -14,6 +18,12 @@ export interface Config {
   LOG_LEVEL: LogLevel;
   TRUSTED_PROXIES?: string;
   RATE_LIMIT_MULTIPLIER: number;
+  ANALYSIS_THREAD_COUNT: number;
+  LLM_PROVIDER_NAME?: string;
+  LLM_BASE_URL?: string;
+  LLM_MODEL?: string;
+  LLM_API_KEY?: string;
+  LLM_DAILY_REQUEST_CAP: number;
   APPLE_BUNDLE_ID: string;
   APPLE_TEAM_ID: string;
   APPLE_KEY_ID: string;
@@ -33,6 +43,12 @@ const configSchema = Joi.object<Config>({
   LOG_LEVEL: Joi.valid(...LOG_LEVELS).default('info'),
   TRUSTED_PROXIES: Joi.string(),
   RATE_LIMIT_MULTIPLIER: Joi.number().positive().default(1),
+  ANALYSIS_THREAD_COUNT: Joi.number().integer().min(1).default(DEFAULT_ANALYSIS_THREAD_COUNT),
+  LLM_PROVIDER_NAME: Joi.string().max(MAX_PROVIDER_NAME_LENGTH),
+  LLM_BASE_URL: Joi.string().uri({ scheme: ['http', 'https'] }),
+  LLM_MODEL: Joi.string(),
+  LLM_API_KEY: Joi.string(),
+  LLM_DAILY_REQUEST_CAP: Joi.number().integer().min(1).default(1_000),
   APPLE_BUNDLE_ID: Joi.string().default('com.pokerjournal.app'),
   APPLE_TEAM_ID: Joi.string().required(),
   APPLE_KEY_ID: Joi.string().required(),
@@ -42,7 +58,9 @@ const configSchema = Joi.object<Config>({
     .uri({ scheme: ['smtp', 'smtps'] })
     .required(),
   MAIL_SENDER: Joi.string().required(),
-});
+})
+  .and('LLM_PROVIDER_NAME', 'LLM_BASE_URL', 'LLM_MODEL')
+  .label('environment');
 
 export class ConfigError extends Error {
   override name = 'ConfigError';

@@ -6,7 +6,7 @@ import { hasOtherSubject, isAboutOtherSession } from '../text/relevance.ts';
 import { getValues, joinTokens, type Token } from '../text/tokens.ts';
 import { PURCHASE_RULES } from './purchaseRules.ts';
 import { RESULT_RULES } from './resultRules.ts';
-import { isResult, type Statement, type StatementRule } from './statement.ts';
+import { defineRule, isResult, type Statement, type StatementRule } from './statement.ts';
 
 const RULES: readonly StatementRule[] = [
   ...PURCHASE_RULES,

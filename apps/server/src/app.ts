@@ -11,6 +11,7 @@ import { sendError } from './http/errorHandler.ts';
 import { addHealthRoute } from './http/healthRoute.ts';
 import { HttpError } from './http/httpError.ts';
 import { createRouter } from './http/router.ts';
+import { addSyncRoutes } from './sync/syncRoutes.ts';
 import type { VoiceExtractor } from './voice/voiceExtractor.ts';
 import { addVoiceRoutes } from './voice/voiceRoutes.ts';
 
@@ -60,5 +61,6 @@ export function createApp(dependencies: AppDependencies): FastifyInstance {
   addAccountRoutes(router, tokens, dependencies);
   addEntitlementRoutes(router, dependencies);
   addVoiceRoutes(router, dependencies.voiceExtractor);
+  addSyncRoutes(router, database, dependencies.getNow);
   return app;
 }

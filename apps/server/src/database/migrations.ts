@@ -48,6 +48,29 @@ const INITIAL_SCHEMA = [
     pro_expires_at bigint,
     primary key (user_id, code)
   )`,
+
+  `create table sync_vaults (
+    user_id uuid primary key references users on delete cascade,
+    generation uuid not null,
+    key_record jsonb not null,
+    last_timestamp bigint not null,
+    stored_bytes bigint not null
+  )`,
+  `create table sync_batches (
+    user_id uuid not null references sync_vaults on delete cascade,
+    timestamp bigint not null,
+    previous_timestamp bigint not null,
+    batch_id uuid not null,
+    byte_offset bigint not null,
+    blob bytea not null,
+    primary key (user_id, timestamp),
+    unique (user_id, batch_id)
+  )`,
+  `create table sync_deleted_generations (
+    user_id uuid not null references users on delete cascade,
+    generation uuid not null,
+    primary key (user_id, generation)
+  )`,
 ];
 
 /** SQL statements by migration name, applied in name order. A released entry is never edited. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   CREATE_NONCE,
+  RENEW_SIGN_IN,
   SIGN_IN_WITH_APPLE,
   type AppleCredential,
 } from '@poker-journal/api/accounts';
@@ -45,6 +46,11 @@ export async function signInTestUser(server: TestServer, claims?: JWTPayload): P
       anonymousClient.sendRequest(endpoint, input, { bearerToken: accessToken, ...options }),
   };
   return { userId: account.userId, accessToken, client };
+}
+
+export async function fetchEntitlements(userClient: ApiClient): Promise<Entitlements> {
+  const { account } = await userClient.sendRequest(RENEW_SIGN_IN, {});
+  return account.entitlements;
 }
 
 export async function submitTransaction(

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { emptySchema, type Empty, type Endpoint } from './endpoint.ts';
+import type { Endpoint } from './endpoint.ts';
 import { SUBSCRIPTION_PERIODS, type SubscriptionPeriod } from './subscriptionProducts.ts';
 
 /** In `grace_period` a renewal payment has failed and Apple is retrying it. */
@@ -45,15 +45,6 @@ export const entitlementsSchema = Joi.object<Entitlements>({
   clubs: Joi.array().items(Joi.object({ name: Joi.string(), joinedAt: Joi.number() })),
   promoCodes: Joi.array().items(Joi.string()),
 }).prefs({ presence: 'required' });
-
-export const GET_ENTITLEMENTS: Endpoint<Empty, Entitlements> = {
-  method: 'GET',
-  path: '/v1/entitlements',
-  tokenKind: 'user',
-  isIdempotent: true,
-  inputSchema: emptySchema,
-  outputSchema: entitlementsSchema,
-};
 
 /** Takes a StoreKit 2 JWS. Error codes: `invalid_transaction`, `subscription_in_use`. */
 export const SUBMIT_TRANSACTION: Endpoint<{ signedTransaction: string }, Entitlements> = {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DELETE_ACCOUNT, RENEW_SIGN_IN } from '@poker-journal/api/accounts';
-import { GET_ENTITLEMENTS, SUBMIT_TRANSACTION } from '@poker-journal/api/entitlements';
+import { SUBMIT_TRANSACTION } from '@poker-journal/api/entitlements';
 import { REDEEM_PROMO_CODE } from '@poker-journal/api/promoCodes';
 import { DAY_MS } from '@poker-journal/journal/time/duration';
 import { createTokenService } from '@poker-journal/server/auth/tokens';
@@ -9,15 +9,9 @@ import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vites
 import { getHttpFailure } from '../../support/apiFailures.ts';
 import { replaceJwsPayload } from '../../support/jwsTampering.ts';
 import { startTestServer, type TestServer } from '../../support/testServer.ts';
-import { signInProUser, signInTestUser } from '../../support/testUsers.ts';
+import { fetchEntitlements, signInProUser, signInTestUser } from '../../support/testUsers.ts';
 
-const USER_ENDPOINTS = [
-  RENEW_SIGN_IN,
-  DELETE_ACCOUNT,
-  GET_ENTITLEMENTS,
-  SUBMIT_TRANSACTION,
-  REDEEM_PROMO_CODE,
-];
+const USER_ENDPOINTS = [RENEW_SIGN_IN, DELETE_ACCOUNT, SUBMIT_TRANSACTION, REDEEM_PROMO_CODE];
 
 let server: TestServer;
 let now = Date.now();
@@ -107,17 +101,17 @@ describe('user isolation', () => {
   it("does not return another user's entitlements", async () => {
     await signInProUser(server);
     const { client } = await signInTestUser(server);
-    expect((await client.sendRequest(GET_ENTITLEMENTS, {})).pro).toBeNull();
+    expect((await fetchEntitlements(client)).pro).toBeNull();
   });
 
   it("deletes only the caller's account", async () => {
     const otherUser = await signInProUser(server);
     const { client } = await signInProUser(server);
     await client.sendRequest(DELETE_ACCOUNT, {});
-    expect((await otherUser.client.sendRequest(GET_ENTITLEMENTS, {})).pro).not.toBeNull();
+    expect((await fetchEntitlements(otherUser.client)).pro).not.toBeNull();
   });
 
-  it.each([RENEW_SIGN_IN, DELETE_ACCOUNT, GET_ENTITLEMENTS])(
+  it.each([RENEW_SIGN_IN, DELETE_ACCOUNT])(
     'refuses a user ID parameter on $method $path',
     async (endpoint) => {
       const { userId } = await signInTestUser(server);

@@ -1,5 +1,4 @@
 import { DELETE_ACCOUNT } from '@poker-journal/api/accounts';
-import { GET_ENTITLEMENTS } from '@poker-journal/api/entitlements';
 import { DAY_MS } from '@poker-journal/journal/time/duration';
 import * as fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
@@ -7,6 +6,7 @@ import { getHttpFailure } from '../../support/apiFailures.ts';
 import { startTestServer, type TestServer } from '../../support/testServer.ts';
 import {
   buildPurchase,
+  fetchEntitlements,
   refundPurchase,
   sendNotification,
   signInTestUser,
@@ -45,7 +45,7 @@ function buildRenewal(dayIndex) {
 
 async function getProOnDay(dayIndex, subscriber = user) {
   now = getTimeOnDay(dayIndex);
-  return (await subscriber.client.sendRequest(GET_ENTITLEMENTS, {})).pro;
+  return (await fetchEntitlements(subscriber.client)).pro;
 }
 
 describe('a submitted purchase', () => {

@@ -1,4 +1,4 @@
-import { GET_ENTITLEMENTS, SUBMIT_TRANSACTION } from '@poker-journal/api/entitlements';
+import { SUBMIT_TRANSACTION } from '@poker-journal/api/entitlements';
 import {
   parseCertificate,
   verifyAppStoreJws,
@@ -10,7 +10,12 @@ import { generateCertificateChain } from '../../../dev/server/apple/certificateC
 import { getHttpFailure } from '../../support/apiFailures.ts';
 import { replaceJwsPayload } from '../../support/jwsTampering.ts';
 import { startTestServer, type TestServer } from '../../support/testServer.ts';
-import { buildPurchase, signInTestUser, submitTransaction } from '../../support/testUsers.ts';
+import {
+  buildPurchase,
+  fetchEntitlements,
+  signInTestUser,
+  submitTransaction,
+} from '../../support/testUsers.ts';
 
 let server: TestServer;
 let appStore;
@@ -70,7 +75,7 @@ describe('a transaction', () => {
     const signedTransaction = await signTransaction();
     const request = user.client.sendRequest(SUBMIT_TRANSACTION, { signedTransaction });
     expect(await getHttpFailure(request)).toBe('400 invalid_transaction');
-    expect((await user.client.sendRequest(GET_ENTITLEMENTS, {})).pro).toBeNull();
+    expect((await fetchEntitlements(user.client)).pro).toBeNull();
   });
 });
 
@@ -111,7 +116,7 @@ describe('a notification', () => {
 
   it('grants Pro to the buyer without a request from the app', async () => {
     await postNotification(await signNotification({}));
-    expect((await user.client.sendRequest(GET_ENTITLEMENTS, {})).pro).not.toBeNull();
+    expect((await fetchEntitlements(user.client)).pro).not.toBeNull();
   });
 
   it('is acknowledged if it holds no transaction', async () => {
@@ -136,6 +141,6 @@ describe('a notification', () => {
     ],
   ])('is refused and grants nothing if %s', async (_description, createSignedPayload) => {
     expect((await postNotification(await createSignedPayload())).statusCode).toBe(400);
-    expect((await user.client.sendRequest(GET_ENTITLEMENTS, {})).pro).toBeNull();
+    expect((await fetchEntitlements(user.client)).pro).toBeNull();
   });
 });

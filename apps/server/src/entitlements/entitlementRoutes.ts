@@ -1,5 +1,5 @@
 import { emptySchema, type Empty, type Endpoint } from '@poker-journal/api/endpoint';
-import { GET_ENTITLEMENTS, SUBMIT_TRANSACTION } from '@poker-journal/api/entitlements';
+import { SUBMIT_TRANSACTION } from '@poker-journal/api/entitlements';
 import { REDEEM_PROMO_CODE } from '@poker-journal/api/promoCodes';
 import type { FastifyBaseLogger } from 'fastify';
 import Joi from 'joi';
@@ -43,10 +43,6 @@ export function addEntitlementRoutes(
     }
     return ownerId;
   }
-
-  router.addRoute(GET_ENTITLEMENTS, {
-    handleRequest: ({ subject }) => getEntitlements(database, subject, getNow()),
-  });
 
   router.addRoute(SUBMIT_TRANSACTION, {
     async handleRequest({ input, subject, log }) {

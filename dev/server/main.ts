@@ -1,6 +1,8 @@
 import { createApp } from '@poker-journal/server/app';
 import { closeOnSignal } from '@poker-journal/server/shutdown';
+import { insertSamplePromoCodes, startConsoleMailer } from './accountSetup.ts';
 import { allowLocalOrigins } from './allowLocalOrigins.ts';
+import { addFakeAppleRoutes } from './apple/fakeAppleRoutes.ts';
 import { openOrCreateDatabase } from './databases.ts';
 import { createDevDependencies } from './dependencies.ts';
 
@@ -12,9 +14,14 @@ const connection = await openOrCreateDatabase().catch((error: NodeJS.ErrnoExcept
   process.exit(1);
 });
 
+await insertSamplePromoCodes(connection.database);
+
+const mailer = await startConsoleMailer();
 const dependencies = await createDevDependencies(connection);
-const app = createApp(dependencies);
+const app = createApp({ ...dependencies, mailer });
 allowLocalOrigins(app);
+addFakeAppleRoutes(app, dependencies.fakeApple);
+app.addHook('onClose', mailer.close);
 app.addHook('onClose', connection.close);
 closeOnSignal(app);
 

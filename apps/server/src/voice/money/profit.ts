@@ -21,6 +21,10 @@ function getFinalStatements(statements: readonly Statement[]): Statement[] {
   return statements.slice(continuationIndex + 1);
 }
 
+function isInMainClause({ context }: Statement): boolean {
+  return !/\b(that|which|who|when|where|because)( \S+)?$/.test(context.before);
+}
+
 /** Returns the statement of the whole session's result, if exactly one can be identified. */
 function findStatedResult(statements: readonly Statement[]): Statement | undefined {
   const sessionResult = statements
@@ -37,7 +41,7 @@ function findStatedResult(statements: readonly Statement[]): Statement | undefin
   const openingStatements = getFinalStatements(
     statements.slice(0, Math.max(0, statements.findIndex(isPurchase))),
   );
-  const results = [...openingStatements, ...closingStatements]
+  const results = [...openingStatements.filter(isInMainClause), ...closingStatements]
     .filter(isResult)
     .filter((result) => getResultScope(result) === 'unspecified');
 

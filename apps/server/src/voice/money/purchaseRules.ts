@@ -50,7 +50,7 @@ export const PURCHASE_RULES: readonly StatementRule[] = [
   defineRule('ignored', {
     'the max buy-in is 500': `(?<!for the )(max|maximum|min|minimum|average|usual) buy( in)?( (there|here))? (is|was) #`,
     'all in for 300': '(all|called|calls|limped|limps|comes|it|him|her) in (for|with) #',
-    'he came in for 20': 'came in for #',
+    'I came in for 20 with kings': 'came in for #(?= (with|from|under|on|pre))',
   }),
   defineRule('totalBuyIn', {
     'total buy-in was 900': `(total|combined|overall) (of )?(buy ins?|investment|invested|outlay|in( for)?)${COPULA} #`,
@@ -92,7 +92,7 @@ export const PURCHASE_RULES: readonly StatementRule[] = [
     'several rebuys': `${VAGUE_COUNT} (rebuys|reloads|bullets|top ups|add ons|buy ins)`,
     'kept reloading': 'kept (on )?(rebuying|reloading|topping (up|off)|adding on)',
     'topped up to 500': `(${REBUY_VERB}|${TOP_UP_VERB})( back)? to #`,
-    'rebought for less': `${REBUY_VERB}( for)? (more|less|short|some)`,
+    'rebought for less': `${REBUY_VERB}( for)? (more|less|short|some|half|double|the (max|min)(imum)?(?! (of |, )?#))`,
     "rebought, don't remember how much": `${REBUY_VERB}(?=( \\S+){0,4} (remember|forget|forgot|sure|idea|know) (for )?how)`,
     'topped up twice': '(topped (up|off)|added on)( COUNT)?',
   }),

@@ -3,7 +3,7 @@ import { COPULA, GROW_STACK, LOCATION, SESSION_END } from './ruleFragments.ts';
 import { defineRule, type StatementRule } from './statement.ts';
 
 const WIN_SUFFIX = joinAlternatives(
-  '(in |of |net |pure )?profit|win|winner|gain|in winnings',
+  '(in |of |net |pure )?profit|win|winner|gain|score|in winnings',
   'up(?! (to|from))|ahead|richer|better off|to the good|in the (black|green|plus)',
   'more than i (came|started|sat|bought|brought)',
 );
@@ -18,9 +18,15 @@ const CASH_OUT_AMOUNT = `( (my|a|all|last|remaining|final|stack|total|of)){0,4} 
 
 const LEAVE = joinAlternatives(
   'left|leave|leaving|quit|bounced|dipped|bailed|escaped|stopped|called it( a (night|day)| quits)?',
-  '(walked|walk|walking|came|got|went|headed|go|drove)( (out|away|off|home|up))|walked',
+  '(walked|walk|walking|came|got|went|headed|go|drove)( (out|away|off|home|up))|walked(?! in)',
   '(ended|end|ending|finished|finish|finishing|wound|wrapped|closed)( (up|off|out))?( (the|my) (night|day|session|evening))?',
   '(stood|picked|packed|racked|colou?red) up',
+);
+const THEN_LEFT =
+  '( ,)? (and|before|then|when|so)( then| i)? (cashed out|left|quit|racked up|called it|went home)(?! (for|with|#|up|down|at))';
+const TABLE_VERB = joinAlternatives(
+  'started|entered|joined|arrived|loaded|reloaded|returned|continued|played|stayed|moved|kicked',
+  'opened|called|raised|limped|shoved|jammed|pushed|bluffed|doubled|folded|covered',
 );
 const END_TIME =
   '( (at|after))? (NUMBER( (am|pm|oclock|hours?( later)?|in the morning))?|midnight|the (end|door))';
@@ -59,6 +65,8 @@ export const RESULT_RULES: readonly StatementRule[] = [
     'final stack was 900': `(cash out|(final|ending|end|closing) (stack|count|chip count))${COPULA}${CASH_OUT_AMOUNT}`,
     'walked away with 900': `${LEAVE}${LOCATION}(${END_TIME})? with${CASH_OUT_AMOUNT}`,
     'finished on 900': `(ended|finished)( up)?( the (night|day|session))? (on|at)${CASH_OUT_AMOUNT}`,
+    'and skated with 900': `(?<=\\band (then |i )?)(?!${TABLE_VERB})\\w+ed( (out|off|away|home))? with #(?= [,.]|$)`,
+    'left for 900': `(left|quit|got up)${LOCATION} for${CASH_OUT_AMOUNT}`,
     'out for 900': `out( the door)? (for|with)${CASH_OUT_AMOUNT}`,
     'in 500, out 900': `(?<=\\bin (for )?# (, |and |\\. )?)out( at)?${CASH_OUT_AMOUNT}`,
     'took 900 off the table':
@@ -67,8 +75,9 @@ export const RESULT_RULES: readonly StatementRule[] = [
     'spun 500 into 2,000': `(?<=((${GROW_STACK})( (my|a))? (#|it|that)|[,.] #) )into #`,
     '900 is what I left with':
       '#( ,)? ((which|and that|thats) )?((is|was) what |what |(?<=which ))i (cashed( out)?|left with|walked( away| out)? with)',
-    'ran it up to 900 and left':
-      '(?<=\\b(up|back|down|it|that) to )# (, )?(and|before|then|when) (then |i )?(cashed out|left|quit|racked up|called it)(?! (for|with|#|up|down|at))',
+    'ran it up to 900 and left': `(?<=\\b(up|back|down|it|that) to )#${THEN_LEFT}`,
+    'I had 95 left and went home': `(?<=\\b(i|and) (had|have) )#( left| in front of me| now)?${THEN_LEFT}`,
+    'took my last 95 and left': `(took|picked up|grabbed) (my|the)( last| remaining)? #${THEN_LEFT}`,
     'put in 500 and took out 900': '(?<=\\bin # (, |and )?)(took|got|pulled) (out|back) #',
     'when the table broke I had 900': `${SESSION_END}( ,)? (i had|my stack was|i was (at|on|sitting on)|there was) #`,
     'handed the cage 900': '(handed|gave) the (cage|cashier) #',
@@ -130,6 +139,7 @@ export const RESULT_RULES: readonly StatementRule[] = [
     'got crushed for 200':
       'got (crushed|smoked|wrecked|destroyed|killed|hammered|smashed|rinsed|clipped|beat up) for #',
     'lost again, 200': `(lost|loss|loser)${DETACHED_AMOUNT}`,
+    'gave the regs 200': `gave (them|the (VENUE )?(regs|table|game|locals)|(the )?VENUE) #(?! back)|gave #(?= to (the|VENUE))(?! to the dealer)`,
     'lit 200 on fire': '(lit|set) # on fire',
     '200 down the drain':
       '# (down the (drain|toilet)|gone|lost(?! (#|it|all|the|a|my|both|everything|that))|short(?! (stack|buy)))',
@@ -142,6 +152,7 @@ export const RESULT_RULES: readonly StatementRule[] = [
     'won 300': `${WIN}( (a total of|myself))? #(?! (loss|loser))`,
     'profit was 300': `(profit|net|result|win|winnings|gain|surplus)${COPULA} #`,
     'beat the game for 300': `(beat|crushed|took|hit|smashed)( (it|them))?${LOCATION} for #`,
+    'the game paid me 300': '(game|table|VENUE|STAKES) (paid|gave|made|earned) me #',
     'took 300 off the regs':
       'took # (off|from|out of) (them|the (game|regs|tourists|locals|STAKES)|(the )?VENUE)',
     '300 to the good': `# ${WIN_SUFFIX}(?<!up(?= #))`,

@@ -10,6 +10,7 @@ const SESSION_NOUN =
   /\b(profit|profited|net|netted|result|loss|booked|winner|loser|damage|broke|wash)\b/;
 
 const SESSION_BEFORE = compileSuffix(
+  '(cashed out|left with|out for)( for)? #( ,)? (and|so) i was',
   `(finish|finished|finishing|end|ended|ending|wound|left|quit|walked|(came|come) (out|away|home)|went home|cashed out|racked up|closed|booked|called it)${skipWords(3)}`,
   `(overall|total|all told|all in all|altogether|net|${SESSION_END}|final|finally|bottom line|so thats|which is|puts me|leaves me)( ,)?${skipWords(3)}`,
 );

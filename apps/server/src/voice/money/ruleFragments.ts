@@ -6,7 +6,7 @@ export const COPULA =
 
 /** Pattern source for an optional location between a verb and its amount: "sat at the 2/5 with". */
 export const LOCATION =
-  '( (at|in|into|to|of|from|on|the|a|that|there|VENUE|STAKES|game|table|casino|room|tonight|today)){0,7}';
+  '( (at|in|into|to|of|from|on|the|a|that|there|VENUE|STAKES|game|table|casino|room|tonight|today|now|here|early|again)){0,7}';
 
 /** Pattern source for the verb in "spun 500 into 2,000". */
 export const GROW_STACK = 'spun|turned|ran|parlayed|built';

@@ -8,6 +8,8 @@ function combineGroups(tokens: readonly Token[]): number | null {
   const [first = 0, second = 0] = getValues(tokens);
   const text = joinTokens(tokens);
   if (!Number.isInteger(first)) return null;
+  // A recognizer may write "one thousand" as "one 1000".
+  if (text === '# #' && first === 1 && (second === 100 || second === 1000)) return second;
   // "One twenty K".
   if (text === '# #' && first < 10 && /^\d\d000$/.test(String(second)))
     return first * 100_000 + second;

@@ -45,7 +45,7 @@ export const COMMON_WORDS: ReadonlySet<string> = new Set([
     played playing called named cashed ended finished started walked stayed racked booked logging
     session sessions sesh game games table tables seat blind blinds stake stakes profit result
     venue location hand hands pot pots stack chips bullet bullets ins money dollars bucks straddle
-    max min tilt tilted tired focused bored calm patient confident drunk usual local nearby live
+    max min tilt tilted tired focused bored calm patient confident drunk usual regular weekly monthly friendly casual local nearby live
     terrible awful horrible brutal rough tough decent solid nice amazing awesome fun quick soft
     loose tight crazy sick ugly weird boring lovely disaster initial final second third
   `),

@@ -57,6 +57,7 @@ const REPAIR_RULES = [
   { replacement: '1 / 2', patterns: compilePhrases('½') },
   { replacement: '1 / 3', patterns: compilePhrases('⅓') },
   { replacement: '2 / 5', patterns: compilePhrases('⅖') },
+  { replacement: 'it', patterns: compilePhrases('(?<=(?<!(not|never|nt) )lost )at(?= all)') },
   { replacement: 'profit', patterns: compilePhrases('prophet') },
   { replacement: 'stakes', patterns: compilePhrases('steaks') },
   { replacement: 'blinds', patterns: compilePhrases('(blends|lines|blinders)(?= (were|are))') },
@@ -76,7 +77,7 @@ const REPAIR_RULES = [
     replacement: 'won',
     patterns: compilePhrases(
       `(?<=\\b(i|we) )(one|1)(?= (about )?${AMOUNT_START})`,
-      `one(?= (\\$ )?\\d{2,9}\\b(?! (dollar )?(rebuy|add|top|bullet|buy|reload)\\b))`,
+      `(?<!\\b(for|with|of|the) )one(?= (\\$ )?\\d{2,9}\\b(?! (dollar )?(rebuy|add|top|bullet|buy|reload)\\b))`,
     ),
   },
   {
@@ -95,7 +96,13 @@ const REPAIR_RULES = [
     ),
   },
   { replacement: 'five', patterns: compilePhrases('(?<=\\bplay(ed|ing) two )fives') },
-  { replacement: 'three', patterns: compilePhrases('(tree|free)(?= (hundred|thousand))') },
+  {
+    replacement: 'three',
+    patterns: compilePhrases(
+      '(tree|free)(?= (hundred|thousand))',
+      `(?<=\\b${STAKES_CUE} (one|1) )(tree|free)`,
+    ),
+  },
   {
     replacement: 'four',
     patterns: compilePhrases(

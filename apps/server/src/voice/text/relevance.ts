@@ -41,7 +41,7 @@ const OTHER_TIME = joinAlternatives(
 const PERIOD =
   '((for|on) the|this) (week|month|year|trip)|over the (last|past) (\\S+ )?(sessions|days|weeks?|months?)|lifetime|year to date|all time';
 const OTHER_TIME_BEFORE = compileSuffix(
-  `(${OTHER_TIME}|${PERIOD})( ,)?(?!.* (tonight|today|this time))${skipWords(6)}`,
+  `(?<!\\b(as|like|unlike|than|after|since|from) )(${OTHER_TIME}|${PERIOD})( ,)?(?!.* (tonight|today|this time))${skipWords(6)}`,
 );
 const OTHER_TIME_AFTER = compilePrefix(
   `(there |here |so far |overall |from )?(${OTHER_TIME}|${PERIOD})(?! (i|ill|im)\\b)`,

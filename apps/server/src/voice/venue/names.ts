@@ -77,7 +77,12 @@ function canContinueName(tokens: readonly Token[], index: number): boolean {
     if (followsCapital) return isProperNoun(tokens, index + 1);
     const joinsWords =
       isUncommonWord(nextText) && !INFLECTED_WORD.test(nextText) && !LEADING_WORDS.has(nextText);
-    return joinsWords && (text !== 'and' || getText(tokens, index - 2) === 'the');
+    return (
+      joinsWords &&
+      (text !== 'and' ||
+        (isSecondWord &&
+          /^([,.#]|STAKES|tonight|today|playing|bought|in)$/.test(getText(tokens, index + 2))))
+    );
   }
   if (PRIVATE_VENUE_NOUNS.has(text) && /(s|^home)$/.test(previousText)) return true;
   if (FINAL_WORDS.has(text) && !followsCapital && !/^(of|was|is|good|bad|it|up)$/.test(nextText))

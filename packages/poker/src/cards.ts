@@ -1,5 +1,6 @@
 /** In ascending order, so a rank's index is its strength. */
 export const RANKS = ['2', '3', '4', '5', '6', '7', '8', '9', 'T', 'J', 'Q', 'K', 'A'] as const;
+export const DESCENDING_RANKS = [...RANKS].reverse();
 export const SUITS = ['c', 'd', 'h', 's'] as const;
 
 export type Rank = (typeof RANKS)[number];

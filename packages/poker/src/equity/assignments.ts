@@ -10,8 +10,15 @@ export interface Candidate {
   weight: number;
 }
 
-/** One candidate for each opponent, with no card in common. */
-export type Assignment = Candidate[];
+/** One hand for each opponent, with no card in common. */
+export interface Assignment {
+  hands: CardSet[];
+  /** The union of the masks of hands. */
+  lowMask: number;
+  highMask: number;
+  /** How much a deal with these hands counts, relative to other deals. */
+  weight: number;
+}
 
 /** Bounds the time of one listAssignments call to tens of milliseconds on Hermes. */
 const MAX_SEARCH_STEP_COUNT = 300_000;
@@ -33,28 +40,33 @@ export function listAssignments(
   maxCount: number,
 ): Assignment[] | null {
   const assignments: Assignment[] = [];
-  const partialAssignment: Assignment = [];
+  const hands: CardSet[] = [];
   let stepCount = 0;
 
   /** Returns false once a limit is exceeded. */
-  function extendAssignment(usedLowMask: number, usedHighMask: number): boolean {
-    const candidates = candidateLists[partialAssignment.length];
+  function extendAssignment(lowMask: number, highMask: number, weight: number): boolean {
+    const candidates = candidateLists[hands.length];
     if (candidates === undefined) {
-      assignments.push(partialAssignment.slice());
+      assignments.push({ hands: hands.slice(), lowMask, highMask, weight });
       return assignments.length <= maxCount;
     }
     stepCount += candidates.length;
     if (stepCount > MAX_SEARCH_STEP_COUNT) return false;
 
     for (const candidate of candidates) {
-      const { lowMask, highMask } = candidate.combo.cardSet;
-      if (lowMask & usedLowMask || highMask & usedHighMask) continue;
-      partialAssignment.push(candidate);
-      if (!extendAssignment(usedLowMask | lowMask, usedHighMask | highMask)) return false;
-      partialAssignment.pop();
+      const hand = candidate.combo.cardSet;
+      if (hand.lowMask & lowMask || hand.highMask & highMask) continue;
+      hands.push(hand);
+      const isWithinLimits = extendAssignment(
+        lowMask | hand.lowMask,
+        highMask | hand.highMask,
+        weight * candidate.weight,
+      );
+      if (!isWithinLimits) return false;
+      hands.pop();
     }
     return true;
   }
 
-  return extendAssignment(0, 0) ? assignments : null;
+  return extendAssignment(0, 0, 1) ? assignments : null;
 }

@@ -3,37 +3,27 @@
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- Card and combo indexes are in bounds by construction. */
 
 import type { Candidate } from './assignments.ts';
+import { createDistribution, type Distribution } from './distribution.ts';
 import { getEquityTables, type ComboCards } from './tables.ts';
 
 /** The distribution from which one opponent's combo is drawn. */
 export interface Proposal {
-  entries: ProposalEntry[];
+  distribution: Distribution<ProposalEntry>;
   /** By CardIndex: the probability that the combo holds that card. */
   cardProbabilities: Float64Array;
   /** At firstCardIndex * 52 + secondCardIndex, in either order. */
   comboProbabilities: Float64Array;
-  /** Element i is the index of the first entry whose cumulativeProbability exceeds i / length. */
-  guideTable: number[];
 }
 
 export interface ProposalEntry {
   combo: ComboCards;
   probability: number;
-  cumulativeProbability: number;
   /** The combo's share of its range, divided by probability. */
   importanceWeight: number;
 }
 
 /** Keeps every probability positive in spite of rounding. */
 const MIN_COMPATIBILITY = 1e-9;
-
-function createGuideTable(entries: ProposalEntry[]): number[] {
-  let entryIndex = 0;
-  return entries.map((_, index) => {
-    while (entries[entryIndex]!.cumulativeProbability <= index / entries.length) entryIndex++;
-    return entryIndex;
-  });
-}
 
 function createProposal(candidates: Candidate[], compatibilities: Float64Array): Proposal {
   let totalWeight = 0;
@@ -45,24 +35,18 @@ function createProposal(candidates: Candidate[], compatibilities: Float64Array):
 
   const cardProbabilities = new Float64Array(52);
   const comboProbabilities = new Float64Array(52 * 52);
-  let cumulativeWeight = 0;
   const entries = candidates.map(({ combo, weight }) => {
     const { highCardIndex, lowCardIndex } = combo;
     const scaledWeight = weight * compatibilities[combo.index]!;
     const probability = scaledWeight / totalScaledWeight;
-    cumulativeWeight += scaledWeight;
     cardProbabilities[highCardIndex]! += probability;
     cardProbabilities[lowCardIndex]! += probability;
     comboProbabilities[highCardIndex * 52 + lowCardIndex] = probability;
     comboProbabilities[lowCardIndex * 52 + highCardIndex] = probability;
-    return {
-      combo,
-      probability,
-      cumulativeProbability: cumulativeWeight / totalScaledWeight,
-      importanceWeight: weight / totalWeight / probability,
-    };
+    return { combo, probability, importanceWeight: weight / totalWeight / probability };
   });
-  return { entries, cardProbabilities, comboProbabilities, guideTable: createGuideTable(entries) };
+  const distribution = createDistribution(entries, (entry) => entry.probability);
+  return { distribution, cardProbabilities, comboProbabilities };
 }
 
 /**

@@ -6,8 +6,7 @@ import { mergeCardSets, type CardSet } from '../evaluator/cardSet.ts';
 import { evaluateMasks } from '../evaluator/strength.ts';
 import { createRandomGenerator } from '../random.ts';
 import { listCandidates } from './assignments.ts';
-import { selectDealingOrder } from './dealingOrder.ts';
-import { dealRanges } from './rangeDealing.ts';
+import { createRangeDealer } from './rangeDealer.ts';
 import type { Scenario } from './scenario.ts';
 import { getEquityTables } from './tables.ts';
 import { createTally, type Tally } from './tally.ts';
@@ -31,8 +30,7 @@ export function sampleDeals(scenario: Scenario, dealCount: number, seed: number)
     getEquityTables();
   const getRandom = createRandomGenerator(seed);
   const candidateLists = listCandidates(ranges, mergeCardSets(hero, board));
-  const proposals = selectDealingOrder(candidateLists, getRandom);
-  if (proposals === null) return null;
+  const dealRanges = createRangeDealer(candidateLists, getRandom);
 
   const rangeCount = ranges.length;
   const opponentCount = rangeCount + randomOpponentCount;
@@ -48,12 +46,12 @@ export function sampleDeals(scenario: Scenario, dealCount: number, seed: number)
 
   for (let dealIndex = 0; dealIndex < dealCount; dealIndex++) {
     if (rangeCount > 0) {
-      const rangeDeal = dealRanges(proposals, getRandom);
-      if (rangeDeal === null) return null;
-      holeLowMask = hero.lowMask | rangeDeal.lowMask;
-      holeHighMask = hero.highMask | rangeDeal.highMask;
-      rangeHands = rangeDeal.hands;
-      weight = rangeDeal.weight;
+      const assignment = dealRanges();
+      if (assignment === null) return null;
+      holeLowMask = hero.lowMask | assignment.lowMask;
+      holeHighMask = hero.highMask | assignment.highMask;
+      rangeHands = assignment.hands;
+      weight = assignment.weight;
     }
 
     // Complete the board, two cards per draw while possible.

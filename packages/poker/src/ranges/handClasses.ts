@@ -1,4 +1,4 @@
-import { RANKS, type Rank } from '../cards.ts';
+import { DESCENDING_RANKS, RANKS, type Rank } from '../cards.ts';
 
 /** One of the 169 starting hands that differ by more than suits: 'QQ', 'AKs' or 'T9o'. */
 export type HandClass = `${Rank}${Rank}${'' | 's' | 'o'}`;
@@ -11,8 +11,6 @@ export function getHandClass(firstRank: Rank, secondRank: Rank, isSuited: boolea
     ? `${firstRank}${secondRank}${suffix}`
     : `${secondRank}${firstRank}${suffix}`;
 }
-
-const DESCENDING_RANKS = [...RANKS].reverse();
 
 /** The standard 13x13 layout: aces first, pairs on the diagonal and suited hands above it. */
 export const HAND_CLASS_GRID: readonly (readonly HandClass[])[] = DESCENDING_RANKS.map(

@@ -1,4 +1,4 @@
-import { formatCards, getCardIndex, parseCard, RANKS } from '../cards.ts';
+import { DESCENDING_RANKS, formatCards, getCardIndex, parseCard, RANKS } from '../cards.ts';
 import { COMBO_COUNT, COMBOS, getCombo, getHandClassCombos, type Combo } from './combos.ts';
 import { getHandClass, type HandClass } from './handClasses.ts';
 import { getComboWeight, getTopHandClasses, type Range } from './range.ts';
@@ -7,6 +7,9 @@ export const RANDOM_RANGE_NOTATION = 'random';
 
 /** Fits every combo listed with a weight. */
 export const MAX_NOTATION_LENGTH = 20_000;
+
+/** Two exact cards with a space between them: 'Ah Kd'. */
+const SPACED_COMBO_PATTERN = /\b((?:10|[2-9TJQKA])[CDHS]) ((?:10|[2-9TJQKA])[CDHS])\b/gi;
 
 export class RangeSyntaxError extends SyntaxError {
   readonly term: string;
@@ -79,9 +82,16 @@ function getUpperBound(pattern: HandPattern): HandPattern {
     : { ...pattern, lowRankIndex: pattern.highRankIndex - 1 };
 }
 
+/** Expands a rank with any other rank: 'AX', 'KXS' or 'QXO'. */
+function expandWildcard(rankSymbol: string, suffix: string): Combo[] {
+  return RANKS.filter((rank) => rank !== rankSymbol)
+    .flatMap((rank) => parseHandPattern(rankSymbol + rank + suffix) ?? [])
+    .flatMap(expandPattern);
+}
+
 /** Returns the combos of an upper-case term without its weight, or null if it is invalid. */
 function expandSelector(selector: string): readonly Combo[] | null {
-  if (selector === RANDOM_RANGE_NOTATION.toUpperCase()) return COMBOS;
+  if (/^(RANDOM|ANY|XX)$/.test(selector)) return COMBOS;
   if (/^\d+(\.\d+)?%$/.test(selector)) {
     const percent = parseFloat(selector);
     return percent > 100 ? null : getTopHandClasses(percent).flatMap(getHandClassCombos);
@@ -94,18 +104,38 @@ function expandSelector(selector: string): readonly Combo[] | null {
     return firstCardIndex === secondCardIndex ? null : [getCombo(firstCardIndex, secondCardIndex)];
   }
 
+  if (/^[2-9TJQKA]X[SO]?$/.test(text)) return expandWildcard(text.slice(0, 1), text.slice(2));
+
   const [, startText = '', plusSign, endText] = /^(\w+)(?:(\+)|-(\w+))?$/.exec(text) ?? [];
   const start = parseHandPattern(startText);
   if (start === null) return null;
   const end = plusSign ? getUpperBound(start) : parseHandPattern(endText ?? startText);
-  return end === null ? null : expandInterval(start, end);
+  // In 'A2-A5S' the suffix applies to both ends.
+  return end && expandInterval({ ...start, suffix: start.suffix || end.suffix }, end);
 }
 
+/** Notation holds weights to three decimals. */
+function roundWeight(weight: number): number {
+  return Math.round(weight * 1000) / 1000;
+}
+
+/** Parses '0.5' or '50%'. Returns null unless the weight is in [0, 1]. */
+function parseWeight(text: string): number | null {
+  if (!/^(\d+|\d*\.\d+)%?$/.test(text)) return null;
+  const weight = parseFloat(text) / (text.endsWith('%') ? 100 : 1);
+  return weight > 1 ? null : roundWeight(weight);
+}
+
+/** Accepts full-width characters, typographic dashes and spaces inside a term. */
 function splitTerms(notation: string): string[] {
   return notation
+    .normalize('NFKC')
     .replace(/\s+/g, ' ')
     .replace(/ ?[-–—] ?/g, '-')
-    .split(/[ ,;]/)
+    .replace(/ (?=[+%:])/g, '')
+    .replace(/: /g, ':')
+    .replace(SPACED_COMBO_PATTERN, '$1$2')
+    .split(/[ ,;、]/)
     .filter((term) => term !== '');
 }
 
@@ -119,16 +149,14 @@ export function parseRange(notation: string): Range {
   }
   const range = new Float64Array(COMBO_COUNT);
   for (const term of splitTerms(notation)) {
-    const [, selector = '', weightText = '1'] = /^([^:]+)(?::(\d?\.\d+|\d))?$/.exec(term) ?? [];
+    const [, selector = '', weightText = '1'] = /^([^:]+)(?::(.+))?$/.exec(term) ?? [];
     const combos = expandSelector(selector.toUpperCase());
-    const weight = Number(weightText);
-    if (combos === null || weight > 1) throw new RangeSyntaxError(term);
+    const weight = parseWeight(weightText);
+    if (combos === null || weight === null) throw new RangeSyntaxError(term);
     for (const combo of combos) range[combo.index] = weight;
   }
   return range;
 }
-
-const DESCENDING_RANKS = [...RANKS].reverse();
 
 /** The sequences that `+` and `-` abbreviate, strongest first: AA..22, AKs..A2s, ..., 32o. */
 const HAND_CLASS_SEQUENCES: HandClass[][] = [
@@ -174,7 +202,7 @@ function listSequenceTerms(range: Range, sequence: HandClass[]): Term[] {
 
 /** Returns compact notation that parseRange accepts, with weights rounded to three decimals. */
 export function formatRange(range: Range): string {
-  const roundedRange = range.map((weight) => Math.round(weight * 1000) / 1000);
+  const roundedRange = range.map(roundWeight);
   if (roundedRange.every((weight) => weight === 1)) return RANDOM_RANGE_NOTATION;
   return HAND_CLASS_SEQUENCES.flatMap((sequence) => listSequenceTerms(roundedRange, sequence))
     .filter(({ weight }) => weight > 0)

@@ -3,23 +3,15 @@
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- Hot loops whose indexes are in bounds by construction. */
 
 import type { CardIndex } from '../cards.ts';
-import type { CardSet } from '../evaluator/cardSet.ts';
 import type { RandomGenerator } from '../random.ts';
+import type { Assignment } from './assignments.ts';
+import { selectItem } from './distribution.ts';
 import type { Proposal, ProposalEntry } from './proposals.ts';
 
-/** The hole cards of the opponents who have a range. */
-export interface RangeDeal {
-  hands: CardSet[];
+interface PartialDeal extends Assignment {
+  /** The cards of hands. */
   cardIndexes: CardIndex[];
-  /** The union of the masks of hands. */
-  lowMask: number;
-  highMask: number;
-  /** Proportional to the true probability of hands over the probability of drawing them. */
-  weight: number;
 }
-
-/** Ranges that fail this many attempts in a row are treated as impossible. */
-const MAX_ATTEMPT_COUNT = 2000;
 
 /** Rejection sampling is faster than a linear scan only above both of these values. */
 const MIN_REJECTION_ENTRY_COUNT = 24;
@@ -40,7 +32,7 @@ function calculateLiveProbability(proposal: Proposal, cardIndexes: CardIndex[]):
   return liveProbability;
 }
 
-function addHand(deal: RangeDeal, entry: ProposalEntry, liveProbability: number): void {
+function addHand(deal: PartialDeal, entry: ProposalEntry, liveProbability: number): void {
   const { cardSet, highCardIndex, lowCardIndex } = entry.combo;
   deal.hands.push(cardSet);
   deal.cardIndexes.push(highCardIndex, lowCardIndex);
@@ -50,17 +42,17 @@ function addHand(deal: RangeDeal, entry: ProposalEntry, liveProbability: number)
 }
 
 /** Returns false, and adds no hand, if a linear scan would be faster. */
-function dealByRejection(deal: RangeDeal, proposal: Proposal, getRandom: RandomGenerator): boolean {
-  const { entries, guideTable } = proposal;
-  if (entries.length < MIN_REJECTION_ENTRY_COUNT) return false;
+function dealByRejection(
+  deal: PartialDeal,
+  proposal: Proposal,
+  getRandom: RandomGenerator,
+): boolean {
+  if (proposal.distribution.items.length < MIN_REJECTION_ENTRY_COUNT) return false;
   const liveProbability = calculateLiveProbability(proposal, deal.cardIndexes);
   if (liveProbability < MIN_REJECTION_LIVE_PROBABILITY) return false;
 
   for (;;) {
-    const quantile = getRandom();
-    let entryIndex = guideTable[(quantile * entries.length) | 0]!;
-    let entry = entries[entryIndex]!;
-    while (entry.cumulativeProbability <= quantile) entry = entries[++entryIndex]!;
+    const entry = selectItem(proposal.distribution, getRandom());
     const { lowMask, highMask } = entry.combo.cardSet;
     if (lowMask & deal.lowMask || highMask & deal.highMask) continue;
     addHand(deal, entry, liveProbability);
@@ -69,7 +61,8 @@ function dealByRejection(deal: RangeDeal, proposal: Proposal, getRandom: RandomG
 }
 
 /** Returns false, and adds no hand, if deal blocks every entry. */
-function dealByScan(deal: RangeDeal, { entries }: Proposal, getRandom: RandomGenerator): boolean {
+function dealByScan(deal: PartialDeal, proposal: Proposal, getRandom: RandomGenerator): boolean {
+  const entries = proposal.distribution.items;
   const liveEntries: ProposalEntry[] = [];
   let liveProbability = 0;
   for (let index = 0; index < entries.length; index++) {
@@ -96,24 +89,15 @@ function dealByScan(deal: RangeDeal, { entries }: Proposal, getRandom: RandomGen
  * records the weight that cancels the bias of that order. Returns null if an opponent has no combo
  * left.
  */
-export function attemptRangeDeal(
+export function dealInSequence(
   proposals: Proposal[],
   getRandom: RandomGenerator,
-): RangeDeal | null {
-  const deal: RangeDeal = { hands: [], cardIndexes: [], lowMask: 0, highMask: 0, weight: 1 };
+): Assignment | null {
+  const deal: PartialDeal = { hands: [], cardIndexes: [], lowMask: 0, highMask: 0, weight: 1 };
   for (const proposal of proposals) {
     const isDealt =
       dealByRejection(deal, proposal, getRandom) || dealByScan(deal, proposal, getRandom);
     if (!isDealt) return null;
   }
   return deal;
-}
-
-/** Returns null if MAX_ATTEMPT_COUNT consecutive attempts fail. */
-export function dealRanges(proposals: Proposal[], getRandom: RandomGenerator): RangeDeal | null {
-  for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount++) {
-    const deal = attemptRangeDeal(proposals, getRandom);
-    if (deal !== null) return deal;
-  }
-  return null;
 }

@@ -4,6 +4,7 @@
 import { ANALYSIS_LENGTHS, PERSPECTIVES } from '@poker-journal/api/analysis';
 import { calculationSchema } from '@poker-journal/api/calculationSchema';
 import { handSchema } from '@poker-journal/api/handSchema';
+import { voiceExtractionSchema } from '@poker-journal/api/voice';
 import { CURRENCIES } from '@poker-journal/journal/currency';
 import {
   MAX_AMOUNT,
@@ -119,7 +120,7 @@ export const COLUMN_SCHEMAS: ColumnSchemas = {
     session_id: idSchema,
     created_at: instantSchema,
     transcript: createTextSchema(MAX_TRANSCRIPT_LENGTH),
-    extracted_json: createJsonSchema(Joi.object()),
+    extracted_json: createJsonSchema(voiceExtractionSchema),
   },
   analyses: {
     hand_id: idSchema,

@@ -24,6 +24,7 @@ describe('assessCall', () => {
     [null, 50],
     [100, null],
     [100, 0],
+    [40, 50],
   ])('returns null for pot %s and call %s', (potBeforeCall, callAmount) => {
     expect(assessEquity(0.4, 0, potBeforeCall, callAmount)).toBeNull();
   });

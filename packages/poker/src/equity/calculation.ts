@@ -47,13 +47,18 @@ function getCallVerdict({ equity, standardError }: EquityResult, potOdds: number
   return equity > potOdds ? 'profitable' : 'unprofitable';
 }
 
-/** Returns null unless both amounts are entered and positive. */
+/** potBeforeCall includes the bet that hero faces, so it cannot be less than callAmount. */
+export function isCallAbovePot({ potBeforeCall, callAmount }: CallAmounts): boolean {
+  return potBeforeCall !== null && callAmount !== null && callAmount > potBeforeCall;
+}
+
+/** Returns null unless 0 < callAmount <= potBeforeCall. */
 export function assessCall({
   result,
   potBeforeCall,
   callAmount,
 }: CallAmounts & Pick<Calculation, 'result'>): CallAssessment | null {
-  if (!potBeforeCall || !callAmount) return null;
+  if (!potBeforeCall || !callAmount || isCallAbovePot({ potBeforeCall, callAmount })) return null;
   const potOdds = calculatePotOdds(potBeforeCall, callAmount);
   return {
     potOdds,

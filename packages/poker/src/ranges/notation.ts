@@ -1,4 +1,11 @@
-import { DESCENDING_RANKS, formatCards, getCardIndex, parseCard, RANKS } from '../cards.ts';
+import {
+  DESCENDING_RANKS,
+  formatCards,
+  getCardIndex,
+  parseCard,
+  RANKS,
+  type HoleCards,
+} from '../cards.ts';
 import { COMBO_COUNT, COMBOS, getCombo, getHandClassCombos, type Combo } from './combos.ts';
 import { getHandClass, type HandClass } from './handClasses.ts';
 import { getComboWeight, getTopHandClasses, type Range } from './range.ts';
@@ -156,6 +163,13 @@ export function parseRange(notation: string): Range {
     for (const combo of combos) range[combo.index] = weight;
   }
   return range;
+}
+
+/** Returns the cards that notation names if it is one exact combo, and null otherwise. */
+export function findExactCards(notation: string): HoleCards | null {
+  const [term = '', secondTerm] = splitTerms(notation);
+  const [combo, secondCombo] = expandSelector(term.toUpperCase()) ?? [];
+  return combo && !secondCombo && !secondTerm ? combo.cards : null;
 }
 
 /** The sequences that `+` and `-` abbreviate, strongest first: AA..22, AKs..A2s, ..., 32o. */

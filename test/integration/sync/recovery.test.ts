@@ -1,4 +1,3 @@
-import { listQuarantineReasons } from '@poker-journal/storage/sync/quarantine';
 import { describe, expect } from 'vitest';
 import { listStoredBatches, restoreOlderBackup } from '../../support/serverVaults.ts';
 import { syncDevices } from '../../support/syncDevice.ts';
@@ -78,15 +77,14 @@ describe('data loss on the server', () => {
 
 describe('an unreadable batch', () => {
   it.for([
-    ['corrupt', CIPHERTEXT_BYTE_INDEX],
-    ['newer_format', FORMAT_BYTE_INDEX],
+    ['corruptBatch', CIPHERTEXT_BYTE_INDEX],
+    ['updateRequired', FORMAT_BYTE_INDEX],
   ])(
-    'is quarantined as %s while later batches apply',
-    async ([expectedReason, byteIndex], { server, user, phone, tablet }) => {
+    'is reported as %s while later batches apply',
+    async ([expectedState, byteIndex], { server, user, phone, tablet }) => {
       await uploadGames(phone, 'NLH', 'PLO');
       await alterFirstBatch(server, user, byteIndex);
-      await tablet.syncJournal();
-      expect(await listQuarantineReasons(tablet.store)).toEqual([expectedReason]);
+      expect(await tablet.syncJournal()).toBe(expectedState);
       expect(await listGames(tablet)).toEqual(['PLO']);
     },
   );
@@ -101,7 +99,7 @@ describe('an unreadable batch', () => {
     await alterFirstBatch(server, user, FORMAT_BYTE_INDEX);
     await tablet.syncJournal();
     await tablet.launchApp();
-    expect(await listQuarantineReasons(tablet.store)).toEqual(['newer_format']);
+    expect(await tablet.syncJournal()).toBe('updateRequired');
   });
 
   it('is applied by the first launch that can read it', async ({ server, user, phone, tablet }) => {
@@ -117,6 +115,6 @@ describe('an unreadable batch', () => {
     await tablet.launchApp();
 
     expect(await listGames(tablet)).toEqual(['NLH']);
-    expect(await listQuarantineReasons(tablet.store)).toEqual([]);
+    expect(await tablet.syncJournal()).toBe('synced');
   });
 });

@@ -24,7 +24,6 @@ export async function listQuarantineReasons({ database }: Reader): Promise<Quara
     .selectFrom('quarantined_batches')
     .select('reason')
     .distinct()
-    .orderBy('reason')
     .execute();
   return rows.map(({ reason }) => reason);
 }

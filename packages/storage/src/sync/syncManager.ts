@@ -6,6 +6,7 @@ import type { SyncContext } from './syncContext.ts';
 import { readLocalState, retryQuarantine, runSync } from './syncRun.ts';
 import {
   getFailureState,
+  OFF_STATUS,
   type SyncProgress,
   type SyncState,
   type SyncStatus,
@@ -27,7 +28,7 @@ export interface SyncManager {
   subscribe: (listener: () => void) => () => void;
   /** Resolves after a sync that started after this call. Never rejects: see getStatus. */
   syncJournal: () => Promise<void>;
-  /** Call once at launch. Retries quarantined batches, which an upgraded app may now read. */
+  /** Call at launch and when the account changes. Also retries the quarantined batches. */
   startSync: () => Promise<void>;
   hasVault: () => Promise<boolean>;
   createVault: (input: PassphraseInput) => Promise<SetupResult>;
@@ -48,7 +49,7 @@ function bindSignal(client: ApiClient, signal: AbortSignal): ApiClient {
 
 export function createSyncManager(baseContext: SyncContext): SyncManager {
   const listeners = new Set<() => void>();
-  let status: SyncStatus = { state: 'off', progress: null };
+  let status = OFF_STATUS;
   let lastTask: Promise<unknown> = Promise.resolve();
   /** A sync that has not started, which every new request joins. */
   let queuedSync: Promise<void> | null = null;

@@ -5,7 +5,7 @@ import type { UnlockedVault } from './batch.ts';
 import { completePendingDeletions } from './deletion.ts';
 import { pullBatches } from './pull.ts';
 import { pushOutbox } from './push.ts';
-import { retryQuarantinedBatches } from './quarantine.ts';
+import { listQuarantineReasons, retryQuarantinedBatches } from './quarantine.ts';
 import type { SyncContext } from './syncContext.ts';
 import { getFailureState, type ProgressListener, type SyncState } from './syncStatus.ts';
 import {
@@ -72,7 +72,9 @@ async function syncVault(context: SyncContext, onProgress: ProgressListener): Pr
     await recoverVault(context);
     await exchangeBatches(context, vault, onProgress);
   }
-  return 'synced';
+  const quarantineReasons = await listQuarantineReasons(context.store);
+  if (quarantineReasons.includes('newer_format')) return 'updateRequired';
+  return quarantineReasons.includes('corrupt') ? 'corruptBatch' : 'synced';
 }
 
 /** Completes pending deletions, then pulls and pushes. A failure is returned as a state. */

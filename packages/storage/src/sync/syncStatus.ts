@@ -24,6 +24,10 @@ export type SyncState =
   | 'locked'
   /** Another device deleted the vault that the journal is linked to. */
   | 'cloudReset'
+  /** Synced, except for a quarantined batch of a newer format. */
+  | 'updateRequired'
+  /** Synced, except for a quarantined batch that is corrupt. */
+  | 'corruptBatch'
   | 'vaultFull'
   | 'failed';
 
@@ -32,6 +36,8 @@ export interface SyncStatus {
   /** Null unless batches are being transferred. */
   progress: SyncProgress | null;
 }
+
+export const OFF_STATUS: SyncStatus = { state: 'off', progress: null };
 
 const STATES_BY_ERROR_CODE = new Map<string | null, SyncState>([
   ['unauthorized', 'signedOut'],

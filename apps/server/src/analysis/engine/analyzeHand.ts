@@ -1,0 +1,90 @@
+import type { TagSummary } from '@poker-journal/api/analysis';
+import { getChoice } from '@poker-journal/api/choice';
+import { getCardIndex } from '@poker-journal/poker/cards';
+import { getVisibleBoard, type AssumedCard, type HandPlay } from '@poker-journal/poker/hand/hand';
+import { listBettingMetrics, type BettingMetrics } from '@poker-journal/poker/hand/metrics';
+import { getCombo } from '@poker-journal/poker/ranges/combos';
+import { listDecisionContexts, narrowRange, type DecisionContext } from './decisionContext.ts';
+import type { DecisionAnalysis, HandAnalysis } from './handAnalysis.ts';
+import { assessPostflop } from './postflop/assessPostflop.ts';
+import { assessPreflop } from './preflop/assessPreflop.ts';
+import { suggestScore } from './score.ts';
+import {
+  personalizeDecision,
+  removeRepeatedAdvice,
+  type JudgedDecision,
+} from './tags/personalize.ts';
+import { findBestVerdict, rateVerdict } from './verdict.ts';
+
+export const NO_TAGS: TagSummary = { recentTags: [], sessionTagIds: [] };
+
+/** Equal arguments give equal results. Throws an IllegalActionError if play is illegal. */
+export function analyzeHand(play: HandPlay, tags: TagSummary): HandAnalysis {
+  const metricsList = listBettingMetrics(play);
+  const contexts = listDecisionContexts(play);
+  const decisions = removeRepeatedAdvice(
+    metricsList.map((metrics, index) => ({
+      ...analyzeDecision(play, contexts, metrics, tags),
+      assumedCards: listNewAssumedCards(play, metrics, metricsList[index - 1]),
+    })),
+  );
+  return { decisions, suggestedScore: suggestScore(decisions) };
+}
+
+/** Analyses the hero decision of metrics. contexts is the result of listDecisionContexts(play). */
+export function analyzeDecision(
+  play: HandPlay,
+  contexts: DecisionContext[],
+  metrics: BettingMetrics,
+  tags: TagSummary,
+): Omit<DecisionAnalysis, 'assumedCards'> {
+  const judgedDecision = judgeDecision(play, contexts, metrics.actionIndex);
+  const { options, action, ...decision } = personalizeDecision(judgedDecision, tags);
+  const best = findBestVerdict(options);
+  return {
+    ...metrics,
+    ...decision,
+    action: rateVerdict(action, best, decision.situation),
+    recommendation: rateVerdict(best, best, decision.situation),
+    alternatives: options
+      .filter(({ choice }) => ![action.choice.move, best.choice.move].includes(choice.move))
+      .map((option) => rateVerdict(option, best, decision.situation)),
+  };
+}
+
+function judgeDecision(
+  { actions, heroCards }: HandPlay,
+  contexts: DecisionContext[],
+  actionIndex: number,
+): JudgedDecision {
+  const action = actions[actionIndex];
+  const context = contexts[actionIndex];
+  if (!action || !context) {
+    throw new RangeError(`actionIndex (${actionIndex}) must be < ${contexts.length}`);
+  }
+  const hero = getCombo(getCardIndex(heroCards[0]), getCardIndex(heroCards[1]));
+  const representedRange = narrowRange(context, action);
+  const { facts, choices, judgeChoice } =
+    context.board === null
+      ? assessPreflop(context, hero, representedRange)
+      : assessPostflop(context, hero, representedRange);
+  return {
+    situation: context.situation,
+    facts,
+    options: choices.map(judgeChoice),
+    action: judgeChoice(getChoice(context.betting, action)),
+  };
+}
+
+function listNewAssumedCards(
+  { assumedCards, heroCards, board }: HandPlay,
+  metrics: BettingMetrics,
+  previousMetrics: BettingMetrics | undefined,
+): AssumedCard[] {
+  const listVisible = ({ street }: BettingMetrics): AssumedCard[] => {
+    const visibleCards = [...heroCards, ...getVisibleBoard(board, street)];
+    return assumedCards.filter(({ card }) => visibleCards.includes(card));
+  };
+  const knownCards = previousMetrics ? listVisible(previousMetrics) : [];
+  return listVisible(metrics).filter((card) => !knownCards.includes(card));
+}

@@ -1,0 +1,60 @@
+import type { Choice } from '@poker-journal/api/analysis';
+import { isAggressiveMove } from '@poker-journal/poker/betting/legalActions';
+import type { Combo } from '@poker-journal/poker/ranges/combos';
+import type { Range } from '@poker-journal/poker/ranges/range';
+import { classifyHolding } from '../board/holding.ts';
+import { classifyBoard } from '../board/texture.ts';
+import { listChoices } from '../choices.ts';
+import { listContenders, type PostflopContext } from '../decisionContext.ts';
+import type { BetOutcome } from '../handAnalysis.ts';
+import { calculateHeroEquity } from '../heroEquity.ts';
+import { averageOverRange } from '../rangeMath.ts';
+import type { Assessment } from '../verdict.ts';
+import { estimateBetOutcome } from './betOutcome.ts';
+import { getRangePercentile } from './comboStrength.ts';
+import { collectPostflopFacts } from './facts.ts';
+import { judgePostflop } from './judgePostflop.ts';
+import { calculateRealizedEquity } from './realization.ts';
+import { findReasonToBet, getPostflopRaiseTo, type PostflopHand } from './strategy.ts';
+
+export function assessPostflop(
+  context: PostflopContext,
+  hero: Combo,
+  representedRange: Range,
+): Assessment {
+  const hand = measureHand(context, hero);
+  const choices = listChoices(context, getPostflopRaiseTo(hand));
+  const standardBet = choices.find(({ move }) => isAggressiveMove(move));
+  const outcome = standardBet ? estimateBetOutcome(context, hero, standardBet.amount) : null;
+  const reason = outcome && findReasonToBet(hand, outcome);
+  const bestBet = outcome && reason && { outcome, reason };
+
+  const getBetOutcome = ({ move, amount }: Choice): BetOutcome | null => {
+    if (!isAggressiveMove(move)) return null;
+    return amount === standardBet?.amount ? outcome : estimateBetOutcome(context, hero, amount);
+  };
+  return {
+    facts: collectPostflopFacts(context, hero, hand, representedRange),
+    choices,
+    judgeChoice: (choice) => judgePostflop(hand, bestBet, choice, getBetOutcome(choice)),
+  };
+}
+
+function measureHand(context: PostflopContext, hero: Combo): PostflopHand {
+  const { situation, board, actor, getStrength } = context;
+  const equity = calculateHeroEquity(
+    hero,
+    context,
+    listContenders(context).map(({ range }) => range),
+  );
+  const nutEquity = Math.min(equity, getStrength(hero).nutEquity);
+  return {
+    situation,
+    holding: classifyHolding(hero, board.cardIndexes),
+    texture: classifyBoard(board.cardIndexes),
+    equity,
+    realizedEquity: calculateRealizedEquity({ equity, nutEquity }, situation),
+    rangeEquity: averageOverRange(actor.range, (combo) => getStrength(combo).equity),
+    rangePercentile: getRangePercentile(hero, actor.range, getStrength),
+  };
+}

@@ -1,0 +1,140 @@
+import type { Choice } from '@poker-journal/api/analysis';
+import type { Move } from '@poker-journal/poker/betting/legalActions';
+import { calculateCallEv } from '@poker-journal/poker/odds';
+import { hasDraw, hasPairOrBetter, hasStrongDraw } from '../board/holding.ts';
+import type { BetOutcome, PostflopReason } from '../handAnalysis.ts';
+import { getPotFraction } from '../situation.ts';
+import {
+  createJudgement,
+  judgeShortfall,
+  limitSeverity,
+  pickWorse,
+  SEVERITY,
+  type Judgement,
+  type Verdict,
+} from '../verdict.ts';
+import {
+  calculatePassiveEv,
+  classifyBluff,
+  getCallMargin,
+  getValueMargin,
+  isLeadIntoAggressor,
+  type PostflopHand,
+} from './strategy.ts';
+
+export interface RecommendedBet {
+  reason: PostflopReason;
+  outcome: BetOutcome;
+}
+
+/** The gap between realized equity and pot odds at which a call or a fold is a mistake. */
+const MISTAKE_CALL_MARGIN = 0.06;
+const MISTAKE_FOLD_MARGIN = 0.1;
+/** The value margin at which not betting is a mistake. */
+const MISTAKE_VALUE_MARGIN = 0.3;
+/** The loss, as a share of the pot, at which a bet or its size is a mistake. */
+const MISTAKE_BET_LOSS = 0.25;
+const MISTAKE_SIZE_LOSS = 0.5;
+/** Fractions of the pot. A size outside them is at best marginal. */
+const SENSIBLE_SIZES = { min: 0.2, max: 3 };
+const STRONG_EQUITY = 0.75;
+const VALUE_EQUITY = 0.55;
+/** Showdown value, as a multiple of an equal share of the pot. */
+const SHOWDOWN_VALUE_RATIO = 0.7;
+
+/** betOutcome is that of choice, or null unless it is a bet or raise. */
+export function judgePostflop(
+  hand: PostflopHand,
+  bestBet: RecommendedBet | null,
+  choice: Choice,
+  betOutcome: BetOutcome | null,
+): Verdict {
+  if (betOutcome) {
+    const judgement = bestBet ? judgeSize(hand, bestBet, betOutcome) : judgeBet(hand, betOutcome);
+    const reason = bestBet?.reason ?? getBetReason(hand);
+    return { ...pickWorse(judgement, judgeExtremeSize(hand, choice)), choice, reason, betOutcome };
+  }
+  const judgement = choice.move === 'fold' ? judgeFold(hand, bestBet) : judgePassive(hand, bestBet);
+  return { ...judgement, choice, reason: getPassiveReason(hand, choice.move), betOutcome };
+}
+
+function judgeFold(hand: PostflopHand, bestBet: RecommendedBet | null): Judgement {
+  const cost = Math.max(getCallEv(hand), bestBet?.outcome.ev ?? 0);
+  if (hand.situation.callAmount === 0) return createJudgement(SEVERITY.mistake, cost);
+  const margin = getCallMargin(hand);
+  if (margin < 0 && !bestBet) return createJudgement(SEVERITY.best);
+  return judgeShortfall(margin, MISTAKE_FOLD_MARGIN, cost);
+}
+
+function judgePassive(hand: PostflopHand, bestBet: RecommendedBet | null): Judgement {
+  const margin = getCallMargin(hand);
+  if (margin < 0) return judgeShortfall(-margin, MISTAKE_CALL_MARGIN, -getCallEv(hand));
+  if (!bestBet) return createJudgement(SEVERITY.best);
+  if (bestBet.reason !== 'valueBet') return createJudgement(SEVERITY.acceptable);
+
+  const { street, pendingCount } = hand.situation;
+  const cost = bestBet.outcome.ev - calculatePassiveEv(hand);
+  const judgement = judgeShortfall(
+    getValueMargin(hand, bestBet.outcome),
+    MISTAKE_VALUE_MARGIN,
+    cost,
+  );
+  // Until the last action of the hand, a slow-play can still win the bets back.
+  const isLastChance = street === 'river' && pendingCount === 0;
+  return isLastChance ? judgement : limitSeverity(judgement, SEVERITY.minor);
+}
+
+function judgeSize(hand: PostflopHand, bestBet: RecommendedBet, outcome: BetOutcome): Judgement {
+  const loss = Math.max(0, bestBet.outcome.ev - outcome.ev);
+  const judgement = createJudgement(loss / hand.situation.pot / MISTAKE_SIZE_LOSS, loss);
+  const beatsPassiveLine = outcome.ev >= calculatePassiveEv(hand);
+  return beatsPassiveLine ? limitSeverity(judgement, SEVERITY.minor) : judgement;
+}
+
+/** Judges a bet or raise where the strategy makes none. */
+function judgeBet(hand: PostflopHand, outcome: BetOutcome): Judgement {
+  const { situation, holding } = hand;
+  const loss = calculatePassiveEv(hand) - outcome.ev;
+  const isValueBet = outcome.equityWhenCalled >= outcome.breakEvenEquity;
+  // A raise without value or outs rests entirely on the estimate of how often opponents fold.
+  const isPureBluffRaise = situation.callAmount > 0 && !isValueBet && !hasDraw(holding);
+  const severity = Math.max(
+    loss / situation.pot / MISTAKE_BET_LOSS,
+    isPureBluffRaise ? SEVERITY.marginal : SEVERITY.acceptable,
+  );
+  return { severity, isClose: isValueBet && !isLeadIntoAggressor(situation), cost: loss };
+}
+
+function judgeExtremeSize({ situation }: PostflopHand, { amount }: Choice): Judgement {
+  const size = getPotFraction(situation, amount);
+  const isTooSmall = size < SENSIBLE_SIZES.min && amount < situation.effectiveStack;
+  const isTooLarge = size > SENSIBLE_SIZES.max && amount > situation.blind;
+  return createJudgement(isTooSmall || isTooLarge ? SEVERITY.marginal : SEVERITY.best);
+}
+
+function getCallEv({ situation, realizedEquity }: PostflopHand): number {
+  return calculateCallEv(realizedEquity, situation.pot, situation.callAmount);
+}
+
+function hasShowdownValue({ situation, equity }: PostflopHand): boolean {
+  return equity >= SHOWDOWN_VALUE_RATIO / (situation.contenderSeatIndexes.length + 1);
+}
+
+function getBetReason(hand: PostflopHand): PostflopReason {
+  return hasPairOrBetter(hand.holding) && hasShowdownValue(hand) ? 'valueBet' : classifyBluff(hand);
+}
+
+function getPassiveReason(hand: PostflopHand, move: Move): PostflopReason {
+  const { situation, holding, equity } = hand;
+  const isDrawing = hasDraw(holding) && !hasPairOrBetter(holding);
+  if (move === 'fold') return 'foldToBet';
+  if (move === 'call') {
+    if (isDrawing) return 'drawCall';
+    if (equity >= VALUE_EQUITY) return 'valueCall';
+    return hasStrongDraw(holding) ? 'drawCall' : 'potOddsCall';
+  }
+  if (isLeadIntoAggressor(situation)) return 'checkToAggressor';
+  if (equity >= STRONG_EQUITY) return 'checkStrongHand';
+  if (isDrawing) return 'checkDraw';
+  return hasShowdownValue(hand) ? 'checkShowdownValue' : 'checkWeakHand';
+}

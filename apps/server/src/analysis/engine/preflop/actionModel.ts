@@ -1,0 +1,61 @@
+import type { Choice } from '@poker-journal/api/analysis';
+import { isAggressiveMove } from '@poker-journal/poker/betting/legalActions';
+import type { HandClass } from '@poker-journal/poker/ranges/handClasses';
+import { createRange, getComboWeight, type Range } from '@poker-journal/poker/ranges/range';
+import type { PreflopContext } from '../decisionContext.ts';
+import { calculateLogistic, calculateLogit, scaleOdds } from '../numeric.ts';
+import { getPotFraction, type Situation } from '../situation.ts';
+import { getPercentile } from './handOrders.ts';
+import { getPreflopStrategy, isShortStacked, type Cutoff } from './strategy.ts';
+
+/** In log odds. Players disagree about the hands near a cutoff. */
+const CUTOFF_WIDTH = 0.2;
+/** Re-raising ranges hold occasional bluffs far outside their cutoff. */
+const RERAISE_CUTOFF_WIDTH = 0.3;
+/** How often a raising hand checks or calls instead. */
+const SLOW_PLAY_FREQUENCY = 0.15;
+const LIMP_CUTOFF: Cutoff = { order: 'impliedOdds', share: 0.33 };
+/** A raise beyond this fraction of the pot comes from a range that narrows with its size. */
+const LARGE_RAISE_POT_FRACTION = 2;
+const LARGE_RAISE_EXPONENT = 0.35;
+
+/** Returns how far handClass is inside cutoff, in log odds. Negative if it is outside. */
+export function getCutoffMargin(handClass: HandClass, { order, share }: Cutoff): number {
+  return calculateLogit(share) - calculateLogit(getPercentile(handClass, order));
+}
+
+/** Returns the share of starting hands with which the actor raises to raiseTo. */
+export function estimateRaiseShare(context: PreflopContext, raiseTo: number): number {
+  const { situation, actor, raiserShare } = context;
+  const { share } = getPreflopStrategy(situation, raiserShare).raiseCutoff;
+  return scaleOdds(share, actor.profile.preflopRaiseFactor * getSizeFactor(situation, raiseTo));
+}
+
+/** Weights each combo of the actor's range by its probability of choice. */
+export function narrowPreflopRange(context: PreflopContext, { move, amount }: Choice): Range {
+  const { situation, actor, raiserShare } = context;
+  const strategy = getPreflopStrategy(situation, raiserShare);
+  const raiseCutoff = { ...strategy.raiseCutoff, share: estimateRaiseShare(context, amount) };
+  const { order, share } = situation.raiseCount === 0 ? LIMP_CUTOFF : strategy.continueCutoff;
+  const callCutoff = { order, share: scaleOdds(share, actor.profile.preflopCallFactor) };
+  const raiseWidth = situation.raiseCount === 0 ? CUTOFF_WIDTH : RERAISE_CUTOFF_WIDTH;
+
+  const getMoveProbability = (handClass: HandClass): number => {
+    const raiseProbability = calculateLogistic(getCutoffMargin(handClass, raiseCutoff), raiseWidth);
+    if (isAggressiveMove(move)) return raiseProbability;
+    const passiveProbability = 1 - raiseProbability * (1 - SLOW_PLAY_FREQUENCY);
+    if (move === 'check') return passiveProbability;
+    return (
+      passiveProbability * calculateLogistic(getCutoffMargin(handClass, callCutoff), CUTOFF_WIDTH)
+    );
+  };
+  return createRange(
+    (combo) => getComboWeight(actor.range, combo) * getMoveProbability(combo.handClass),
+  );
+}
+
+function getSizeFactor(situation: Situation, raiseTo: number): number {
+  const potFraction = getPotFraction(situation, raiseTo);
+  if (isShortStacked(situation) || potFraction <= LARGE_RAISE_POT_FRACTION) return 1;
+  return (LARGE_RAISE_POT_FRACTION / potFraction) ** LARGE_RAISE_EXPONENT;
+}

@@ -1,0 +1,21 @@
+import type { Rating } from '@poker-journal/api/analysis';
+import type { DecisionAnalysis } from './handAnalysis.ts';
+import { sumValues } from './numeric.ts';
+
+const MIN_SCORE = 1;
+const MAX_SCORE = 5;
+const PENALTIES_BY_RATING: Record<Rating, number> = { good: 0, marginal: 0.6, mistake: 2 };
+/** In blinds. A mistake loses another point for each of these that its cost reaches. */
+const COSTLY_MISTAKE_LEVELS = [10, 40];
+
+/** Returns null if there is no decision to score. */
+export function suggestScore(decisions: DecisionAnalysis[]): number | null {
+  if (decisions.length === 0) return null;
+  return Math.max(MIN_SCORE, Math.round(MAX_SCORE - sumValues(decisions.map(getPenalty))));
+}
+
+function getPenalty({ action: { rating, cost }, situation }: DecisionAnalysis): number {
+  const costInBlinds = rating === 'mistake' ? (cost ?? 0) / situation.blind : 0;
+  const costPenalty = COSTLY_MISTAKE_LEVELS.filter((level) => costInBlinds >= level).length;
+  return PENALTIES_BY_RATING[rating] + costPenalty;
+}

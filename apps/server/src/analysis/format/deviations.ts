@@ -1,0 +1,77 @@
+import type { RatedChoice } from '../engine/handAnalysis.ts';
+import { describeFolds } from './postflopReasons.ts';
+import {
+  formatEstimate,
+  formatGerund,
+  formatShare,
+  writeByStreet,
+  type DecisionView,
+  type PostflopView,
+  type PreflopView,
+} from './wording.ts';
+
+/** Returns a clause that says what is wrong with choice, or that nothing is. */
+export function describeDeviation(view: DecisionView, choice: RatedChoice): string {
+  const subject = formatGerund(choice, view.currency);
+  if (choice.rating === 'good') return `${subject} is also fine`;
+  const predicate = writeByStreet(
+    view,
+    (preflopView) => describePreflopFault(preflopView, choice),
+    (postflopView) => describePostflopFault(postflopView, choice),
+  );
+  if (choice.cost === null) return `${subject} ${predicate}`;
+  return `${subject} ${predicate}, at a cost of about ${formatEstimate(choice.cost, view.currency)}`;
+}
+
+function describePreflopFault({ situation, facts }: PreflopView, choice: RatedChoice): string {
+  switch (choice.deviation) {
+    case 'looseCall':
+      if (facts.isCommitting) return 'risks a stack without the odds';
+      return situation.raiseCount === 0
+        ? 'looks cheap, but leads to second-best hands after the flop'
+        : `is too loose, as only about ${formatShare(facts.ranks.continuing.share)} of hands can continue here`;
+    case 'looseRaise':
+      return 'builds a pot that mostly better hands will contest';
+    case 'openLimp':
+      return 'first in cannot win the blinds, and invites a raise or a multiway pot';
+    case 'tightFold':
+      return 'gives up a hand that makes money here';
+    case 'missedValue':
+      return 'lets weaker hands see the flop cheaply';
+    case 'missedBluff':
+      return 'leaves you having to hit the flop to win';
+    default:
+      return describeGeneralFault(choice);
+  }
+}
+
+function describePostflopFault(view: PostflopView, choice: RatedChoice): string {
+  const { deviation, betOutcome } = choice;
+  if (betOutcome && deviation === 'overplay') {
+    return `overplays the hand, which has ${formatShare(betOutcome.equityWhenCalled)} equity once called`;
+  }
+  if (betOutcome && deviation === 'overbluff') {
+    return `risks too much when ${describeFolds(view, betOutcome)} and you have ${formatShare(betOutcome.equityWhenCalled)} equity if called`;
+  }
+  switch (deviation) {
+    case 'looseCall':
+      return 'pays more than the hand is worth';
+    case 'tightFold':
+      return 'gives up a profitable hand';
+    case 'missedValue':
+      return view.street === 'river'
+        ? 'misses the last chance to get paid'
+        : 'lets worse hands draw cheaply and keeps the pot small';
+    case 'missedBluff':
+      return 'passes up a good chance to win without a showdown';
+    default:
+      return describeGeneralFault(choice);
+  }
+}
+
+function describeGeneralFault({ deviation }: RatedChoice): string {
+  if (deviation === 'freeFold') return 'throws the hand away when checking is free';
+  return deviation === 'oversized'
+    ? 'is so large that only strong hands continue'
+    : 'is so small that every hand gets a good price';
+}

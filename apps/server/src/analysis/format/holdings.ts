@@ -1,0 +1,101 @@
+import { getRank, getSuit } from '@poker-journal/poker/cards';
+import { hasPairOrBetter, type Holding, type MadeHand } from '../engine/board/holding.ts';
+import type { BoardTexture } from '../engine/board/texture.ts';
+import { sumShares } from './ranges.ts';
+import { formatCard, joinList, type PostflopView } from './wording.ts';
+
+const MADE_HAND_NAMES: Record<MadeHand, string> = {
+  straightFlush: 'a straight flush',
+  fourOfAKind: 'quads',
+  fullHouse: 'a full house',
+  flush: 'a flush',
+  straight: 'a straight',
+  set: 'a set',
+  trips: 'trips',
+  twoPair: 'two pair',
+  overpair: 'an overpair',
+  topPair: 'top pair',
+  secondPair: 'second pair',
+  lowPair: 'a low pair',
+  underpair: 'an underpair',
+  aceHigh: 'ace high',
+  highCard: 'no pair',
+  board: 'only the board',
+};
+const FLUSH_DRAW_NAMES = {
+  nut: 'the nut flush draw',
+  regular: 'a flush draw',
+  weak: 'a weak flush draw',
+  backdoor: 'a backdoor flush draw',
+};
+const STRAIGHT_DRAW_NAMES = { twoWay: 'an eight-out straight draw', gutshot: 'a gutshot' };
+/** The share of a range that a card must put ahead of hero to be worth naming. */
+const MIN_OVERTAKING_SHARE = 0.08;
+
+/** Returns "top pair and the nut flush draw". */
+export function describeHolding({ facts: { holding, hasNuts } }: PostflopView): string {
+  if (hasNuts && holding.madeHand !== 'board') return 'the nuts';
+  const draws = listDrawNames(holding);
+  if (hasPairOrBetter(holding)) return joinList([MADE_HAND_NAMES[holding.madeHand], ...draws]);
+  if (draws.length === 0) return MADE_HAND_NAMES[holding.madeHand];
+  return joinList(holding.overcardCount === 2 ? ['two overcards', ...draws] : draws);
+}
+
+/** Describes the flop's texture, or what the turn or river card changed for hero. */
+export function describeBoard(view: PostflopView): string {
+  const { board, texture } = view.facts;
+  if (view.street === 'flop')
+    return `${board.map(formatCard).join(' ')} is ${describeFlop(texture)}`;
+  const effects = [describeTextureChange(view), describeOvertakingHands(view)].filter(
+    (effect) => effect !== null,
+  );
+  return `the ${board.slice(-1).map(formatCard).join('')} ${effects.join(', and ') || 'changes little'}`;
+}
+
+function listDrawNames(holding: Holding): string[] {
+  const { flushDraw, straightDraw } = holding;
+  const isFlushDrawNamed = flushDraw !== 'backdoor' || !hasPairOrBetter(holding);
+  return [
+    ...(flushDraw && isFlushDrawNamed ? [FLUSH_DRAW_NAMES[flushDraw]] : []),
+    ...(straightDraw ? [STRAIGHT_DRAW_NAMES[straightDraw]] : []),
+  ];
+}
+
+function describeFlop(texture: BoardTexture): string {
+  const { isPaired, maxSuitCount, straightHoleCardCount, isWet } = texture;
+  if (maxSuitCount === 3) return 'monotone, so flushes are already possible';
+  if (isPaired) return 'paired, so most hands have missed it';
+  if (straightHoleCardCount !== null) return 'connected, with straights already possible';
+  if (isWet) return 'wet, with both flush and straight draws';
+  return maxSuitCount === 2
+    ? 'dry apart from the flush draw'
+    : 'a rainbow flop with few strong draws';
+}
+
+function describeTextureChange({
+  facts: { board, texture, previousTexture },
+  street,
+}: PostflopView): string | null {
+  const [lastCard, ...earlierCards] = board.toReversed();
+  if (!lastCard || !previousTexture) return null;
+  const suitCount = board.filter((card) => getSuit(card) === getSuit(lastCard)).length;
+  if (suitCount === 3) return 'makes a flush possible';
+  if (suitCount > 3) return `puts ${suitCount === 4 ? 'four to ' : ''}a flush on the board`;
+  if (earlierCards.some((card) => getRank(card) === getRank(lastCard))) return 'pairs the board';
+  if (texture.straightHoleCardCount !== previousTexture.straightHoleCardCount) {
+    return texture.straightHoleCardCount === 1
+      ? 'puts four to a straight on the board'
+      : 'makes a straight possible';
+  }
+  const hasFlushDrawMissed = street === 'river' && previousTexture.maxSuitCount === 2;
+  return hasFlushDrawMissed ? 'misses the flush draw' : null;
+}
+
+function describeOvertakingHands({ facts }: PostflopView): string | null {
+  if (facts.hasImproved) return 'improves your hand';
+  const isRelevant =
+    hasPairOrBetter(facts.holding) && sumShares(facts.overtakingHands) >= MIN_OVERTAKING_SHARE;
+  if (!isRelevant) return null;
+  const examples = facts.overtakingHands.flatMap((group) => group.examples.slice(0, 2));
+  return `puts hands like ${joinList([...new Set(examples)].slice(0, 3))} ahead of you`;
+}

@@ -1,0 +1,44 @@
+import { formatMoney } from '@poker-journal/journal/money';
+import { getMatchedAmount, getSprAfterCall } from '../engine/situation.ts';
+import type { DecisionView } from './wording.ts';
+
+/** Equity when called from which a value bet can continue against a raise. */
+const STACK_OFF_EQUITY = 0.75;
+
+/** Returns a clause on how to follow up the recommended move, or null if there is nothing to add. */
+export function describePlan(view: DecisionView): string | null {
+  const { recommendation, situation, currency } = view;
+  if (situation.stackBehind === 0 || recommendation.amount >= situation.effectiveStack) return null;
+  const isShallow = getSprAfterCall(situation) < 1;
+  switch (recommendation.reason) {
+    case 'isolate':
+      return `add ${formatMoney(getMatchedAmount(situation), currency)} to your usual raise for each limper`;
+    case 'limp':
+      return 'put more in only with two pair or better, or a strong draw';
+    case 'valueBet':
+      return describeValuePlan(view);
+    case 'continuationBet':
+      return 'if you are called, bet again only when the turn improves your hand';
+    case 'drawCall':
+      return situation.street === 'flop'
+        ? 'if you miss, work out the price again before calling the turn'
+        : null;
+    case 'valueCall':
+    case 'potOddsCall':
+      if (situation.street === 'river' || !isShallow) return null;
+      return `only ${formatMoney(situation.stackBehind, currency)} is left behind, so decide now which cards you will call it off on`;
+    default:
+      return null;
+  }
+}
+
+function describeValuePlan({
+  recommendation: { betOutcome },
+  situation,
+}: DecisionView): string | null {
+  if (!betOutcome || betOutcome.equityWhenCalled >= STACK_OFF_EQUITY) return null;
+  if (situation.street === 'river') return 'the value is thin, so fold if you are raised';
+  return situation.street === 'flop' && getSprAfterCall(situation) > 4
+    ? 'the stacks are too deep to get it all in happily, so slow down if you are raised'
+    : null;
+}

@@ -1,0 +1,148 @@
+import type { Choice } from '@poker-journal/api/analysis';
+import type { Currency } from '@poker-journal/journal/currency';
+import { formatMoney, formatSignedMoney, roundToMajorUnit } from '@poker-journal/journal/money';
+import { formatPercent } from '@poker-journal/journal/numberFormat';
+import { isAggressiveMove } from '@poker-journal/poker/betting/legalActions';
+import { getRank, getSuit, type Card, type Suit } from '@poker-journal/poker/cards';
+import type { Position } from '@poker-journal/poker/hand/positions';
+import type { DecisionAnalysis, PostflopFacts, PreflopFacts } from '../engine/handAnalysis.ts';
+
+/** A decision with the currency that its text is written in. */
+export interface DecisionView<
+  Facts = PreflopFacts | PostflopFacts,
+> extends DecisionAnalysis<Facts> {
+  currency: Currency;
+}
+
+export type PreflopView = DecisionView<PreflopFacts>;
+export type PostflopView = DecisionView<PostflopFacts>;
+
+/** One perspective's text for one decision. */
+export interface DecisionText {
+  /** One sentence. */
+  brief: string;
+  standard: string;
+  /** The paragraphs that Deep adds to standard. */
+  details: string[];
+}
+
+const SUIT_SYMBOLS: Record<Suit, string> = { c: '♣', d: '♦', h: '♥', s: '♠' };
+const POSITION_NAMES: Partial<Record<Position, string>> = {
+  SB: 'the small blind',
+  BB: 'the big blind',
+  LJ: 'the lojack',
+  HJ: 'the hijack',
+  CO: 'the cutoff',
+  BTN: 'the button',
+};
+const IMPERATIVES = {
+  fold: 'fold',
+  check: 'check',
+  call: 'call',
+  bet: 'bet',
+  raise: 'raise to',
+  allIn: 'move all-in',
+};
+const GERUNDS = {
+  fold: 'folding',
+  check: 'checking',
+  call: 'calling',
+  bet: 'betting',
+  raise: 'raising to',
+  allIn: 'moving all-in',
+};
+const NUMBER_WORDS = ['no', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
+const LIST_FORMAT = new Intl.ListFormat('en-GB');
+/** In minor units. A smaller estimate keeps its decimals. */
+const MIN_ROUNDED_ESTIMATE = 100;
+
+/** Calls the writer that matches the street of view. */
+export function writeByStreet<Result>(
+  view: DecisionView,
+  writePreflop: (view: PreflopView) => Result,
+  writePostflop: (view: PostflopView) => Result,
+): Result {
+  const { facts } = view;
+  return facts.kind === 'preflop'
+    ? writePreflop({ ...view, facts })
+    : writePostflop({ ...view, facts });
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Turns each clause into a sentence, and skips those that are null. */
+export function joinSentences(clauses: (string | null)[], separator = ' '): string {
+  return clauses
+    .filter((clause) => clause !== null)
+    .map((clause) => `${capitalizeText(clause)}.`)
+    .join(separator);
+}
+
+export function joinList(items: string[]): string {
+  return LIST_FORMAT.format(items);
+}
+
+/** Returns "one limper" or "three limpers". */
+export function spellCount(count: number, noun: string): string {
+  return `${NUMBER_WORDS[count] ?? count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatCard(card: Card): string {
+  return getRank(card).replace('T', '10') + SUIT_SYMBOLS[getSuit(card)];
+}
+
+/** Formats an estimated share without claiming that it is exactly 0. */
+export function formatShare(share: number): string {
+  return share < 0.005 ? 'under 1%' : formatPercent(share);
+}
+
+export function formatEstimate(amount: number, currency: Currency): string {
+  return formatMoney(roundEstimate(amount, currency), currency);
+}
+
+export function formatSignedEstimate(amount: number, currency: Currency): string {
+  return formatSignedMoney(roundEstimate(amount, currency), currency);
+}
+
+export function getPositionName(position: Position): string {
+  return POSITION_NAMES[position] ?? position;
+}
+
+/** Returns "the cutoff", the latest aggressor among the opponents. */
+export function getMainOpponentName({ facts }: DecisionView): string {
+  const [opponent] = facts.opponents;
+  return opponent ? getPositionName(opponent.position) : 'your opponent';
+}
+
+/** Returns "the cutoff's range" or "three opponents' ranges". */
+export function getRangesName(view: DecisionView): string {
+  const opponentCount = view.facts.opponents.length;
+  return opponentCount === 1
+    ? `${getMainOpponentName(view)}'s range`
+    : `${spellCount(opponentCount, 'opponent')}' ranges`;
+}
+
+/** Returns "fold", "call", "bet $55" or "move all-in". */
+export function formatImperative(choice: Choice, currency: Currency): string {
+  return formatVerb(choice, currency, IMPERATIVES);
+}
+
+/** Returns "folding", "calling", "betting $55" or "moving all-in". */
+export function formatGerund(choice: Choice, currency: Currency): string {
+  return formatVerb(choice, currency, GERUNDS);
+}
+
+function formatVerb(
+  { move, amount, isAllIn }: Choice,
+  currency: Currency,
+  verbs: typeof GERUNDS,
+): string {
+  if (!isAggressiveMove(move)) return verbs[move];
+  return isAllIn ? verbs.allIn : `${verbs[move]} ${formatMoney(amount, currency)}`;
+}
+
+function roundEstimate(amount: number, currency: Currency): number {
+  return Math.abs(amount) < MIN_ROUNDED_ESTIMATE ? amount : roundToMajorUnit(amount, currency);
+}

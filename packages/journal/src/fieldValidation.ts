@@ -39,6 +39,10 @@ export function createAmountRule<Input>(
   };
 }
 
+export function findAmountError(amount: number, currency: Currency): RuleError | undefined {
+  return findFieldErrors({ amount }, [createAmountRule('amount', currency)]).amount;
+}
+
 export function createLengthRule<Input>(
   field: keyof Input & string,
   maxLength: number,
@@ -48,4 +52,8 @@ export function createLengthRule<Input>(
     schema: Joi.string().trim().max(maxLength).allow(''),
     userMessage: `Keep it to ${formatCount(maxLength, 'character')} or fewer.`,
   };
+}
+
+export function findLengthError(text: string, maxLength: number): RuleError | undefined {
+  return findFieldErrors({ text }, [createLengthRule('text', maxLength)]).text;
 }

@@ -1,4 +1,4 @@
-import { formatAmount } from '../money.ts';
+import { formatAmount, formatMoney } from '../money.ts';
 import { groupDigits } from '../numberFormat.ts';
 import type { SessionValues } from './session.ts';
 
@@ -38,4 +38,14 @@ export function formatStakesAndGame(
   session: Pick<SessionValues, 'smallBlind' | 'bigBlind' | 'currency' | 'game'>,
 ): string {
   return `${formatStakes(session)} ${session.game}`.trim();
+}
+
+/** Returns "$2 / $5", leaving out a blind that is unknown. */
+export function formatBlinds({
+  smallBlind,
+  bigBlind,
+  currency,
+}: Pick<SessionValues, 'smallBlind' | 'bigBlind' | 'currency'>): string {
+  const knownBlinds = [smallBlind, bigBlind].filter((blind) => blind !== null);
+  return knownBlinds.map((blind) => formatMoney(blind, currency)).join(' / ');
 }

@@ -56,3 +56,16 @@ export function buildStackSeries(session: StackHistory): StackPoint[] {
   }
   return points;
 }
+
+/** Returns the profit of holding stack at the instant at, which defaults to after every rebuy. */
+export function calculateRunningProfit(
+  session: StackHistory,
+  stack: number,
+  at = Infinity,
+): number {
+  const earlierRebuys = session.rebuys.filter((rebuy) => rebuy.at === null || rebuy.at <= at);
+  return earlierRebuys.reduce(
+    (profit, { amount }) => profit - amount,
+    stack - (session.buyIn ?? 0),
+  );
+}

@@ -17,6 +17,7 @@ import type { FieldErrors } from '../ruleError.ts';
 import { DAY_MS, MINUTE_MS } from '../time/duration.ts';
 import { toLocalTime } from '../time/localTime.ts';
 import { TOURNAMENT_GAME } from './game.ts';
+import type { Blinds } from './presets.ts';
 import type { Rebuy, SessionBreak, SessionInput, SessionSource } from './session.ts';
 
 export type RebuyInput = Pick<Rebuy, 'amount' | 'stackAfter'>;
@@ -57,6 +58,20 @@ function listPresenceRules(input: SessionInput, source: SessionSource): FieldRul
   return rules;
 }
 
+function listBlindRules(input: Blinds, currency: Currency): FieldRule<Blinds>[] {
+  return [
+    createAmountRule('smallBlind', currency),
+    createAmountRule('bigBlind', currency),
+    {
+      field: 'bigBlind',
+      schema: Joi.number()
+        .min(input.smallBlind ?? 0)
+        .allow(null),
+      userMessage: 'The big blind can’t be less than the small blind.',
+    },
+  ];
+}
+
 function listTimeRules(
   input: SessionInput,
   { now, previous }: SessionContext,
@@ -88,24 +103,20 @@ export function findSessionErrors(
   input: SessionInput,
   context: SessionContext,
 ): FieldErrors<SessionInput> {
-  return findFieldErrors(input, [
+  return findFieldErrors<SessionInput>(input, [
     ...listPresenceRules(input, context.source),
     createLengthRule('venueName', MAX_VENUE_NAME_LENGTH),
     createLengthRule('game', MAX_GAME_NAME_LENGTH),
     createLengthRule('notes', MAX_NOTES_LENGTH),
-    createAmountRule('smallBlind', input.currency),
-    createAmountRule('bigBlind', input.currency),
+    ...listBlindRules(input, input.currency),
     createAmountRule('buyIn', input.currency),
     createAmountRule('cashOut', input.currency),
-    {
-      field: 'bigBlind',
-      schema: Joi.number()
-        .min(input.smallBlind ?? 0)
-        .allow(null),
-      userMessage: 'The big blind can’t be less than the small blind.',
-    },
     ...listTimeRules(input, context),
   ]);
+}
+
+export function findBlindErrors(blinds: Blinds, currency: Currency): FieldErrors<Blinds> {
+  return findFieldErrors(blinds, listBlindRules(blinds, currency));
 }
 
 export function findRebuyErrors(input: RebuyInput, currency: Currency): FieldErrors<RebuyInput> {
@@ -119,10 +130,6 @@ export function findRebuyErrors(input: RebuyInput, currency: Currency): FieldErr
       userMessage: `Your stack includes the new chips, so it has to be at least ${formatMoney(input.amount, currency)}.`,
     },
   ]);
-}
-
-export function findStackErrors(stack: number, currency: Currency): FieldErrors<{ stack: number }> {
-  return findFieldErrors({ stack }, [createAmountRule('stack', currency)]);
 }
 
 export function findBreakErrors(input: BreakInput): FieldErrors<BreakInput> {

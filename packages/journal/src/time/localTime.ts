@@ -29,6 +29,19 @@ export function toDeviceLocalTime(instant: number): LocalTime {
   return toLocalTime(instant, getDeviceUtcOffset(instant));
 }
 
+/** Returns the instant at which the device's clock reads localTime. */
+export function fromDeviceLocalTime(localTime: LocalTime): number {
+  const date = new Date(localTime);
+  return new Date(
+    date.getUTCFullYear(),
+    date.getUTCMonth(),
+    date.getUTCDate(),
+    date.getUTCHours(),
+    date.getUTCMinutes(),
+    date.getUTCSeconds(),
+  ).getTime();
+}
+
 export function toLocalDate(localTime: LocalTime): LocalDate {
   return new Date(localTime).toISOString().slice(0, 10);
 }

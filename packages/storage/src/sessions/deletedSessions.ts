@@ -1,8 +1,8 @@
 import type { SessionSummary } from '@poker-journal/journal/sessions/session';
-import { sql } from 'kysely';
 import { getVersionTime } from '../records/version.ts';
 import { deleteRecord, restoreRecord } from '../records/writer.ts';
 import type { Reader, Store } from '../store.ts';
+import { LAST_WRITE_VERSION } from './activity.ts';
 import { assertNoLiveSession } from './sessions.ts';
 import { listSessions } from './sessionSummaries.ts';
 
@@ -29,7 +29,7 @@ export async function listDeletedSessions(reader: Reader): Promise<DeletedSessio
   const sessions = await listSessions(reader, { isDeleted: true });
   const rows = await reader.database
     .selectFrom('sessions')
-    .select(['id', sql<string>`updated_at ->> 'deleted'`.as('version')])
+    .select(['id', LAST_WRITE_VERSION])
     .where('deleted', '=', 1)
     .execute();
   const deletionTimes = new Map(rows.map(({ id, version }) => [id, getVersionTime(version)]));

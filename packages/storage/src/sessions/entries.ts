@@ -1,9 +1,9 @@
+import { findAmountError } from '@poker-journal/journal/fieldValidation';
 import { assertNoFieldErrors } from '@poker-journal/journal/ruleError';
 import type { Session } from '@poker-journal/journal/sessions/session';
 import {
   findQuickNoteErrors,
   findRebuyErrors,
-  findStackErrors,
   type RebuyInput,
 } from '@poker-journal/journal/sessions/validation';
 import type { RecordValues } from '../records/fields.ts';
@@ -54,7 +54,7 @@ export function saveStackUpdate(
   update: EntryTarget & { at?: number; stack: number },
 ): Promise<string> {
   return saveEntry(store, 'stack_updates', update, ({ id, currency, endedAt, startedAt }, at) => {
-    assertNoFieldErrors(findStackErrors(update.stack, currency));
+    assertNoFieldErrors({ stack: findAmountError(update.stack, currency) });
     return { session_id: id, at: at ?? endedAt ?? startedAt, stack: update.stack, currency };
   });
 }

@@ -1,0 +1,44 @@
+import type { SqliteConnection } from '@poker-journal/storage/database/dialect';
+import type { SecureStorage } from '@poker-journal/storage/secureStorage';
+import { createContext, use, type ComponentType } from 'react';
+import type { DateTimePickerProps } from './dateTimePicker.ts';
+import type { SheetPresenter } from './sheetPresenter.ts';
+
+export type HapticKind = 'selection' | 'success' | 'error';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Defaults to "Cancel". */
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+/** Everything that the app needs from its platform. An entry point hands it to App. */
+export interface Services {
+  openDatabase: () => Promise<SqliteConnection>;
+  secureStorage: SecureStorage;
+  /** Returns byteCount bytes from a cryptographically secure generator. */
+  getRandomBytes: (byteCount: number) => Uint8Array;
+  /** Returns a random UUID. */
+  createId: () => string;
+  getNow: () => number;
+  uses24HourClock: boolean;
+  playHaptic: (kind: HapticKind) => void;
+  /** Shows the platform's alert, and resolves with whether the player confirmed. */
+  confirmAction: (confirmation: Confirmation) => Promise<boolean>;
+  /** Makes native alerts, pickers and sheets follow the theme preference. */
+  setColorScheme: (scheme: 'system' | 'dark' | 'light') => void;
+  hideSplashScreen: () => void;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  sheetPresenter: SheetPresenter;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}

@@ -1,0 +1,46 @@
+import { useId, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+
+/** centerX, centerY and extent are fractions of the parent's size. */
+interface RadialGlowProps {
+  color: string;
+  centerX: number;
+  centerY: number;
+  extent: number;
+  opacity?: number;
+}
+
+/** Fills its parent with a gradient from color to transparent. */
+export function RadialGlow({
+  color,
+  centerX,
+  centerY,
+  extent,
+  opacity = 1,
+}: RadialGlowProps): ReactNode {
+  const gradientId = useId();
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+        <Defs>
+          <RadialGradient
+            id={gradientId}
+            gradientUnits="userSpaceOnUse"
+            cx={centerX * 100}
+            cy={centerY * 100}
+            r={extent * 100}
+          >
+            <Stop offset={0} stopColor={color} stopOpacity={opacity} />
+            <Stop offset={1} stopColor={color} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { pointerEvents: 'none' },
+});

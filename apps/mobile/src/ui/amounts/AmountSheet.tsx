@@ -1,0 +1,115 @@
+import type { Currency } from '@poker-journal/journal/currency';
+import { findAmountError } from '@poker-journal/journal/fieldValidation';
+import { formatMoney } from '@poker-journal/journal/money';
+import { useState, type ReactNode } from 'react';
+import { Button, TextButton } from '../controls/Button.tsx';
+import { SegmentedControl } from '../controls/SegmentedControl.tsx';
+import { ErrorMessage } from '../ErrorMessage.tsx';
+import { FittedText } from '../FittedText.tsx';
+import { useClose } from '../layout/useClose.ts';
+import { Sheet } from '../sheets/Sheet.tsx';
+import { useAction } from '../useAction.ts';
+import { Keypad } from './Keypad.tsx';
+import { useAmountEntry, type AmountEntry } from './useAmountEntry.ts';
+
+const SIGN_OPTIONS = [
+  { value: false, label: 'Won' },
+  { value: true, label: 'Lost' },
+];
+
+/** The large readout of the only amount that a Keypad edits, with its error. */
+export function AmountDisplay({ entry, error }: { entry: AmountEntry; error?: string }): ReactNode {
+  const textColor = entry.displayText === null ? 'textSecondary' : 'text';
+  return (
+    <>
+      <FittedText
+        variant="display"
+        align="center"
+        aria-live="polite"
+        color={error === undefined ? textColor : 'loss'}
+      >
+        {entry.displayText ?? formatMoney(0, entry.currency)}
+      </FittedText>
+      <ErrorMessage message={error} />
+    </>
+  );
+}
+
+/** Amounts are in minor units. */
+interface AmountSheetProps {
+  title: string;
+  subtitle?: string;
+  currency: Currency;
+  initialAmount: number | null;
+  presets?: readonly number[];
+  /** Adds a Won/Lost switch, for a result that can be negative. */
+  isSigned?: boolean;
+  submitLabel?: string;
+  /** Returns the message for an invalid amount, which blocks submitting. */
+  findError?: (amount: number) => string | undefined;
+  /** The sheet closes once the result resolves. A rejection shows its error and keeps the input. */
+  onSubmit: (amount: number) => unknown;
+  /** Adds a Clear button, for an optional amount. */
+  onClear?: () => void;
+}
+
+export function AmountSheet({
+  title,
+  subtitle,
+  currency,
+  initialAmount,
+  presets,
+  isSigned = false,
+  submitLabel = 'Done',
+  findError,
+  onSubmit,
+  onClear,
+}: AmountSheetProps): ReactNode {
+  const closeSheet = useClose();
+  const entry = useAmountEntry(initialAmount === null ? null : Math.abs(initialAmount), currency);
+  const [isNegative, setIsNegative] = useState(initialAmount !== null && initialAmount < 0);
+  const magnitude = entry.amount ?? 0;
+  // Subtraction, since negation would give -0.
+  const amount = isNegative ? 0 - magnitude : magnitude;
+  const error =
+    entry.amount === null
+      ? undefined
+      : (findAmountError(magnitude, currency)?.userMessage ?? findError?.(amount));
+
+  const submitAction = useAction(async () => {
+    await onSubmit(amount);
+    closeSheet();
+  });
+
+  function handleClear(): void {
+    onClear?.();
+    closeSheet();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      trailing={onClear && <TextButton label="Clear" onPress={handleClear} />}
+      footer={
+        <Button
+          label={submitLabel}
+          isDisabled={entry.amount === null || error !== undefined}
+          onPress={submitAction.run}
+        />
+      }
+    >
+      {isSigned && (
+        <SegmentedControl
+          isOnSurface
+          label="Won or lost"
+          options={SIGN_OPTIONS}
+          value={isNegative}
+          onChange={setIsNegative}
+        />
+      )}
+      <AmountDisplay entry={entry} error={error} />
+      <Keypad entry={entry} presets={presets} />
+    </Sheet>
+  );
+}

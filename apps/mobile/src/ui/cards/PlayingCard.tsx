@@ -1,0 +1,61 @@
+import { formatCardName, formatRankSymbol } from '@poker-journal/poker/cardNames';
+import { getRank, getSuit, type Card } from '@poker-journal/poker/cards';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
+import { Row } from '../layout/Row.tsx';
+import { FONT_FAMILIES } from '../theme.ts';
+import { useSuitColors } from './cardAppearance.ts';
+import { SUIT_PATHS } from './SuitIcon.tsx';
+
+/** Height and corner radius, as multiples of the width. */
+export const CARD_HEIGHT_RATIO = 1.38;
+export const CARD_RADIUS_RATIO = 0.16;
+
+interface PlayingCardProps {
+  card: Card;
+  width: number;
+}
+
+export function PlayingCard({ card, width }: PlayingCardProps): ReactNode {
+  const suit = getSuit(card);
+  const { faceColor, inkColor } = useSuitColors(suit);
+  return (
+    <View accessible role="img" aria-label={formatCardName(card)}>
+      <Svg aria-hidden width={width} height={width * CARD_HEIGHT_RATIO} viewBox="0 0 100 138">
+        <Rect
+          x={1}
+          y={1}
+          width={98}
+          height={136}
+          rx={100 * CARD_RADIUS_RATIO}
+          fill={faceColor}
+          stroke="#000000"
+          strokeOpacity={0.16}
+          strokeWidth={100 / width}
+        />
+        <SvgText
+          x={50}
+          y={63}
+          fill={inkColor}
+          fontFamily={FONT_FAMILIES.bold}
+          fontSize={58}
+          textAnchor="middle"
+        >
+          {formatRankSymbol(getRank(card))}
+        </SvgText>
+        <Path d={SUIT_PATHS[suit]} fill={inkColor} transform="translate(26 75) scale(2)" />
+      </Svg>
+    </View>
+  );
+}
+
+export function CardRow({ cards, width }: { cards: readonly Card[]; width: number }): ReactNode {
+  return (
+    <Row style={{ gap: width / 10 }}>
+      {cards.map((card) => (
+        <PlayingCard key={card} card={card} width={width} />
+      ))}
+    </Row>
+  );
+}

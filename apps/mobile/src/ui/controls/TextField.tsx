@@ -1,0 +1,90 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { useState, type ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { ErrorMessage } from '../ErrorMessage.tsx';
+import { Icon } from '../Icon.tsx';
+import { MAX_FONT_SCALES, Text } from '../Text.tsx';
+import { createStyles, FONT_FAMILIES, radius, spacing, useTheme } from '../theme.ts';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** For a field whose title or icon already shows what it is. */
+  isLabelHidden?: boolean;
+  icon?: LucideIcon;
+  error?: string;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  icon,
+  error,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="caption" color="textSecondary">
+          {label}
+        </Text>
+      )}
+      <View
+        style={[styles.box, isFocused && styles.focusedBox, error !== undefined && styles.errorBox]}
+      >
+        {icon && <Icon icon={icon} color="textSecondary" size={20} />}
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={scheme}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.accentText}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.body}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, props.multiline && styles.multilineInput]}
+          {...props}
+        />
+      </View>
+      <ErrorMessage message={error} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  field: { gap: spacing.sm },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.surfaceRaised,
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceRaised,
+  },
+  focusedBox: { borderColor: colors.accentText },
+  errorBox: { borderColor: colors.loss },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingVertical: spacing.md,
+    color: colors.text,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: 16,
+    // The box draws the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multilineInput: { minHeight: 112, maxHeight: 180, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,95 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../controls/Button.tsx';
+import { Text } from '../Text.tsx';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from '../theme.ts';
+import { Row } from './Row.tsx';
+import { useIsDetailPane } from './SplitView.tsx';
+import { useClose } from './useClose.ts';
+
+const DISMISS_BUTTONS = {
+  back: { icon: ChevronLeft, label: 'Go back' },
+  close: { icon: X, label: 'Close' },
+};
+
+interface HeaderProps {
+  title?: string;
+  subtitle?: string;
+  dismissButton?: keyof typeof DISMISS_BUTTONS;
+  /** IconButtons, or a TextButton with variant "headline". */
+  trailing?: ReactNode;
+}
+
+export function Header({
+  title,
+  subtitle,
+  dismissButton = 'back',
+  trailing,
+}: HeaderProps): ReactNode {
+  const closeScreen = useClose();
+  const isDetailPane = useIsDetailPane();
+  return (
+    <Row style={styles.header}>
+      <Row style={styles.side}>
+        {!isDetailPane && <IconButton {...DISMISS_BUTTONS[dismissButton]} onPress={closeScreen} />}
+      </Row>
+      <View style={styles.titles}>
+        {title !== undefined && (
+          <Text
+            role="heading"
+            variant="headline"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </Text>
+        )}
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <Row gap="xs" style={[styles.side, styles.trailingSide]}>
+        {trailing}
+      </Row>
+    </Row>
+  );
+}
+
+interface LargeHeaderProps {
+  title: string;
+  trailing?: ReactNode;
+  /** Matches isWide of the Screen. */
+  isWide?: boolean;
+}
+
+/** The header of a tab. */
+export function LargeHeader({ title, trailing, isWide = false }: LargeHeaderProps): ReactNode {
+  return (
+    <Row style={[styles.largeHeader, !isWide && styles.column]}>
+      <Text role="heading" variant="largeTitle" style={styles.largeTitle}>
+        {title}
+      </Text>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 52, paddingHorizontal: spacing.xs },
+  side: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE + spacing.sm },
+  trailingSide: { justifyContent: 'flex-end', paddingRight: spacing.sm },
+  titles: { flexShrink: 1 },
+  largeHeader: {
+    flexWrap: 'wrap',
+    minHeight: 60,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  column: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  largeTitle: { flexGrow: 1, paddingLeft: spacing.xs },
+});

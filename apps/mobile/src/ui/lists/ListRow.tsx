@@ -1,0 +1,90 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Touchable, type TouchableProps } from '../controls/Touchable.tsx';
+import { Icon, IconBadge } from '../Icon.tsx';
+import { Text } from '../Text.tsx';
+import { createStyles, spacing, type ColorName } from '../theme.ts';
+import { RowDivider } from './ListPanel.tsx';
+
+export interface ListRowProps extends Partial<Omit<TouchableProps, 'style' | 'onPress'>> {
+  title: string;
+  titleColor?: ColorName;
+  titleLineCount?: number;
+  subtitle?: string;
+  /** Secondary text at the trailing edge. */
+  value?: string;
+  icon?: LucideIcon;
+  iconColor?: ColorName;
+  leading?: ReactNode;
+  /** Defaults to a chevron if the row can be pressed; null shows nothing. */
+  trailing?: ReactNode;
+  /** Marks the row whose detail is open beside the list. */
+  isHighlighted?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  titleLineCount = 2,
+  subtitle,
+  value,
+  icon,
+  iconColor,
+  leading,
+  isHighlighted = false,
+  onPress,
+  trailing = onPress && <Icon icon={ChevronRight} color="textSecondary" size={18} />,
+  label = [title, subtitle, value].filter(Boolean).join(', '),
+  ...touchableProps
+}: ListRowProps): ReactNode {
+  const styles = useStyles();
+  const style = [styles.row, isHighlighted && styles.highlightedRow];
+  const content = (
+    <>
+      <RowDivider />
+      {icon && <IconBadge icon={icon} color={iconColor} />}
+      {leading}
+      <View style={styles.text}>
+        <Text weight="semibold" color={titleColor} numberOfLines={titleLineCount}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Touchable label={label} onPress={() => onPress()} style={style} {...touchableProps}>
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 11,
+    backgroundColor: colors.surface,
+  },
+  highlightedRow: { backgroundColor: colors.surfaceRaised },
+  text: { flex: 1, gap: 2 },
+  value: { maxWidth: '45%' },
+}));

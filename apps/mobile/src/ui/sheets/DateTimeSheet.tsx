@@ -1,0 +1,47 @@
+import type { LocalTime } from '@poker-journal/journal/time/localTime';
+import { useState, type ReactNode } from 'react';
+import type { DateTimePickerProps } from '../../services/dateTimePicker.ts';
+import { useServices } from '../../services/services.ts';
+import { Button, TextButton } from '../controls/Button.tsx';
+import { useClose } from '../layout/useClose.ts';
+import { Sheet } from './Sheet.tsx';
+
+interface DateTimeSheetProps extends Pick<DateTimePickerProps, 'mode'> {
+  title: string;
+  initialValue: LocalTime;
+  onSubmit: (value: LocalTime) => void;
+  /** Adds a Clear button, for an optional value. */
+  onClear?: () => void;
+}
+
+export function DateTimeSheet({
+  title,
+  mode,
+  initialValue,
+  onSubmit,
+  onClear,
+}: DateTimeSheetProps): ReactNode {
+  const { DateTimePicker } = useServices();
+  const closeSheet = useClose();
+  const [value, setValue] = useState(initialValue);
+
+  function handleSubmit(): void {
+    closeSheet();
+    onSubmit(value);
+  }
+
+  function handleClear(): void {
+    closeSheet();
+    onClear?.();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      trailing={onClear && <TextButton label="Clear" onPress={handleClear} />}
+      footer={<Button label="Done" onPress={handleSubmit} />}
+    >
+      <DateTimePicker label={title} mode={mode} value={value} onChange={setValue} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import { registerRootComponent } from 'expo';
+import { getCalendars } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from './src/App.tsx';
+import { confirmAction } from './src/device/alerts.ts';
+import { setColorScheme } from './src/device/appearance.ts';
+import { openDatabase } from './src/device/database.ts';
+import { DateTimePicker } from './src/device/DateTimePicker.tsx';
+import { playHaptic } from './src/device/haptics.ts';
+import { createId, getRandomBytes } from './src/device/random.ts';
+import { secureStorage } from './src/device/secureStorage.ts';
+import { sheetPresenter } from './src/device/sheetPresenter.tsx';
+import type { Services } from './src/services/services.ts';
+
+const services: Services = {
+  openDatabase,
+  secureStorage,
+  getRandomBytes,
+  createId,
+  getNow: Date.now,
+  uses24HourClock: getCalendars()[0].uses24hourClock ?? false,
+  playHaptic,
+  confirmAction,
+  setColorScheme,
+  hideSplashScreen: SplashScreen.hide,
+  DateTimePicker,
+  sheetPresenter,
+};
+
+function DeviceApp(): ReactNode {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}
+
+void SplashScreen.preventAutoHideAsync();
+registerRootComponent(DeviceApp);

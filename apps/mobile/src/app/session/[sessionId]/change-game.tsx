@@ -1,0 +1,1 @@
+export { ChangeGameScreen as default } from '../../../features/endSession/ChangeGameScreen.tsx';

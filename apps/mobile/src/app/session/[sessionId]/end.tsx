@@ -1,0 +1,1 @@
+export { EndSessionScreen as default } from '../../../features/endSession/EndSessionScreen.tsx';

@@ -1,0 +1,1 @@
+export { StartSessionScreen as default } from '../../features/sessionForm/StartSessionScreen.tsx';

@@ -1,0 +1,1 @@
+export { ContentSheetRoute as default } from '../../ui/sheets/SheetRoute.tsx';

@@ -1,0 +1,1 @@
+export { TallSheetRoute as default } from '../../ui/sheets/SheetRoute.tsx';

@@ -1,0 +1,1 @@
+export { WelcomeCurrencyScreen as default } from '../../features/welcome/WelcomeCurrencyScreen.tsx';

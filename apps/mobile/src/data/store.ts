@@ -1,0 +1,10 @@
+import type { Store } from '@poker-journal/storage/store';
+import { createContext, use } from 'react';
+
+export const StoreContext = createContext<Store | null>(null);
+
+export function useStore(): Store {
+  const store = use(StoreContext);
+  if (!store) throw new Error('useStore requires a StoreContext provider');
+  return store;
+}

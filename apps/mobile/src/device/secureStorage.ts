@@ -1,0 +1,10 @@
+import type { SecureStorage } from '@poker-journal/storage/secureStorage';
+import * as SecureStore from 'expo-secure-store';
+
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureStorage: SecureStorage = {
+  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  deleteItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};

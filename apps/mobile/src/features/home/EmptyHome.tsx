@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CardFan } from '../../ui/cards/CardFan.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
+import { createStyles, radius } from '../../ui/theme.ts';
+import { HomeActions, StartSessionButton } from './HomeActions.tsx';
+
+export function EmptyHome(): ReactNode {
+  const styles = useStyles();
+  return (
+    <Screen
+      footer={
+        <>
+          <StartSessionButton />
+          <HomeActions />
+        </>
+      }
+    >
+      <EmptyState
+        illustration={
+          <View style={styles.circle}>
+            <CardFan cards={['As', 'Ah']} width={70} />
+          </View>
+        }
+        title="No sessions yet"
+        message="Start one when you sit down. The clock runs while your phone is locked."
+      />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 200,
+    height: 200,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surfaceRaised,
+  },
+}));

@@ -1,0 +1,42 @@
+import { MINUTE_MS } from '@poker-journal/journal/time/duration';
+import { getMonthRange, toDeviceLocalTime } from '@poker-journal/journal/time/localTime';
+import { ARE_AMOUNTS_HIDDEN } from '@poker-journal/storage/preferences';
+import { readHomeData } from '@poker-journal/storage/sessions/homeData';
+import { SESSION_SUMMARY_TABLES } from '@poker-journal/storage/sessions/sessionSummaries';
+import type { ReactNode } from 'react';
+import { useLocalValue } from '../../data/localValues.ts';
+import { useStoreQuery } from '../../data/queries.ts';
+import { Screen } from '../../ui/layout/Screen.tsx';
+import { useNow } from '../../ui/useNow.ts';
+import { EmptyHome } from './EmptyHome.tsx';
+import { HomeActions, StartSessionButton } from './HomeActions.tsx';
+import { LiveSessionCards } from './LiveSessionCards.tsx';
+import { MonthSummary } from './MonthSummary.tsx';
+import { RecentSessions } from './RecentSessions.tsx';
+
+export function HomeScreen(): ReactNode {
+  const localNow = toDeviceLocalTime(useNow(MINUTE_MS));
+  const monthRange = getMonthRange(localNow);
+  const areAmountsHidden = useLocalValue(ARE_AMOUNTS_HIDDEN);
+  const data = useStoreQuery({
+    key: ['home', monthRange],
+    tables: SESSION_SUMMARY_TABLES,
+    readData: (store) => readHomeData(store, monthRange),
+  });
+  if (!data || areAmountsHidden === undefined) return <Screen />;
+  if (data.currencies.length === 0) return <EmptyHome />;
+
+  return (
+    <Screen footer={data.liveSessions.length === 0 && <StartSessionButton />}>
+      <MonthSummary
+        localNow={localNow}
+        sessions={data.monthSessions}
+        currencies={data.currencies}
+        areAmountsHidden={areAmountsHidden}
+      />
+      <LiveSessionCards sessions={data.liveSessions} areAmountsHidden={areAmountsHidden} />
+      <HomeActions />
+      <RecentSessions sessions={data.recentSessions} areAmountsHidden={areAmountsHidden} />
+    </Screen>
+  );
+}

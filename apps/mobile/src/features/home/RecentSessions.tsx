@@ -1,0 +1,35 @@
+import type { SessionSummary } from '@poker-journal/journal/sessions/session';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { TextButton } from '../../ui/controls/Button.tsx';
+import { ListPanel } from '../../ui/lists/ListPanel.tsx';
+import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
+import { SessionRow } from '../sessions/SessionRow.tsx';
+
+interface RecentSessionsProps {
+  sessions: SessionSummary[];
+  areAmountsHidden: boolean;
+}
+
+export function RecentSessions({ sessions, areAmountsHidden }: RecentSessionsProps): ReactNode {
+  const router = useRouter();
+  if (sessions.length === 0) return null;
+  return (
+    <>
+      <SectionHeader
+        title="Recent sessions"
+        trailing={<TextButton label="See all" onPress={() => router.navigate('/sessions')} />}
+      />
+      <ListPanel>
+        {sessions.map((session) => (
+          <SessionRow
+            key={session.id}
+            session={session}
+            isAmountHidden={areAmountsHidden}
+            onPress={() => router.navigate(`/session/${session.id}`)}
+          />
+        ))}
+      </ListPanel>
+    </>
+  );
+}

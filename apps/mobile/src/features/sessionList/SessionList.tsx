@@ -1,0 +1,94 @@
+import { formatSignedMoney } from '@poker-journal/journal/money';
+import { sumProfitByCurrency } from '@poker-journal/journal/sessions/profit';
+import type { SessionSummary } from '@poker-journal/journal/sessions/session';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '../../ui/layout/Row.tsx';
+import { ListPanelItem } from '../../ui/lists/ListPanel.tsx';
+import { SwipeToDelete } from '../../ui/lists/SwipeToDelete.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { getProfitColor, spacing } from '../../ui/theme.ts';
+import { SessionRow } from '../sessions/SessionRow.tsx';
+import { getVenueName } from '../sessions/sessionText.ts';
+import { useDeleteSession } from '../sessions/useDeleteSession.ts';
+import { buildListItems, type MonthItem } from './listItems.ts';
+
+function MonthHeader({ month }: { month: MonthItem }): ReactNode {
+  return (
+    <Row gap="md" style={styles.monthHeader}>
+      <Text role="heading" variant="headline" style={styles.monthTitle}>
+        {month.key}
+      </Text>
+      {[...sumProfitByCurrency(month.sessions)].map(([currency, profit]) => (
+        <Text key={currency} weight="semibold" color={getProfitColor(profit)}>
+          {formatSignedMoney(profit, currency)}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+interface SessionListProps extends Pick<
+  FlashListProps<unknown>,
+  'onEndReached' | 'refreshControl'
+> {
+  /** Latest first. */
+  sessions: readonly SessionSummary[];
+  highlightedSessionId?: string;
+  onPressSession: (sessionId: string) => void;
+}
+
+/** A virtualized list of sessions by month. Its Screen must set isScrollable to false. */
+export function SessionList({
+  sessions,
+  highlightedSessionId,
+  onPressSession,
+  ...listProps
+}: SessionListProps): ReactNode {
+  const deleteSession = useDeleteSession();
+  const items = useMemo(() => buildListItems(sessions), [sessions]);
+
+  return (
+    <FlashList
+      {...listProps}
+      data={items}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      maintainVisibleContentPosition={{ disabled: true }}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+      renderItem={({ item }) =>
+        item.type === 'month' ? (
+          <MonthHeader month={item} />
+        ) : (
+          <ListPanelItem isFirst={item.isFirst} isLast={item.isLast}>
+            <SwipeToDelete
+              itemId={item.key}
+              label={`Delete session at ${getVenueName(item.session)}`}
+              onDelete={() => deleteSession(item.session)}
+            >
+              <SessionRow
+                session={item.session}
+                isHighlighted={item.key === highlightedSessionId}
+                onPress={() => onPressSession(item.key)}
+              />
+            </SwipeToDelete>
+          </ListPanelItem>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.lg },
+  monthHeader: {
+    flexWrap: 'wrap',
+    rowGap: 0,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
+  monthTitle: { flexGrow: 1 },
+});

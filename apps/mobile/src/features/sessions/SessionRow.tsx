@@ -1,0 +1,96 @@
+import { formatRoundedSignedMoney, formatSignedMoney } from '@poker-journal/journal/money';
+import { formatStakesAndGame } from '@poker-journal/journal/sessions/game';
+import { calculateHourlyRate } from '@poker-journal/journal/sessions/profit';
+import { getLocalStartTime, type SessionSummary } from '@poker-journal/journal/sessions/session';
+import { formatDuration } from '@poker-journal/journal/time/duration';
+import { formatDate, formatShortWeekday } from '@poker-journal/journal/time/format';
+import type { LocalTime } from '@poker-journal/journal/time/localTime';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../ui/Badge.tsx';
+import { ListRow, type ListRowProps } from '../../ui/lists/ListRow.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { getProfitColor } from '../../ui/theme.ts';
+import { getVenueName, HIDDEN_AMOUNT, joinParts } from './sessionText.ts';
+
+function DayLabel({ localTime }: { localTime: LocalTime }): ReactNode {
+  return (
+    <View style={styles.day}>
+      <Text variant="micro" color="textSecondary">
+        {formatShortWeekday(localTime).toUpperCase()}
+      </Text>
+      <Text variant="headline" maxFontSizeMultiplier={1.4}>
+        {new Date(localTime).getUTCDate()}
+      </Text>
+    </View>
+  );
+}
+
+function SessionResult({ session }: { session: SessionSummary }): ReactNode {
+  const { status, profit, currency } = session;
+  const hourlyRate = calculateHourlyRate(session);
+  if (status === 'live') return <Badge label="Live" color="profit" hasDot />;
+  if (profit === null) return null;
+  return (
+    <View style={styles.result}>
+      <Text variant="headline" color={getProfitColor(profit)} maxFontSizeMultiplier={1.3}>
+        {formatSignedMoney(profit, currency)}
+      </Text>
+      {hourlyRate !== null && (
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+          {formatRoundedSignedMoney(hourlyRate, currency)}/h
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface SessionRowProps extends Partial<ListRowProps> {
+  session: SessionSummary;
+  isAmountHidden?: boolean;
+}
+
+export function SessionRow({
+  session,
+  isAmountHidden = false,
+  ...rowProps
+}: SessionRowProps): ReactNode {
+  const { status, profit, currency, durationMs } = session;
+  const localStartTime = getLocalStartTime(session);
+  const venueName = getVenueName(session);
+  const subtitle = joinParts(
+    formatStakesAndGame(session),
+    durationMs !== null && formatDuration(durationMs),
+  );
+  const resultText = profit !== null && !isAmountHidden && formatSignedMoney(profit, currency);
+
+  return (
+    <ListRow
+      title={venueName}
+      titleLineCount={1}
+      subtitle={subtitle}
+      label={joinParts(
+        venueName,
+        formatDate(localStartTime),
+        subtitle,
+        status === 'live' ? 'Live' : resultText,
+      )}
+      leading={<DayLabel localTime={localStartTime} />}
+      trailing={
+        isAmountHidden ? (
+          <Text variant="headline" color="textSecondary">
+            {HIDDEN_AMOUNT}
+          </Text>
+        ) : (
+          <SessionResult session={session} />
+        )
+      }
+      {...rowProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { alignItems: 'center', minWidth: 36 },
+  result: { alignItems: 'flex-end', gap: 1 },
+});

@@ -1,0 +1,18 @@
+import { DEFAULT_CURRENCY, THEME_PREFERENCE } from '@poker-journal/storage/preferences';
+import type { ReactNode } from 'react';
+import { useLocalValue } from '../../data/localValues.ts';
+import { RootStack } from './RootStack.tsx';
+import { ThemeProvider } from './ThemeProvider.tsx';
+
+/** Holds the providers and background work that need the store. */
+export function RootLayout(): ReactNode {
+  const themePreference = useLocalValue(THEME_PREFERENCE);
+  const defaultCurrency = useLocalValue(DEFAULT_CURRENCY);
+  if (themePreference === undefined || defaultCurrency === undefined) return null;
+
+  return (
+    <ThemeProvider preference={themePreference}>
+      <RootStack isOnboarded={defaultCurrency !== null} />
+    </ThemeProvider>
+  );
+}

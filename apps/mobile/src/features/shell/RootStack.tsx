@@ -1,0 +1,25 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useServices } from '../../services/services.ts';
+import { useTheme } from '../../ui/theme.ts';
+
+export function RootStack({ isOnboarded }: { isOnboarded: boolean }): ReactNode {
+  const { scheme, colors } = useTheme();
+  const { getRouteOptions } = useServices().sheetPresenter;
+  const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const navigationColors = { ...baseTheme.colors, background: colors.background };
+
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: navigationColors }}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Protected guard={!isOnboarded}>
+          <Stack.Screen name="welcome/index" />
+          <Stack.Screen name="welcome/currency" />
+        </Stack.Protected>
+        <Stack.Screen name="sheets/content" options={getRouteOptions('content', colors.surface)} />
+        <Stack.Screen name="sheets/tall" options={getRouteOptions('tall', colors.surface)} />
+      </Stack>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,21 @@
+import '@expo/metro-runtime';
+import { App } from '@poker-journal/mobile/App.tsx';
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+import { createFakeAlerts } from './fakes/fakeAlerts.tsx';
+import { PhoneInsetsProvider } from './preview/PhoneInsetsProvider.tsx';
+import { createPreviewServices } from './preview/services.ts';
+
+const { confirmAction, AlertHost } = createFakeAlerts();
+const services = createPreviewServices(new URLSearchParams(location.search), confirmAction);
+
+function PreviewApp(): ReactNode {
+  return (
+    <PhoneInsetsProvider>
+      <App services={services} />
+      <AlertHost />
+    </PhoneInsetsProvider>
+  );
+}
+
+registerRootComponent(PreviewApp);

@@ -1,0 +1,27 @@
+import { createId, getRandomBytes } from '@poker-journal/mobile/device/random.ts';
+import type { Services } from '@poker-journal/mobile/services/services.ts';
+import { browserSecureStorage } from './browserSecureStorage.ts';
+import { openPreviewDatabase } from './database.ts';
+import { PreviewDateTimePicker } from './PreviewDateTimePicker.tsx';
+import { previewSheetPresenter } from './previewSheetPresenter.tsx';
+
+/** options are the query parameters of the address that the preview was opened with. */
+export function createPreviewServices(
+  options: URLSearchParams,
+  confirmAction: Services['confirmAction'],
+): Services {
+  return {
+    openDatabase: () => openPreviewDatabase(options.get('sample')?.split(',') ?? []),
+    secureStorage: browserSecureStorage,
+    getRandomBytes,
+    createId,
+    getNow: Date.now,
+    uses24HourClock: false,
+    playHaptic: () => undefined,
+    confirmAction,
+    setColorScheme: () => undefined,
+    hideSplashScreen: () => undefined,
+    DateTimePicker: PreviewDateTimePicker,
+    sheetPresenter: previewSheetPresenter,
+  };
+}

@@ -1,0 +1,20 @@
+// Replaces only the native layers of libraries. The app's own services come from TestDevice.
+
+import { configure } from 'expo-router/testing-library';
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const viewport = { x: 0, y: 0, width: 400, height: 900 };
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => viewport,
+    measureFirstChildLayout: () => viewport,
+    measureItemLayout: () => ({ ...viewport, height: 60 }),
+  };
+});
+
+// The timers are fake, so a long timeout costs no real time.
+configure({ asyncUtilTimeout: 3000 });

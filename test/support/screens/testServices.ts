@@ -1,0 +1,23 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { sheetPresenter } from '@poker-journal/mobile/device/sheetPresenter.tsx';
+import type { Services } from '@poker-journal/mobile/services/services.ts';
+import type { SqliteConnection } from '@poker-journal/storage/database/dialect';
+import { FakeDateTimePicker } from '../../../dev/fakes/FakeDateTimePicker.tsx';
+import { createFakeSecureStorage } from '../../../dev/fakes/fakeSecureStorage.ts';
+
+export function createTestServices(
+  connection: SqliteConnection,
+): Omit<Services, 'confirmAction' | 'hideSplashScreen'> {
+  return {
+    openDatabase: () => Promise.resolve(connection),
+    secureStorage: createFakeSecureStorage(),
+    getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
+    createId: () => randomUUID(),
+    getNow: () => Date.now(),
+    uses24HourClock: false,
+    playHaptic: jest.fn(),
+    setColorScheme: jest.fn(),
+    DateTimePicker: FakeDateTimePicker,
+    sheetPresenter,
+  };
+}

@@ -12,6 +12,7 @@ import { playHaptic } from './src/device/haptics.ts';
 import { createId, getRandomBytes } from './src/device/random.ts';
 import { secureStorage } from './src/device/secureStorage.ts';
 import { sheetPresenter } from './src/device/sheetPresenter.tsx';
+import { runWorklet } from './src/device/worklets.ts';
 import type { Services } from './src/services/services.ts';
 
 const services: Services = {
@@ -22,6 +23,7 @@ const services: Services = {
   getNow: Date.now,
   uses24HourClock: getCalendars()[0].uses24hourClock ?? false,
   playHaptic,
+  runWorklet,
   confirmAction,
   setColorScheme,
   hideSplashScreen: SplashScreen.hide,

@@ -1,5 +1,6 @@
 import { createId, getRandomBytes } from '@poker-journal/mobile/device/random.ts';
 import type { Services } from '@poker-journal/mobile/services/services.ts';
+import { runWorkletOnMainThread } from '../fakes/fakeWorkletRunner.ts';
 import { browserSecureStorage } from './browserSecureStorage.ts';
 import { openPreviewDatabase } from './database.ts';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker.tsx';
@@ -18,6 +19,7 @@ export function createPreviewServices(
     getNow: Date.now,
     uses24HourClock: false,
     playHaptic: () => undefined,
+    runWorklet: runWorkletOnMainThread,
     confirmAction,
     setColorScheme: () => undefined,
     hideSplashScreen: () => undefined,

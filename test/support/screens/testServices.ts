@@ -4,6 +4,7 @@ import type { Services } from '@poker-journal/mobile/services/services.ts';
 import type { SqliteConnection } from '@poker-journal/storage/database/dialect';
 import { FakeDateTimePicker } from '../../../dev/fakes/FakeDateTimePicker.tsx';
 import { createFakeSecureStorage } from '../../../dev/fakes/fakeSecureStorage.ts';
+import { runWorkletOnMainThread } from '../../../dev/fakes/fakeWorkletRunner.ts';
 
 export function createTestServices(
   connection: SqliteConnection,
@@ -16,6 +17,7 @@ export function createTestServices(
     getNow: () => Date.now(),
     uses24HourClock: false,
     playHaptic: jest.fn(),
+    runWorklet: runWorkletOnMainThread,
     setColorScheme: jest.fn(),
     DateTimePicker: FakeDateTimePicker,
     sheetPresenter,

@@ -1,3 +1,4 @@
+import type { WorkletRunner } from '@poker-journal/poker/equity/equity';
 import type { SqliteConnection } from '@poker-journal/storage/database/dialect';
 import type { SecureStorage } from '@poker-journal/storage/secureStorage';
 import { createContext, use, type ComponentType } from 'react';
@@ -26,6 +27,8 @@ export interface Services {
   getNow: () => number;
   uses24HourClock: boolean;
   playHaptic: (kind: HapticKind) => void;
+  /** Runs equity calculations off the main thread. */
+  runWorklet: WorkletRunner;
   /** Shows the platform's alert, and resolves with whether the player confirmed. */
   confirmAction: (confirmation: Confirmation) => Promise<boolean>;
   /** Makes native alerts, pickers and sheets follow the theme preference. */

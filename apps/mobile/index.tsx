@@ -22,6 +22,8 @@ const services: Services = {
   createId,
   getNow: Date.now,
   uses24HourClock: getCalendars()[0].uses24hourClock ?? false,
+  // expo-localization numbers the weekdays from 1, which is Sunday.
+  firstWeekdayIndex: (getCalendars()[0].firstWeekday ?? 1) - 1,
   playHaptic,
   runWorklet,
   confirmAction,

@@ -18,6 +18,7 @@ export function createPreviewServices(
     createId,
     getNow: Date.now,
     uses24HourClock: false,
+    firstWeekdayIndex: 0,
     playHaptic: () => undefined,
     runWorklet: runWorkletOnMainThread,
     confirmAction,

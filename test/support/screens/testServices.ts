@@ -16,6 +16,7 @@ export function createTestServices(
     createId: () => randomUUID(),
     getNow: () => Date.now(),
     uses24HourClock: false,
+    firstWeekdayIndex: 0,
     playHaptic: jest.fn(),
     runWorklet: runWorkletOnMainThread,
     setColorScheme: jest.fn(),

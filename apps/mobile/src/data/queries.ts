@@ -42,10 +42,13 @@ export async function invalidateTables(
   await queryClient.invalidateQueries({ predicate: isAffected });
 }
 
-interface StoreQuery<Data>
+export interface StoreQuery<Data>
   extends
     QueryIdentity,
-    Pick<UseQueryOptions<Data>, 'enabled' | 'subscribed' | 'placeholderData' | 'gcTime'> {
+    Pick<
+      UseQueryOptions<Data>,
+      'enabled' | 'subscribed' | 'placeholderData' | 'gcTime' | 'structuralSharing'
+    > {
   /** Must not resolve with undefined. */
   readData: (store: Store) => Promise<Data>;
 }

@@ -26,6 +26,8 @@ export interface Services {
   createId: () => string;
   getNow: () => number;
   uses24HourClock: boolean;
+  /** The weekday that starts a calendar's week. 0 is Sunday. */
+  firstWeekdayIndex: number;
   playHaptic: (kind: HapticKind) => void;
   /** Runs equity calculations off the main thread. */
   runWorklet: WorkletRunner;

@@ -15,6 +15,8 @@ export interface ListRowProps extends Partial<Omit<TouchableProps, 'style' | 'on
   subtitle?: string;
   /** Secondary text at the trailing edge. */
   value?: string;
+  /** Also makes value semibold, as for an amount. */
+  valueColor?: ColorName;
   icon?: LucideIcon;
   iconColor?: ColorName;
   leading?: ReactNode;
@@ -31,6 +33,7 @@ export function ListRow({
   titleLineCount = 2,
   subtitle,
   value,
+  valueColor,
   icon,
   iconColor,
   leading,
@@ -58,7 +61,13 @@ export function ListRow({
         )}
       </View>
       {value !== undefined && (
-        <Text color="textSecondary" align="right" numberOfLines={2} style={styles.value}>
+        <Text
+          color={valueColor ?? 'textSecondary'}
+          weight={valueColor && 'semibold'}
+          align="right"
+          numberOfLines={2}
+          style={styles.value}
+        >
           {value}
         </Text>
       )}

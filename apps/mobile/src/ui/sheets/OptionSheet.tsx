@@ -11,10 +11,12 @@ const CHECK_SIZE = 20;
 
 export interface Option<Value> extends Pick<
   ListRowProps,
-  'subtitle' | 'icon' | 'iconColor' | 'leading' | 'trailing'
+  'subtitle' | 'icon' | 'iconColor' | 'leading' | 'trailing' | 'valueColor'
 > {
   value: Value;
   label: string;
+  /** Shown as the row's value. */
+  valueText?: string;
 }
 
 interface OptionListProps<Value> {
@@ -31,11 +33,12 @@ export function OptionList<Value extends string | number | null>({
 }: OptionListProps<Value>): ReactNode {
   return (
     <ListPanel>
-      {options.map(({ value, label, trailing, ...rowProps }) => (
+      {options.map(({ value, label, valueText, trailing, ...rowProps }) => (
         <ListRow
           {...rowProps}
           key={value}
           title={label}
+          value={valueText}
           role="radio"
           aria-checked={value === selectedValue}
           onPress={() => onSelect(value)}

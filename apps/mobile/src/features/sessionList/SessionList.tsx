@@ -31,7 +31,7 @@ function MonthHeader({ month }: { month: MonthItem }): ReactNode {
 
 interface SessionListProps extends Pick<
   FlashListProps<unknown>,
-  'onEndReached' | 'refreshControl'
+  'onEndReached' | 'refreshControl' | 'ListHeaderComponent'
 > {
   /** Latest first. */
   sessions: readonly SessionSummary[];

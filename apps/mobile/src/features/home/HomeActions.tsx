@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { ActionTile } from '../../ui/controls/ActionTile.tsx';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Row } from '../../ui/layout/Row.tsx';
+import { CalculatorTile } from '../calculator/CalculatorTile.tsx';
 
 export function StartSessionButton(): ReactNode {
   const router = useRouter();
@@ -17,6 +18,7 @@ export function HomeActions(): ReactNode {
   const router = useRouter();
   return (
     <Row>
+      <CalculatorTile />
       <ActionTile
         icon={Plus}
         label="Past session"

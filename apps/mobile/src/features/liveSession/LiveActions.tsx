@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { ActionTile } from '../../ui/controls/ActionTile.tsx';
 import { Row } from '../../ui/layout/Row.tsx';
 import { useOpenSheet } from '../../ui/sheets/useOpenSheet.ts';
+import { CalculatorTile } from '../calculator/CalculatorTile.tsx';
 import type { SessionProps } from '../sessions/SessionLoader.tsx';
 import { QuickTags } from '../tags/QuickTags.tsx';
 import { SessionTagSheet } from '../tags/SessionTagSheet.tsx';
@@ -32,6 +33,7 @@ export function LiveActions({ session }: SessionProps): ReactNode {
           label="Quick note"
           onPress={() => openSheet(<NewQuickNoteSheet session={session} />)}
         />
+        <CalculatorTile />
       </Row>
     </>
   );

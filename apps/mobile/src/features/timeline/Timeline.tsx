@@ -1,6 +1,7 @@
 import type { Session } from '@poker-journal/journal/sessions/session';
 import { Fragment, type ReactNode } from 'react';
 import { ListPanel } from '../../ui/lists/ListPanel.tsx';
+import { useCalculationItems } from '../calculator/saved/useCalculationItems.tsx';
 import type { SessionProps } from '../sessions/SessionLoader.tsx';
 import { BreakRow, BuyInRow, QuickNoteRow, RebuyRow, StackRow, TagRow } from './EntryRows.tsx';
 
@@ -43,7 +44,10 @@ function getSortTime({ at }: TimelineItem): number {
 
 /** Everything logged in a session: latest first while it is live, in playing order afterwards. */
 export function Timeline({ session }: SessionProps): ReactNode {
-  const entryItems = listEntryItems(session).sort((a, b) => getSortTime(a) - getSortTime(b));
+  const calculationItems = useCalculationItems(session);
+  const entryItems = [...listEntryItems(session), ...calculationItems].sort(
+    (a, b) => getSortTime(a) - getSortTime(b),
+  );
   const buyInItem = { id: session.id, row: <BuyInRow session={session} /> };
   const items = [buyInItem, ...entryItems];
   if (session.status === 'live') items.reverse();

@@ -1,0 +1,1 @@
+export { SavedCalculationScreen as default } from '../../../../features/calculator/saved/SavedCalculationScreen.tsx';

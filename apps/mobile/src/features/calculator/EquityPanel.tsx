@@ -1,0 +1,78 @@
+import type { CallAssessment } from '@poker-journal/poker/equity/calculation';
+import type { CalculationDraft } from '@poker-journal/poker/equity/calculationDraft';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../../ui/layout/Row.tsx';
+import { Meter, ProgressBar } from '../../ui/Meter.tsx';
+import { Panel } from '../../ui/Panel.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { spacing } from '../../ui/theme.ts';
+import { formatOpposition, formatPrecision, formatShare } from './calculatorText.ts';
+import { VERDICT_APPEARANCES } from './CallVerdictPanel.tsx';
+import type { EquityState } from './useEquity.ts';
+
+interface EquityPanelProps {
+  draft: CalculationDraft;
+  equity: EquityState;
+  assessment: CallAssessment | null;
+}
+
+function listDetailLines({ draft, equity }: EquityPanelProps): string[] {
+  if (equity.status === 'running') return ['Calculating…'];
+  if (equity.status === 'done') {
+    return [`Tie ${formatShare(equity.result.tieProbability)}`, formatPrecision(equity.result)];
+  }
+  return [draft.heroCards.length < 2 ? 'Pick your two cards' : 'Pick all three flop cards'];
+}
+
+/** Spacers in the ratio of potOdds keep the label under its marker and inside the panel. */
+function PotOddsLabel({ potOdds }: { potOdds: number }): ReactNode {
+  return (
+    <Row>
+      <View style={{ flexGrow: potOdds }} />
+      <Text variant="caption" color="textSecondary">{`Pot odds ${formatShare(potOdds)}`}</Text>
+      <View style={{ flexGrow: 1 - potOdds }} />
+    </Row>
+  );
+}
+
+export function EquityPanel(props: EquityPanelProps): ReactNode {
+  const { draft, equity, assessment } = props;
+  return (
+    <Panel style={styles.panel}>
+      <View accessible aria-live="polite">
+        <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {`Your equity ${formatOpposition(draft.opponentNotations)}`}
+        </Text>
+        <Row style={styles.figures}>
+          <Text variant="display" color={equity.status === 'done' ? 'text' : 'textSecondary'}>
+            {equity.result ? formatShare(equity.result.equity) : '–'}
+          </Text>
+          <View style={styles.details}>
+            {listDetailLines(props).map((line) => (
+              <Text key={line} variant="caption" color="textSecondary" align="right">
+                {line}
+              </Text>
+            ))}
+          </View>
+        </Row>
+      </View>
+      {equity.status === 'running' ? (
+        <ProgressBar label="Calculating equity" fraction={equity.progress} />
+      ) : (
+        <Meter
+          end={equity.result?.equity ?? 0}
+          color={assessment ? VERDICT_APPEARANCES[assessment.verdict].color : 'info'}
+          marker={assessment?.potOdds}
+        />
+      )}
+      {assessment && <PotOddsLabel potOdds={assessment.potOdds} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.sm },
+  figures: { flexWrap: 'wrap', alignItems: 'flex-end', justifyContent: 'space-between', rowGap: 0 },
+  details: { paddingBottom: 6 },
+});

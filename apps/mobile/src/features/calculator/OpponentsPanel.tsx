@@ -1,0 +1,116 @@
+import { resizeOpponents } from '@poker-journal/poker/equity/calculationDraft';
+import { MAX_OPPONENT_COUNT } from '@poker-journal/poker/equity/scenario';
+import { findExactCards } from '@poker-journal/poker/ranges/notation';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CardRow } from '../../ui/cards/PlayingCard.tsx';
+import { ChipScroller } from '../../ui/controls/Chip.tsx';
+import { Stepper } from '../../ui/controls/Stepper.tsx';
+import { Touchable } from '../../ui/controls/Touchable.tsx';
+import { Icon } from '../../ui/Icon.tsx';
+import { ListPanel, RowDivider } from '../../ui/lists/ListPanel.tsx';
+import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { createStyles, radius, spacing } from '../../ui/theme.ts';
+import { formatOpponentName, formatRangeName } from './calculatorText.ts';
+
+interface OpponentProps {
+  name: string;
+  notation: string;
+  onPress: () => void;
+}
+
+function OpponentRow({ name, notation, onPress }: OpponentProps): ReactNode {
+  const cards = findExactCards(notation);
+  return (
+    <ListRow
+      title={name}
+      label={`${name}, ${formatRangeName(notation)}`}
+      value={cards ? undefined : formatRangeName(notation)}
+      trailing={
+        <>
+          {cards && <CardRow cards={cards} width={24} />}
+          <Icon icon={ChevronRight} color="textSecondary" size={18} />
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function OpponentTile({ name, notation, onPress }: OpponentProps): ReactNode {
+  const styles = useStyles();
+  const rangeName = formatRangeName(notation);
+  return (
+    <Touchable label={`${name}, ${rangeName}`} onPress={() => onPress()} style={styles.tile}>
+      <Text variant="micro" color="textSecondary">
+        {name}
+      </Text>
+      <Text weight="semibold" numberOfLines={1}>
+        {rangeName}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface OpponentsPanelProps {
+  notations: readonly string[];
+  onChange: (notations: string[]) => void;
+  onEditOpponent: (opponentIndex: number) => void;
+}
+
+/** Several opponents share one scrolling line, so that the result stays on screen. */
+export function OpponentsPanel({
+  notations,
+  onChange,
+  onEditOpponent,
+}: OpponentsPanelProps): ReactNode {
+  const styles = useStyles();
+  const isHeadsUp = notations.length === 1;
+  const Opponent = isHeadsUp ? OpponentRow : OpponentTile;
+  const opponents = notations.map((notation, index) => (
+    <Opponent
+      key={index}
+      name={formatOpponentName(index, notations.length)}
+      notation={notation}
+      onPress={() => onEditOpponent(index)}
+    />
+  ));
+
+  return (
+    <ListPanel>
+      <ListRow
+        title="Players"
+        trailing={
+          <Stepper
+            noun="players"
+            value={notations.length + 1}
+            min={2}
+            max={MAX_OPPONENT_COUNT + 1}
+            onChange={(playerCount) => onChange(resizeOpponents(notations, playerCount - 1))}
+          />
+        }
+      />
+      {isHeadsUp ? (
+        opponents
+      ) : (
+        <View style={styles.tiles}>
+          <RowDivider />
+          <ChipScroller>{opponents}</ChipScroller>
+        </View>
+      )}
+    </ListPanel>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tiles: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  tile: {
+    maxWidth: 180,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radius.small,
+    backgroundColor: colors.surfaceRaised,
+  },
+}));

@@ -1,0 +1,91 @@
+import { RANK_NAMES } from '@poker-journal/poker/cardNames';
+import type { Card, Rank } from '@poker-journal/poker/cards';
+import type { ReactNode } from 'react';
+import { CardPicker } from '../../../ui/cards/CardPicker.tsx';
+import { CardSlot } from '../../../ui/cards/CardSlot.tsx';
+
+/** The slot that the picker fills, in a list of cards without gaps. */
+export interface CardCursor {
+  index: number;
+  pendingRank: Rank | null;
+}
+
+export interface CardEntry {
+  cards: readonly Card[];
+  /** Null while the picker does not edit these cards. */
+  cursor: CardCursor | null;
+  onCardsChange: (cards: Card[]) => void;
+  onCursorChange: (cursor: CardCursor | null) => void;
+}
+
+export function createCursor(index: number): CardCursor {
+  return { index, pendingRank: null };
+}
+
+export function formatPickerPrompt({ pendingRank }: CardCursor): string {
+  return pendingRank
+    ? `Pick a suit for the ${RANK_NAMES[pendingRank].toLowerCase()}`
+    : 'Pick a rank, then a suit';
+}
+
+interface CardEntrySlotsProps {
+  entry: CardEntry;
+  /** One per slot. */
+  labels: readonly string[];
+  cardWidth: number;
+}
+
+export function CardEntrySlots({ entry, labels, cardWidth }: CardEntrySlotsProps): ReactNode {
+  const { cards, cursor, onCursorChange } = entry;
+  return labels.map((label, index) => (
+    <CardSlot
+      key={label}
+      label={label}
+      card={cards[index] ?? null}
+      width={cardWidth}
+      isActive={index === cursor?.index}
+      pendingRank={index === cursor?.index ? cursor.pendingRank : null}
+      onPress={() => onCursorChange(createCursor(Math.min(index, cards.length)))}
+    />
+  ));
+}
+
+interface CardEntryPickerProps {
+  entry: CardEntry;
+  cursor: CardCursor;
+  knownCards: readonly Card[];
+  /** A pick that leaves at least this many cards clears the cursor. */
+  minCardCount: number;
+}
+
+export function CardEntryPicker({
+  entry,
+  cursor,
+  knownCards,
+  minCardCount,
+}: CardEntryPickerProps): ReactNode {
+  const { cards, onCardsChange, onCursorChange } = entry;
+
+  function handlePick(card: Card): void {
+    const updatedCards = [...cards.slice(0, cursor.index), card, ...cards.slice(cursor.index + 1)];
+    onCardsChange(updatedCards);
+    onCursorChange(updatedCards.length < minCardCount ? createCursor(updatedCards.length) : null);
+  }
+
+  function handleDelete(): void {
+    const deletedIndex = Math.min(cursor.index, cards.length - 1);
+    const remainingCards = cards.filter((_, index) => index !== deletedIndex);
+    onCardsChange(remainingCards);
+    onCursorChange(createCursor(remainingCards.length));
+  }
+
+  return (
+    <CardPicker
+      usedCards={[...knownCards, ...cards].filter((card) => card !== cards[cursor.index])}
+      pendingRank={cursor.pendingRank}
+      onRankChange={(pendingRank) => onCursorChange({ ...cursor, pendingRank })}
+      onPick={handlePick}
+      onDelete={handleDelete}
+    />
+  );
+}

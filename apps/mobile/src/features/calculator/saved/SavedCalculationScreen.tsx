@@ -1,0 +1,78 @@
+import { deleteEntry, restoreEntry } from '@poker-journal/storage/sessions/entries';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useStore } from '../../../data/store.ts';
+import { Button, IconButton } from '../../../ui/controls/Button.tsx';
+import { EmptyState } from '../../../ui/EmptyState.tsx';
+import { Header } from '../../../ui/layout/Header.tsx';
+import { Screen } from '../../../ui/layout/Screen.tsx';
+import { useClose } from '../../../ui/layout/useClose.ts';
+import { useShowToast } from '../../../ui/Toast.tsx';
+import { useAction } from '../../../ui/useAction.ts';
+import { SessionLoader, type SessionProps } from '../../sessions/SessionLoader.tsx';
+import { Calculator } from '../Calculator.tsx';
+import { useCalculationsQuery } from '../queries.ts';
+
+function DeletedCalculationState(): ReactNode {
+  const router = useRouter();
+  return (
+    <EmptyState
+      icon={Trash}
+      title="This calculation was deleted"
+      message="You can work the hand out again."
+    >
+      <Button
+        label="Open the calculator"
+        variant="secondary"
+        onPress={() => router.replace('/calculator')}
+      />
+    </EmptyState>
+  );
+}
+
+function SavedCalculator({ session }: SessionProps): ReactNode {
+  const { calculationId } = useLocalSearchParams<{ calculationId: string }>();
+  const store = useStore();
+  const showToast = useShowToast();
+  const closeScreen = useClose();
+  const calculations = useCalculationsQuery(session);
+  const saved = calculations?.find(({ id }) => id === calculationId);
+
+  const restoreAction = useAction(() => restoreEntry(store, 'calculations', calculationId));
+  const deleteAction = useAction(async () => {
+    await deleteEntry(store, 'calculations', calculationId);
+    closeScreen();
+    showToast({
+      message: 'Deleted the calculation',
+      action: { label: 'Undo', onPress: restoreAction.run },
+    });
+  });
+
+  if (!saved) {
+    return (
+      <Screen header={<Header title="Calculator" />}>
+        {calculations && <DeletedCalculationState />}
+      </Screen>
+    );
+  }
+  return (
+    <Calculator
+      session={session}
+      initialCurrency={saved.currency}
+      savedDraft={saved.calculation}
+      headerAction={
+        <IconButton
+          icon={Trash}
+          color="loss"
+          label="Delete calculation"
+          onPress={deleteAction.run}
+        />
+      }
+    />
+  );
+}
+
+export function SavedCalculationScreen(): ReactNode {
+  return <SessionLoader Content={SavedCalculator} />;
+}

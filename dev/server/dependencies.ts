@@ -1,5 +1,7 @@
+import { RangeAnalysisEngine } from '@poker-journal/server/analysis/rangeAnalysisEngine';
 import type { AppDependencies } from '@poker-journal/server/app';
 import { createAppleIdClient } from '@poker-journal/server/auth/appleIdClient';
+import { DEFAULT_ANALYSIS_THREAD_COUNT } from '@poker-journal/server/config';
 import type { DatabaseConnection } from '@poker-journal/server/database/connection';
 import { createAppStoreVerifier } from '@poker-journal/server/entitlements/appStoreVerifier';
 import { RuleBasedVoiceExtractor } from '@poker-journal/server/voice/ruleBasedVoiceExtractor';
@@ -22,6 +24,10 @@ export async function createDevDependencies(
     logLevel: 'warn',
     // Every local client shares one address.
     rateLimitMultiplier: 1_000,
+    analysisEngine: new RangeAnalysisEngine({
+      minThreads: 0,
+      maxThreads: DEFAULT_ANALYSIS_THREAD_COUNT,
+    }),
     voiceExtractor: new RuleBasedVoiceExtractor(),
     fakeApple,
     appleId: createAppleIdClient(fakeApple.appleId.clientOptions),

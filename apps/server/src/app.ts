@@ -2,6 +2,8 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import type { AccountAdapters } from './accounts/accountAdapters.ts';
 import { addAccountRoutes } from './accounts/accountRoutes.ts';
 import { authenticateUser } from './accounts/users.ts';
+import type { AnalysisEngine } from './analysis/analysisEngine.ts';
+import { addAnalysisRoutes } from './analysis/analysisRoutes.ts';
 import { addInstallationRoutes } from './auth/installationRoutes.ts';
 import { createTokenService } from './auth/tokens.ts';
 import type { LogLevel } from './config.ts';
@@ -26,6 +28,7 @@ export interface AppDependencies extends AccountAdapters {
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies?: string;
   rateLimitMultiplier: number;
+  analysisEngine: AnalysisEngine;
   voiceExtractor: VoiceExtractor;
 }
 
@@ -58,6 +61,7 @@ export function createApp(dependencies: AppDependencies): FastifyInstance {
 
   addHealthRoute(app, database);
   addInstallationRoutes(router, tokens);
+  addAnalysisRoutes(router, dependencies.analysisEngine);
   addAccountRoutes(router, tokens, dependencies);
   addEntitlementRoutes(router, dependencies);
   addVoiceRoutes(router, dependencies.voiceExtractor);

@@ -1,4 +1,5 @@
 import { createAccountAdapters } from './accounts/accountAdapters.ts';
+import { createAnalysisEngine } from './analysis/createAnalysisEngine.ts';
 import { createApp } from './app.ts';
 import { ConfigError, parseConfig } from './config.ts';
 import { openDatabase } from './database/connection.ts';
@@ -21,6 +22,7 @@ async function startServer(): Promise<void> {
     logLevel: config.LOG_LEVEL,
     trustedProxies: config.TRUSTED_PROXIES,
     rateLimitMultiplier: config.RATE_LIMIT_MULTIPLIER,
+    analysisEngine: createAnalysisEngine(config, connection.pool),
     voiceExtractor: new RuleBasedVoiceExtractor(),
   });
   app.addHook('onClose', connection.close);

@@ -38,7 +38,7 @@ export async function sendHttpRequest<Input extends object, Output>(
   const responseText = await ky(endpoint.path, {
     prefix: options.baseUrl,
     method: endpoint.method,
-    headers: { authorization: bearerToken && `Bearer ${bearerToken}` },
+    headers: { accept: 'application/json', authorization: bearerToken && `Bearer ${bearerToken}` },
     ...(hasRequestBody(endpoint)
       ? { json: convertKeysToSnakeCase(input) }
       : { searchParams: createSearchParams(input) }),

@@ -1,0 +1,25 @@
+import { expect, it } from 'vitest';
+import { buildAnalysisRequest } from '../../../../test/support/analysisBuilders.ts';
+import { buildPlay } from '../../../../test/support/handBuilders.ts';
+import { RangeAnalysisEngine } from './rangeAnalysisEngine.ts';
+
+const engine = new RangeAnalysisEngine({ minThreads: 1, maxThreads: 1 });
+const request = buildAnalysisRequest({ hand: buildPlay('') });
+
+function submitRequests(requestCount: number) {
+  return Promise.allSettled(
+    Array.from({ length: requestCount }, () => engine.analyzeHand(request)),
+  );
+}
+
+it('refuses the 33rd pending analysis of a thread with 503', async () => {
+  const results = await submitRequests(33);
+  expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+    { reason: { statusCode: 503, code: 'overloaded', retryAfterSeconds: 3 } },
+  ]);
+});
+
+it('accepts analyses again after an overload', async () => {
+  await submitRequests(40);
+  await expect(engine.analyzeHand(request)).resolves.toMatchObject({ engine: 'range' });
+});

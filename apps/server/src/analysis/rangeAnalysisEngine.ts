@@ -1,0 +1,63 @@
+import type { AnalysisRequest, AnalysisResponse } from '@poker-journal/api/analysis';
+import { Piscina } from 'piscina';
+import { HttpError } from '../http/httpError.ts';
+import type { AnalysisEngine } from './analysisEngine.ts';
+import type { AnalysisResult } from './analysisWorker.ts';
+
+/** Running and waiting analyses. The bound limits memory and waiting time under overload. */
+export const MAX_PENDING_COUNT_PER_THREAD = 32;
+const OVERLOAD_RETRY_AFTER_SECONDS = 3;
+/** Includes the wait for a thread. With the language model's timeout it is under the app's 60 s. */
+const ANALYSIS_TIMEOUT_MS = 25_000;
+const MAX_THREAD_HEAP_MB = 256;
+
+export interface ThreadCounts {
+  /** Started at once. The others start on demand. */
+  minThreads: number;
+  maxThreads: number;
+}
+
+/** Runs analyzeHand and formatAnalysis in worker threads. It needs no key and no model. */
+export class RangeAnalysisEngine implements AnalysisEngine {
+  readonly providerName = null;
+  readonly #threadPool: Piscina<AnalysisRequest, AnalysisResult>;
+  readonly #maxPendingCount: number;
+  #pendingCount = 0;
+
+  constructor(threadCounts: ThreadCounts) {
+    this.#maxPendingCount = threadCounts.maxThreads * MAX_PENDING_COUNT_PER_THREAD;
+    // An idle thread does not keep the process alive, so the pool needs no closing.
+    this.#threadPool = new Piscina({
+      ...threadCounts,
+      filename: new URL('./analysisWorker.ts', import.meta.url).href,
+      idleTimeout: Infinity,
+      resourceLimits: { maxOldGenerationSizeMb: MAX_THREAD_HEAP_MB },
+    });
+  }
+
+  async analyzeHand(request: AnalysisRequest): Promise<AnalysisResponse> {
+    const { response } = await this.runAnalysis(request);
+    return response;
+  }
+
+  /** Returns the response with its structured analysis. Throws a 503 HttpError under overload. */
+  async runAnalysis(request: AnalysisRequest): Promise<AnalysisResult> {
+    if (this.#pendingCount >= this.#maxPendingCount) {
+      throw createOverloadError(`${this.#pendingCount} analyses are pending`);
+    }
+    const signal = AbortSignal.timeout(ANALYSIS_TIMEOUT_MS);
+    this.#pendingCount++;
+    try {
+      return await this.#threadPool.run(request, { signal });
+    } catch (error) {
+      if (!signal.aborted) throw error;
+      throw createOverloadError(`The analysis did not finish in ${ANALYSIS_TIMEOUT_MS} ms`);
+    } finally {
+      this.#pendingCount--;
+    }
+  }
+}
+
+function createOverloadError(message: string): HttpError {
+  return new HttpError(503, 'overloaded', message, OVERLOAD_RETRY_AFTER_SECONDS);
+}

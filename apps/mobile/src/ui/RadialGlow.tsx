@@ -8,6 +8,8 @@ interface RadialGlowProps {
   centerX: number;
   centerY: number;
   extent: number;
+  /** Multiplies the horizontal extent, to keep the glow round in a tall parent. */
+  stretchX?: number;
   opacity?: number;
 }
 
@@ -17,17 +19,24 @@ export function RadialGlow({
   centerX,
   centerY,
   extent,
+  stretchX = 1,
   opacity = 1,
 }: RadialGlowProps): ReactNode {
   const gradientId = useId();
+  const viewBoxWidth = 100 / stretchX;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
-      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${viewBoxWidth} 100`}
+        preserveAspectRatio="none"
+      >
         <Defs>
           <RadialGradient
             id={gradientId}
             gradientUnits="userSpaceOnUse"
-            cx={centerX * 100}
+            cx={centerX * viewBoxWidth}
             cy={centerY * 100}
             r={extent * 100}
           >
@@ -35,7 +44,7 @@ export function RadialGlow({
             <Stop offset={1} stopColor={color} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
+        <Rect width={viewBoxWidth} height={100} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

@@ -7,7 +7,9 @@ import type { ReactNode } from 'react';
 import { useLocalValue } from '../../data/localValues.ts';
 import { useStoreQuery } from '../../data/queries.ts';
 import { Screen } from '../../ui/layout/Screen.tsx';
+import { SplitView } from '../../ui/layout/SplitView.tsx';
 import { useNow } from '../../ui/useNow.ts';
+import { useSessionSelection } from '../sessionDetail/useSessionSelection.tsx';
 import { EmptyHome } from './EmptyHome.tsx';
 import { HomeActions, StartSessionButton } from './HomeActions.tsx';
 import { LiveSessionCards } from './LiveSessionCards.tsx';
@@ -23,10 +25,13 @@ export function HomeScreen(): ReactNode {
     tables: SESSION_SUMMARY_TABLES,
     readData: (store) => readHomeData(store, monthRange),
   });
+  const { detailPane, ...sessionSelection } = useSessionSelection(
+    data ? [...data.liveSessions, ...data.recentSessions] : [],
+  );
   if (!data || areAmountsHidden === undefined) return <Screen />;
   if (data.currencies.length === 0) return <EmptyHome />;
 
-  return (
+  const overview = (
     <Screen footer={data.liveSessions.length === 0 && <StartSessionButton />}>
       <MonthSummary
         localNow={localNow}
@@ -36,7 +41,12 @@ export function HomeScreen(): ReactNode {
       />
       <LiveSessionCards sessions={data.liveSessions} areAmountsHidden={areAmountsHidden} />
       <HomeActions />
-      <RecentSessions sessions={data.recentSessions} areAmountsHidden={areAmountsHidden} />
+      <RecentSessions
+        {...sessionSelection}
+        sessions={data.recentSessions}
+        areAmountsHidden={areAmountsHidden}
+      />
     </Screen>
   );
+  return <SplitView list={overview} detail={detailPane} />;
 }

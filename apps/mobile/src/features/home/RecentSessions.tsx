@@ -4,14 +4,20 @@ import type { ReactNode } from 'react';
 import { TextButton } from '../../ui/controls/Button.tsx';
 import { ListPanel } from '../../ui/lists/ListPanel.tsx';
 import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
+import type { SessionSelection } from '../sessionDetail/useSessionSelection.tsx';
 import { SessionRow } from '../sessions/SessionRow.tsx';
 
-interface RecentSessionsProps {
+interface RecentSessionsProps extends SessionSelection {
   sessions: SessionSummary[];
   areAmountsHidden: boolean;
 }
 
-export function RecentSessions({ sessions, areAmountsHidden }: RecentSessionsProps): ReactNode {
+export function RecentSessions({
+  sessions,
+  areAmountsHidden,
+  highlightedSessionId,
+  onPressSession,
+}: RecentSessionsProps): ReactNode {
   const router = useRouter();
   if (sessions.length === 0) return null;
   return (
@@ -26,7 +32,8 @@ export function RecentSessions({ sessions, areAmountsHidden }: RecentSessionsPro
             key={session.id}
             session={session}
             isAmountHidden={areAmountsHidden}
-            onPress={() => router.navigate(`/session/${session.id}`)}
+            isHighlighted={session.id === highlightedSessionId}
+            onPress={() => onPressSession(session.id)}
           />
         ))}
       </ListPanel>

@@ -1,7 +1,9 @@
 import { formatSignedMoney } from '@poker-journal/journal/money';
 import { formatStakesAndGame } from '@poker-journal/journal/sessions/game';
 import { getLocalStartTime } from '@poker-journal/journal/sessions/session';
+import { DAY_MS } from '@poker-journal/journal/time/duration';
 import { formatDate, formatShortWeekday } from '@poker-journal/journal/time/format';
+import { toLocalTime } from '@poker-journal/journal/time/localTime';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FittedText } from '../../ui/FittedText.tsx';
@@ -14,7 +16,13 @@ export function SessionHeadline({ session }: SessionProps): ReactNode {
   const { hasStartTime, startedAt, endedAt, profit, currency } = session;
   const formatTime = useSessionTimeFormatter(session);
   const localStartTime = getLocalStartTime(session);
-  const knownTimes = hasStartTime ? [startedAt, endedAt].filter((time) => time !== null) : [];
+
+  function formatTimeRange(): string {
+    if (endedAt === null) return formatTime(startedAt);
+    const endWeekday = formatShortWeekday(toLocalTime(endedAt, session.utcOffsetMinutes));
+    const endPrefix = endedAt - startedAt >= DAY_MS ? `${endWeekday} ` : '';
+    return `${formatTime(startedAt)} – ${endPrefix}${formatTime(endedAt)}`;
+  }
 
   return (
     <View style={styles.headline}>
@@ -24,7 +32,7 @@ export function SessionHeadline({ session }: SessionProps): ReactNode {
       <Text variant="caption" color="textSecondary">
         {joinParts(
           `${formatShortWeekday(localStartTime)}, ${formatDate(localStartTime)}`,
-          knownTimes.map(formatTime).join(' – '),
+          hasStartTime && formatTimeRange(),
         )}
       </Text>
       {profit !== null && (

@@ -56,8 +56,8 @@ export function ProfitPreview({
   return (
     <Figure
       label={label}
-      value={profit === null ? null : formatSignedMoney(profit, input.currency)}
-      color={getProfitColor(profit)}
+      value={formatSignedMoney(profit ?? 0, input.currency)}
+      color={profit === null ? 'textSecondary' : getProfitColor(profit)}
     />
   );
 }

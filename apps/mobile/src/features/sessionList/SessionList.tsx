@@ -9,6 +9,7 @@ import { ListPanelItem } from '../../ui/lists/ListPanel.tsx';
 import { SwipeToDelete } from '../../ui/lists/SwipeToDelete.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { getProfitColor, spacing } from '../../ui/theme.ts';
+import type { SessionSelection } from '../sessionDetail/useSessionSelection.tsx';
 import { SessionRow } from '../sessions/SessionRow.tsx';
 import { getVenueName } from '../sessions/sessionText.ts';
 import { useDeleteSession } from '../sessions/useDeleteSession.ts';
@@ -29,14 +30,12 @@ function MonthHeader({ month }: { month: MonthItem }): ReactNode {
   );
 }
 
-interface SessionListProps extends Pick<
-  FlashListProps<unknown>,
-  'onEndReached' | 'refreshControl' | 'ListHeaderComponent'
-> {
+interface SessionListProps
+  extends
+    SessionSelection,
+    Pick<FlashListProps<unknown>, 'onEndReached' | 'refreshControl' | 'ListHeaderComponent'> {
   /** Latest first. */
   sessions: readonly SessionSummary[];
-  highlightedSessionId?: string;
-  onPressSession: (sessionId: string) => void;
 }
 
 /** A virtualized list of sessions by month. Its Screen must set isScrollable to false. */

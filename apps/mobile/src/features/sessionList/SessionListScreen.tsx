@@ -11,10 +11,10 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { LargeHeader } from '../../ui/layout/Header.tsx';
 import { Fill } from '../../ui/layout/Row.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
-import { SplitView, useIsWideLayout } from '../../ui/layout/SplitView.tsx';
+import { SplitView } from '../../ui/layout/SplitView.tsx';
 import { useNow } from '../../ui/useNow.ts';
 import { StartSessionButton } from '../home/HomeActions.tsx';
-import { SessionScreen } from '../sessionDetail/SessionScreen.tsx';
+import { useSessionSelection } from '../sessionDetail/useSessionSelection.tsx';
 import { SessionFilters, type FilterSelection } from './SessionFilters.tsx';
 import { SessionList } from './SessionList.tsx';
 import { useSessionListQuery } from './useSessionListQuery.ts';
@@ -49,34 +49,24 @@ function EmptySessionList(): ReactNode {
 }
 
 export function SessionListScreen(): ReactNode {
-  const router = useRouter();
-  const isWideLayout = useIsWideLayout();
   const localNow = toDeviceLocalTime(useNow(MINUTE_MS));
   const [selection, setSelection] = useState<FilterSelection>({});
-  const [selectedId, setSelectedId] = useState<string>();
   const { sessions, loadNextPage } = useSessionListQuery({
     dateRange: selection.period && getPeriodDateRange(selection.period, localNow),
     venueId: selection.venue?.id,
     currency: selection.currency,
   });
+  const { detailPane, ...sessionSelection } = useSessionSelection(sessions ?? []);
 
   if (!sessions) return <Screen header={<SessionListHeader />} />;
   if (sessions.length === 0 && !Object.values(selection).some(Boolean)) return <EmptySessionList />;
 
-  const detailSession = sessions.find(({ id }) => id === selectedId) ?? sessions[0];
   const list = (
     <Screen header={<SessionListHeader />} isScrollable={false}>
       <Fill>
         <SessionFilters selection={selection} onChange={setSelection} />
-        {detailSession ? (
-          <SessionList
-            sessions={sessions}
-            highlightedSessionId={isWideLayout ? detailSession.id : undefined}
-            onPressSession={
-              isWideLayout ? setSelectedId : (id) => router.navigate(`/session/${id}`)
-            }
-            onEndReached={loadNextPage}
-          />
+        {sessions.length > 0 ? (
+          <SessionList sessions={sessions} {...sessionSelection} onEndReached={loadNextPage} />
         ) : (
           <EmptyState
             icon={SearchX}
@@ -90,10 +80,5 @@ export function SessionListScreen(): ReactNode {
     </Screen>
   );
 
-  return (
-    <SplitView
-      list={list}
-      detail={detailSession ? <SessionScreen sessionId={detailSession.id} /> : null}
-    />
-  );
+  return <SplitView list={list} detail={detailPane} />;
 }

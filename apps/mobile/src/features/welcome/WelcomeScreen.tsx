@@ -23,8 +23,9 @@ export function WelcomeScreen(): ReactNode {
         <RadialGlow
           color={TABLE_GRADIENT.from}
           centerX={0.5}
-          centerY={0.14}
-          extent={0.6}
+          centerY={0.24}
+          extent={0.52}
+          stretchX={2}
           opacity={scheme === 'dark' ? 0.9 : 0.4}
         />
       }

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../controls/Button.tsx';
 import { Text } from '../Text.tsx';
@@ -30,9 +30,13 @@ export function Header({
 }: HeaderProps): ReactNode {
   const closeScreen = useClose();
   const isDetailPane = useIsDetailPane();
+  // Equal sides center the title.
+  const [trailingWidth, setTrailingWidth] = useState(0);
+  const sideStyle = [styles.side, { width: Math.max(trailingWidth, MIN_TOUCH_SIZE) }];
+
   return (
     <Row style={styles.header}>
-      <Row style={styles.side}>
+      <Row style={sideStyle}>
         {!isDetailPane && <IconButton {...DISMISS_BUTTONS[dismissButton]} onPress={closeScreen} />}
       </Row>
       <View style={styles.titles}>
@@ -53,8 +57,14 @@ export function Header({
           </Text>
         )}
       </View>
-      <Row gap="xs" style={[styles.side, styles.trailingSide]}>
-        {trailing}
+      <Row style={[sideStyle, styles.trailingSide]}>
+        <Row
+          gap="xs"
+          style={styles.trailingControls}
+          onLayout={({ nativeEvent }) => setTrailingWidth(nativeEvent.layout.width)}
+        >
+          {trailing}
+        </Row>
       </Row>
     </Row>
   );
@@ -81,8 +91,9 @@ export function LargeHeader({ title, trailing, isWide = false }: LargeHeaderProp
 
 const styles = StyleSheet.create({
   header: { minHeight: 52, paddingHorizontal: spacing.xs },
-  side: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE + spacing.sm },
-  trailingSide: { justifyContent: 'flex-end', paddingRight: spacing.sm },
+  side: { flexGrow: 1 },
+  trailingSide: { justifyContent: 'flex-end' },
+  trailingControls: { paddingRight: spacing.sm },
   titles: { flexShrink: 1 },
   largeHeader: {
     flexWrap: 'wrap',

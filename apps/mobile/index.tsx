@@ -5,10 +5,12 @@ import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './src/App.tsx';
 import { confirmAction } from './src/device/alerts.ts';
+import { createDeviceApi } from './src/device/api.ts';
 import { setColorScheme } from './src/device/appearance.ts';
 import { openDatabase } from './src/device/database.ts';
 import { DateTimePicker } from './src/device/DateTimePicker.tsx';
 import { playHaptic } from './src/device/haptics.ts';
+import { createDeviceNetwork } from './src/device/network.ts';
 import { createId, getRandomBytes } from './src/device/random.ts';
 import { secureStorage } from './src/device/secureStorage.ts';
 import { sheetPresenter } from './src/device/sheetPresenter.tsx';
@@ -18,6 +20,8 @@ import type { Services } from './src/services/services.ts';
 const services: Services = {
   openDatabase,
   secureStorage,
+  api: createDeviceApi(secureStorage),
+  network: createDeviceNetwork(),
   getRandomBytes,
   createId,
   getNow: Date.now,

@@ -1,3 +1,5 @@
+import { createDeviceApi } from '@poker-journal/mobile/device/api.ts';
+import { createDeviceNetwork } from '@poker-journal/mobile/device/network.ts';
 import { createId, getRandomBytes } from '@poker-journal/mobile/device/random.ts';
 import type { Services } from '@poker-journal/mobile/services/services.ts';
 import { runWorkletOnMainThread } from '../fakes/fakeWorkletRunner.ts';
@@ -14,6 +16,8 @@ export function createPreviewServices(
   return {
     openDatabase: () => openPreviewDatabase(options.get('sample')?.split(',') ?? []),
     secureStorage: browserSecureStorage,
+    api: createDeviceApi(browserSecureStorage),
+    network: createDeviceNetwork(),
     getRandomBytes,
     createId,
     getNow: Date.now,

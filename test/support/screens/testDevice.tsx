@@ -9,6 +9,7 @@ import { createFakeAlerts } from '../../../dev/fakes/fakeAlerts.tsx';
 import { TEST_NOW } from '../sessionBuilders.ts';
 import { createTestStore } from '../testStore.ts';
 import { openNodeSqlite } from '../nodeSqlite.ts';
+import { createTestNetwork } from './testNetwork.ts';
 import { createTestServices } from './testServices.ts';
 
 const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
@@ -31,7 +32,14 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
   if (options.isOnboarded ?? true) await saveLocalValue(store, DEFAULT_CURRENCY, 'USD');
 
   const { confirmAction, AlertHost } = createFakeAlerts();
-  const services = { ...createTestServices(connection), confirmAction, ...options.services };
+  const { api, network, server } = createTestNetwork();
+  const services = {
+    ...createTestServices(connection),
+    api,
+    network,
+    confirmAction,
+    ...options.services,
+  };
 
   async function launchApp(initialUrl = '/') {
     const hideSplashScreen = jest.fn();
@@ -57,5 +65,5 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
   }
 
   // store arranges data before a launch and reads it after: the app is not told of its writes.
-  return { store, connection, services, launchApp, restartApp };
+  return { store, connection, services, network, server, launchApp, restartApp };
 }

@@ -8,7 +8,7 @@ import { runWorkletOnMainThread } from '../../../dev/fakes/fakeWorkletRunner.ts'
 
 export function createTestServices(
   connection: SqliteConnection,
-): Omit<Services, 'confirmAction' | 'hideSplashScreen'> {
+): Omit<Services, 'api' | 'network' | 'confirmAction' | 'hideSplashScreen'> {
   return {
     openDatabase: () => Promise.resolve(connection),
     secureStorage: createFakeSecureStorage(),

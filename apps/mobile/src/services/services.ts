@@ -1,8 +1,10 @@
+import type { ApiClient } from '@poker-journal/api/client';
 import type { WorkletRunner } from '@poker-journal/poker/equity/equity';
 import type { SqliteConnection } from '@poker-journal/storage/database/dialect';
 import type { SecureStorage } from '@poker-journal/storage/secureStorage';
 import { createContext, use, type ComponentType } from 'react';
 import type { DateTimePickerProps } from './dateTimePicker.ts';
+import type { NetworkService } from './network.ts';
 import type { SheetPresenter } from './sheetPresenter.ts';
 
 export type HapticKind = 'selection' | 'success' | 'error';
@@ -20,6 +22,8 @@ export interface Confirmation {
 export interface Services {
   openDatabase: () => Promise<SqliteConnection>;
   secureStorage: SecureStorage;
+  api: ApiClient;
+  network: NetworkService;
   /** Returns byteCount bytes from a cryptographically secure generator. */
   getRandomBytes: (byteCount: number) => Uint8Array;
   /** Returns a random UUID. */

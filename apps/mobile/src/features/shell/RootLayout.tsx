@@ -1,6 +1,7 @@
 import { DEFAULT_CURRENCY, THEME_PREFERENCE } from '@poker-journal/storage/preferences';
 import type { ReactNode } from 'react';
 import { useLocalValue } from '../../data/localValues.ts';
+import { RequestRunners } from '../requests/RequestRunners.tsx';
 import { RootStack } from './RootStack.tsx';
 import { ThemeProvider } from './ThemeProvider.tsx';
 
@@ -12,6 +13,7 @@ export function RootLayout(): ReactNode {
 
   return (
     <ThemeProvider preference={themePreference}>
+      <RequestRunners />
       <RootStack isOnboarded={defaultCurrency !== null} />
     </ThemeProvider>
   );

@@ -14,6 +14,7 @@ import { createDeviceNetwork } from './src/device/network.ts';
 import { createId, getRandomBytes } from './src/device/random.ts';
 import { secureStorage } from './src/device/secureStorage.ts';
 import { sheetPresenter } from './src/device/sheetPresenter.tsx';
+import { speechRecognizer } from './src/device/speechRecognizer.ts';
 import { runWorklet } from './src/device/worklets.ts';
 import type { Services } from './src/services/services.ts';
 
@@ -35,6 +36,7 @@ const services: Services = {
   hideSplashScreen: SplashScreen.hide,
   DateTimePicker,
   sheetPresenter,
+  speechRecognizer,
 };
 
 function DeviceApp(): ReactNode {

@@ -7,6 +7,7 @@ import { browserSecureStorage } from './browserSecureStorage.ts';
 import { openPreviewDatabase } from './database.ts';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker.tsx';
 import { previewSheetPresenter } from './previewSheetPresenter.tsx';
+import { createPreviewSpeechRecognizer } from './previewSpeechRecognizer.ts';
 
 /** options are the query parameters of the address that the preview was opened with. */
 export function createPreviewServices(
@@ -30,5 +31,6 @@ export function createPreviewServices(
     hideSplashScreen: () => undefined,
     DateTimePicker: PreviewDateTimePicker,
     sheetPresenter: previewSheetPresenter,
+    speechRecognizer: createPreviewSpeechRecognizer(options),
   };
 }

@@ -4,6 +4,7 @@ import type { Services } from '@poker-journal/mobile/services/services.ts';
 import type { SqliteConnection } from '@poker-journal/storage/database/dialect';
 import { FakeDateTimePicker } from '../../../dev/fakes/FakeDateTimePicker.tsx';
 import { createFakeSecureStorage } from '../../../dev/fakes/fakeSecureStorage.ts';
+import { FakeSpeechRecognizer } from '../../../dev/fakes/fakeSpeechRecognizer.ts';
 import { runWorkletOnMainThread } from '../../../dev/fakes/fakeWorkletRunner.ts';
 
 export function createTestServices(
@@ -22,5 +23,6 @@ export function createTestServices(
     setColorScheme: jest.fn(),
     DateTimePicker: FakeDateTimePicker,
     sheetPresenter,
+    speechRecognizer: new FakeSpeechRecognizer(),
   };
 }

@@ -6,6 +6,7 @@ import { createContext, use, type ComponentType } from 'react';
 import type { DateTimePickerProps } from './dateTimePicker.ts';
 import type { NetworkService } from './network.ts';
 import type { SheetPresenter } from './sheetPresenter.ts';
+import type { SpeechRecognizer } from './speechRecognizer.ts';
 
 export type HapticKind = 'selection' | 'success' | 'error';
 
@@ -42,6 +43,7 @@ export interface Services {
   hideSplashScreen: () => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   sheetPresenter: SheetPresenter;
+  speechRecognizer: SpeechRecognizer;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

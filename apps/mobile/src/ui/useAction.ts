@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../services/services.ts';
 import { useShowToast } from './Toast.tsx';
 
-const DEFAULT_FAILURE_MESSAGE =
+export const DEFAULT_FAILURE_MESSAGE =
   'That couldn’t be saved. Check that your phone has free storage, then try again.';
 
 interface ActionOptions {

@@ -58,6 +58,21 @@ export function changeReviewCurrency(form: ReviewForm, currency: Currency): Revi
   };
 }
 
+/** Returns form in session's currency. A live session ends at reviewedAt unless form has an end. */
+export function adaptReviewForm(
+  form: ReviewForm,
+  session: Session,
+  reviewedAt: number,
+): ReviewForm {
+  const defaultEnd = session.status === 'live' ? reviewedAt : null;
+  return { ...changeReviewCurrency(form, session.currency), endedAt: form.endedAt ?? defaultEnd };
+}
+
+export function listNewTagIds(form: ReviewForm, earlierSession: Session | null): number[] {
+  const existingTagIds = new Set(earlierSession?.tagEvents.map(({ tagId }) => tagId));
+  return form.tagIds.filter((tagId) => !existingTagIds.has(tagId));
+}
+
 function mergeAmounts(
   form: ReviewForm,
   session: Session,
@@ -101,6 +116,8 @@ export function buildReviewedSession(
     hasStartTime,
     utcOffsetMinutes,
     endedAt: form.endedAt ?? earlierInput.endedAt,
+    statedMinutes: form.statedMinutes ?? earlierInput.statedMinutes,
+    breakMinutes: form.breakMinutes || earlierInput.breakMinutes,
     status: 'ended',
   };
 }

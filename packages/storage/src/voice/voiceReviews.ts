@@ -6,6 +6,7 @@ import type { VoiceExtraction } from '@poker-journal/journal/voice/extraction';
 import {
   buildReviewedSession,
   findReviewErrors,
+  listNewTagIds,
   type ReviewDefaults,
   type ReviewForm,
 } from '@poker-journal/journal/voice/reviewForm';
@@ -98,8 +99,7 @@ export function confirmVoiceReview(
       buildReviewedSession(form, earlierSession),
       earlierSession,
     );
-    const existingTagIds = new Set(earlierSession?.tagEvents.map(({ tagId }) => tagId));
-    for (const tagId of form.tagIds.filter((id) => !existingTagIds.has(id))) {
+    for (const tagId of listNewTagIds(form, earlierSession)) {
       await insertRecord(writer, 'tag_events', {
         session_id: savedSessionId,
         tag_id: tagId,

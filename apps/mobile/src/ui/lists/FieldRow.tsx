@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../controls/Touchable.tsx';
 import { ErrorMessage } from '../ErrorMessage.tsx';
 import { Text } from '../Text.tsx';
-import { spacing } from '../theme.ts';
+import { spacing, type ColorName } from '../theme.ts';
 import { RowDivider } from './ListPanel.tsx';
 
 interface FieldRowProps {
@@ -11,6 +11,8 @@ interface FieldRowProps {
   /** Null or empty shows placeholder. */
   value: string | null;
   placeholder?: string;
+  /** The color of value. */
+  color?: ColorName;
   error?: string;
   onPress: () => void;
 }
@@ -20,10 +22,11 @@ export function FieldRow({
   label,
   value,
   placeholder = 'Add',
+  color = 'text',
   error,
   onPress,
 }: FieldRowProps): ReactNode {
-  const valueColor = value ? 'text' : 'accentText';
+  const valueColor = value ? color : 'accentText';
   return (
     <View>
       <RowDivider />

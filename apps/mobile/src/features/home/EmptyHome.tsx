@@ -4,6 +4,7 @@ import { CardFan } from '../../ui/cards/CardFan.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
 import { createStyles, radius } from '../../ui/theme.ts';
+import { PendingReviews } from '../voice/PendingReviews.tsx';
 import { HomeActions, StartSessionButton } from './HomeActions.tsx';
 
 export function EmptyHome(): ReactNode {
@@ -17,6 +18,7 @@ export function EmptyHome(): ReactNode {
         </>
       }
     >
+      <PendingReviews />
       <EmptyState
         illustration={
           <View style={styles.circle}>

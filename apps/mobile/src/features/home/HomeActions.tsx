@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import Mic from 'lucide-react-native/icons/mic';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -18,12 +19,13 @@ export function HomeActions(): ReactNode {
   const router = useRouter();
   return (
     <Row>
-      <CalculatorTile />
       <ActionTile
         icon={Plus}
         label="Past session"
         onPress={() => router.navigate('/session/past')}
       />
+      <CalculatorTile />
+      <ActionTile icon={Mic} label="Voice review" onPress={() => router.navigate('/voice')} />
     </Row>
   );
 }

@@ -10,6 +10,7 @@ import { Screen } from '../../ui/layout/Screen.tsx';
 import { SplitView } from '../../ui/layout/SplitView.tsx';
 import { useNow } from '../../ui/useNow.ts';
 import { useSessionSelection } from '../sessionDetail/useSessionSelection.tsx';
+import { PendingReviews } from '../voice/PendingReviews.tsx';
 import { EmptyHome } from './EmptyHome.tsx';
 import { HomeActions, StartSessionButton } from './HomeActions.tsx';
 import { LiveSessionCards } from './LiveSessionCards.tsx';
@@ -40,6 +41,7 @@ export function HomeScreen(): ReactNode {
         areAmountsHidden={areAmountsHidden}
       />
       <LiveSessionCards sessions={data.liveSessions} areAmountsHidden={areAmountsHidden} />
+      <PendingReviews />
       <HomeActions />
       <RecentSessions
         {...sessionSelection}

@@ -3,6 +3,7 @@ import {
   startRequestRunner,
   type RequestHandler,
 } from '@poker-journal/storage/requests/requestRunner';
+import { VOICE_EXTRACTION_HANDLER } from '@poker-journal/storage/voice/voiceDrafts';
 import { useEffect } from 'react';
 import { useStore } from '../../data/store.ts';
 import { subscribeToResume } from '../../services/network.ts';
@@ -24,5 +25,6 @@ function useRequestRunner<Payload, Result>(handler: RequestHandler<Payload, Resu
 /** Sends queued requests whichever screen is open. */
 export function RequestRunners(): null {
   useRequestRunner(ANALYSIS_HANDLER);
+  useRequestRunner(VOICE_EXTRACTION_HANDLER);
   return null;
 }

@@ -8,6 +8,7 @@ import { useClose } from '../../ui/layout/useClose.ts';
 import type { SessionProps } from '../sessions/SessionLoader.tsx';
 import { StackChart } from '../sessions/StackChart.tsx';
 import { useDeleteSession } from '../sessions/useDeleteSession.ts';
+import { SessionVoiceReviews } from '../voice/SessionVoiceReviews.tsx';
 import { SessionHeadline } from './SessionHeadline.tsx';
 import { SessionNotes } from './SessionNotes.tsx';
 import { SessionStats } from './SessionStats.tsx';
@@ -31,6 +32,7 @@ export function SessionDetailScreen({ session }: SessionProps): ReactNode {
       <StackChart session={session} />
       <SessionStats session={session} />
       <SessionTags session={session} />
+      <SessionVoiceReviews sessionId={session.id} />
       <SessionNotes session={session} />
       <SessionTimeline session={session} />
       <Button

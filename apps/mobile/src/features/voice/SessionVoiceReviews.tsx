@@ -1,0 +1,52 @@
+import { formatDate } from '@poker-journal/journal/time/format';
+import { toDeviceLocalTime } from '@poker-journal/journal/time/localTime';
+import { deleteEntry, restoreEntry } from '@poker-journal/storage/sessions/entries';
+import { listVoiceReviews } from '@poker-journal/storage/voice/voiceReviews';
+import Trash from 'lucide-react-native/icons/trash';
+import { Fragment, type ReactNode } from 'react';
+import { useStoreQuery } from '../../data/queries.ts';
+import { useStore } from '../../data/store.ts';
+import { IconButton } from '../../ui/controls/Button.tsx';
+import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
+import { useShowToast } from '../../ui/Toast.tsx';
+import { useAction } from '../../ui/useAction.ts';
+import { TranscriptQuote } from './TranscriptQuote.tsx';
+
+/** The transcripts that were confirmed into a session. */
+export function SessionVoiceReviews({ sessionId }: { sessionId: string }): ReactNode {
+  const store = useStore();
+  const showToast = useShowToast();
+  const reviews = useStoreQuery({
+    key: ['voiceReviews', sessionId],
+    tables: ['voice_reviews'],
+    readData: (reader) => listVoiceReviews(reader, sessionId),
+  });
+  const restoreAction = useAction((reviewId: string) =>
+    restoreEntry(store, 'voice_reviews', reviewId),
+  );
+  const deleteAction = useAction(async (reviewId: string) => {
+    await deleteEntry(store, 'voice_reviews', reviewId);
+    showToast({
+      message: 'Transcript deleted',
+      action: { label: 'Undo', onPress: () => restoreAction.run(reviewId) },
+    });
+  });
+
+  return reviews?.map(({ id, createdAt, transcript, extraction }) => (
+    <Fragment key={id}>
+      <SectionHeader
+        title="Voice review"
+        subtitle={formatDate(toDeviceLocalTime(createdAt))}
+        trailing={
+          <IconButton
+            icon={Trash}
+            label="Delete transcript"
+            color="textSecondary"
+            onPress={() => deleteAction.run(id)}
+          />
+        }
+      />
+      <TranscriptQuote transcript={transcript} phrases={extraction.phrases} />
+    </Fragment>
+  ));
+}

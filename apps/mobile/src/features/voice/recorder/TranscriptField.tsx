@@ -1,0 +1,102 @@
+import { useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  ScrollView,
+  TextInput,
+  View,
+  type ScrollViewInstance,
+  type TextInputInstance,
+} from 'react-native';
+import { ErrorMessage } from '../../../ui/ErrorMessage.tsx';
+import { MAX_FONT_SCALES, Text } from '../../../ui/Text.tsx';
+import { createStyles, FONT_FAMILIES, radius, spacing, useTheme } from '../../../ui/theme.ts';
+import { TRANSCRIPT_TEXT_STYLE } from '../TranscriptQuote.tsx';
+
+const PLACEHOLDER =
+  'Say or type something like “Two-five at the Harbour Room, in for 500, out for 820. Stayed patient.”';
+
+interface TranscriptFieldProps {
+  transcript: string;
+  /** Shows transcript read-only, scrolled to its latest words. */
+  isRecording: boolean;
+  error: string | undefined;
+  inputRef: Ref<TextInputInstance>;
+  onChangeText: (transcript: string) => void;
+}
+
+export function TranscriptField({
+  transcript,
+  isRecording,
+  error,
+  inputRef,
+  onChangeText,
+}: TranscriptFieldProps): ReactNode {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <>
+      <View
+        style={[
+          styles.panel,
+          (isFocused || isRecording) && styles.activePanel,
+          error !== undefined && styles.errorPanel,
+        ]}
+      >
+        {isRecording ? (
+          <ScrollView
+            ref={scrollRef}
+            nestedScrollEnabled
+            onContentSizeChange={() => scrollRef.current?.scrollToEnd()}
+          >
+            <Text color={transcript === '' ? 'textSecondary' : 'text'} style={styles.text}>
+              {transcript || 'Go ahead…'}
+            </Text>
+          </ScrollView>
+        ) : (
+          <TextInput
+            ref={inputRef}
+            multiline
+            aria-label="Transcript"
+            value={transcript}
+            placeholder={PLACEHOLDER}
+            placeholderTextColor={colors.textSecondary}
+            selectionColor={colors.accentText}
+            keyboardAppearance={scheme}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.body}
+            onChangeText={onChangeText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            style={[styles.text, styles.input]}
+          />
+        )}
+      </View>
+      <ErrorMessage message={error} />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  panel: {
+    // Fits between the header and the keyboard on the smallest phone.
+    height: 224,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.surface,
+    borderRadius: radius.panel,
+    backgroundColor: colors.surface,
+  },
+  activePanel: { borderColor: colors.accentText },
+  errorPanel: { borderColor: colors.loss },
+  text: { ...TRANSCRIPT_TEXT_STYLE, padding: spacing.lg },
+  input: {
+    flex: 1,
+    color: colors.text,
+    fontFamily: FONT_FAMILIES.regular,
+    textAlignVertical: 'top',
+    // The panel draws the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

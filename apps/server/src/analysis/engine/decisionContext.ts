@@ -62,7 +62,7 @@ export interface PreflopContext extends ActorContext {
 
 export interface PostflopContext extends ActorContext {
   board: RankedBoard;
-  /** Against the range of an average contender. */
+  /** Against the range of an average contender, as the actor perceives it. */
   getStrength: StrengthLookup;
 }
 
@@ -70,6 +70,12 @@ export type DecisionContext = PreflopContext | PostflopContext;
 
 /** No holding is ever ruled out, so every legal hand has a deal that fits all of the ranges. */
 const MIN_COMBO_WEIGHT = 1e-5;
+
+/**
+ * Players read a range less sharply than the actions allow. They perceive each weight raised to this
+ * power: 1 is a perfect read, and 0 is playing by absolute hand strength.
+ */
+const READ_EXPONENTS = { raisedHeadsUp: 0.85, loose: 0.65 };
 
 /** Returns the context of each of play.actions, which must be legal. */
 export function listDecisionContexts(play: HandPlay): DecisionContext[] {
@@ -88,7 +94,9 @@ export function listDecisionContexts(play: HandPlay): DecisionContext[] {
 export function createPostflopContext(state: PublicState, board: RankedBoard): PostflopContext {
   const context = createActorContext(state);
   const opposingRange = averageRanges(listContenders(context).map(({ range }) => range));
-  return { ...context, board, getStrength: calculateComboStrengths(board, opposingRange) };
+  const exponent = READ_EXPONENTS[context.situation.potType];
+  const perceivedRange = opposingRange.map((weight) => weight ** exponent);
+  return { ...context, board, getStrength: calculateComboStrengths(board, perceivedRange) };
 }
 
 /** Returns the state after the actor's action, with the actor's range narrowed by it. */

@@ -57,6 +57,8 @@ export type Deviation =
   | 'oversized'
   | 'undersized';
 
+export type BluffObstacle = 'multiway' | 'weakRange' | 'showdownValue';
+
 export type HoldingGroup =
   | 'fullHouseOrBetter'
   | 'flush'
@@ -69,7 +71,9 @@ export type HoldingGroup =
   | 'weakPair'
   | 'flushDraw'
   | 'straightDraw'
-  | 'unpaired';
+  | 'aceHigh'
+  | 'unpaired'
+  | 'board';
 
 export interface GroupShare {
   group: HoldingGroup;
@@ -167,6 +171,8 @@ export interface PostflopFacts extends RangeFacts<GroupShare[]> {
   missedDrawBlockers: Card[];
   /** The share of representedRange that has more equity than hero's hand. */
   rangePercentile: number;
+  /** Null if the hand suits a bluff, provided that opponents fold often enough. */
+  bluffObstacle: BluffObstacle | null;
 }
 
 export interface TagAdvice {

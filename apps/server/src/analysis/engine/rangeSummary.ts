@@ -31,6 +31,7 @@ const GROUPS_BY_MADE_HAND: Partial<Record<MadeHand, HoldingGroup>> = {
   secondPair: 'weakPair',
   lowPair: 'weakPair',
   underpair: 'weakPair',
+  board: 'board',
 };
 
 /** The largest weight in range must be 1. */
@@ -62,7 +63,8 @@ export function getHoldingGroup(holding: Holding): HoldingGroup {
   const madeHandGroup = GROUPS_BY_MADE_HAND[holding.madeHand];
   if (madeHandGroup) return madeHandGroup;
   if (hasFlushDraw(holding)) return 'flushDraw';
-  return holding.straightDraw ? 'straightDraw' : 'unpaired';
+  if (holding.straightDraw) return 'straightDraw';
+  return holding.madeHand === 'aceHigh' ? 'aceHigh' : 'unpaired';
 }
 
 function sumWeights(range: Range, combos: Combo[]): number {

@@ -5,6 +5,8 @@ import { sumValues } from './numeric.ts';
 const MIN_SCORE = 1;
 const MAX_SCORE = 5;
 const PENALTIES_BY_RATING: Record<Rating, number> = { good: 0, marginal: 0.6, mistake: 2 };
+/** A decision that is marginal only because of the player's tags counts for less. */
+const LEAN_PENALTY_FACTOR = 0.5;
 /** In blinds. A mistake loses another point for each of these that its cost reaches. */
 const COSTLY_MISTAKE_LEVELS = [10, 40];
 
@@ -14,7 +16,8 @@ export function suggestScore(decisions: DecisionAnalysis[]): number | null {
   return Math.max(MIN_SCORE, Math.round(MAX_SCORE - sumValues(decisions.map(getPenalty))));
 }
 
-function getPenalty({ action: { rating, cost }, situation }: DecisionAnalysis): number {
+function getPenalty({ action: { rating, cost }, situation, isLeaning }: DecisionAnalysis): number {
+  if (isLeaning) return PENALTIES_BY_RATING[rating] * LEAN_PENALTY_FACTOR;
   const costInBlinds = rating === 'mistake' ? (cost ?? 0) / situation.blind : 0;
   const costPenalty = COSTLY_MISTAKE_LEVELS.filter((level) => costInBlinds >= level).length;
   return PENALTIES_BY_RATING[rating] + costPenalty;

@@ -27,6 +27,9 @@ export interface PlayedAction extends HandAction {
 /** Who made the last bet or raise of the previous street, and whether they have acted since. */
 export type Initiative = 'actor' | 'pendingOpponent' | 'actedOpponent' | 'none';
 
+/** A pot is 'loose' if its flop is unraised or multiway, which marks players who call widely. */
+export type PotType = 'raisedHeadsUp' | 'loose';
+
 /** The public facts of one seat's decision. Amounts are minor units. */
 export interface Situation {
   street: Street;
@@ -54,6 +57,7 @@ export interface Situation {
   /** Whether the actor acts after every contender on postflop streets. */
   isInPosition: boolean;
   initiative: Initiative;
+  potType: PotType;
   /** Opponents who have not folded, the latest aggressor first. */
   opponentSeatIndexes: number[];
   /** Those opponents who have matched the bet or are all-in. In an unopened pot, all of them. */
@@ -102,6 +106,7 @@ export function describeSituation(
     hasActed: seat.hasActed,
     isInPosition: contenderSeatIndexes.every((index) => index < seatIndex),
     initiative: findInitiative(history, state),
+    potType: isLoosePot(history, state) ? 'loose' : 'raisedHeadsUp',
     opponentSeatIndexes,
     contenderSeatIndexes,
   };
@@ -136,6 +141,12 @@ function listOpponents(history: readonly PlayedAction[], state: BettingState): n
   return listActiveSeats(state)
     .filter((seatIndex) => seatIndex !== state.actorIndex)
     .sort((first, second) => aggressors.lastIndexOf(second) - aggressors.lastIndexOf(first));
+}
+
+function isLoosePot(history: readonly PlayedAction[], state: BettingState): boolean {
+  const preflopActions = history.filter(({ street }) => street === 'preflop');
+  const foldCount = preflopActions.filter(({ move }) => move === 'fold').length;
+  return state.seats.length - foldCount > 2 || !preflopActions.some(isAggressiveAction);
 }
 
 function findInitiative(history: readonly PlayedAction[], state: BettingState): Initiative {

@@ -13,8 +13,9 @@ import type { Situation } from './situation.ts';
 /** Levels of Judgement.severity. */
 export const SEVERITY = { best: 0, acceptable: 0.2, marginal: 0.4, minor: 0.9, mistake: 1 };
 
-/** A margin is within the error of the range estimates up to this severity. */
-const MAX_CLOSE_SEVERITY = 0.6;
+/** A margin is within the error of the range estimates up to these severities. */
+const MAX_CLOSE_SEVERITY = 0.45;
+const MAX_CLOSE_AGGRESSION_SEVERITY = 0.15;
 
 const VALUE_REASONS: readonly Reason[] = [
   'open',
@@ -59,6 +60,16 @@ export function judgeShortfall(
 ): Judgement {
   const severity = Math.max(Number.EPSILON, shortfall / mistakeShortfall);
   return { severity, isClose: severity < MAX_CLOSE_SEVERITY, cost };
+}
+
+/** Like judgeShortfall, for the threshold between a passive and an aggressive move. */
+export function judgeAggression(
+  shortfall: number,
+  mistakeShortfall: number,
+  cost: number | null = null,
+): Judgement {
+  const judgement = judgeShortfall(shortfall, mistakeShortfall, cost);
+  return { ...judgement, isClose: judgement.severity < MAX_CLOSE_AGGRESSION_SEVERITY };
 }
 
 export function limitSeverity(judgement: Judgement, maxSeverity: number): Judgement {

@@ -5,10 +5,11 @@ import { describeBoard } from './holdings.ts';
 import { describePlan } from './plans.ts';
 import { describeBlockers, explainPostflopChoice } from './postflopReasons.ts';
 import { explainPreflopChoice } from './preflopReasons.ts';
-import { describeOpponentRanges, describeRange, isUnopenedPot } from './ranges.ts';
+import { describeOpponentRanges, isUnopenedPot } from './ranges.ts';
 import {
   formatGerund,
   formatImperative,
+  getMoveName,
   joinSentences,
   writeByStreet,
   type DecisionText,
@@ -17,18 +18,19 @@ import {
 
 /** Says what to do and why. */
 export function writeCoachText(view: DecisionView): DecisionText {
-  const { action, recommendation, situation } = view;
+  const { action, recommendation } = view;
+  const isPlanRelevant = action.rating !== 'good' || action.move === recommendation.move;
   const advice = `${describeVerdict(view)}: ${explainChoice(view, recommendation)}`;
   const board = writeByStreet(view, () => null, describeBoard);
   const blockers = writeByStreet(view, () => null, describeBlockers);
   return {
     brief: joinSentences([advice]),
     standard: joinSentences([
-      situation.hasActed ? null : board,
+      view.isFirstOnStreet ? board : null,
       advice,
       recommendation.move === 'fold' ? blockers : null,
       action.rating === 'good' || view.isLeaning ? null : describeDeviation(view, action),
-      describePlan(view),
+      isPlanRelevant ? describePlan(view) : null,
     ]),
     details: [describeRanges(view), describeAlternatives(view)],
   };
@@ -42,24 +44,23 @@ function explainChoice(view: DecisionView, choice: RatedChoice): string {
   );
 }
 
-function describeVerdict({ action, recommendation, currency, isLeaning }: DecisionView): string {
-  const imperative = formatImperative(recommendation, currency);
+function describeVerdict(view: DecisionView): string {
+  const { action, recommendation, isLeaning } = view;
+  const imperative = formatImperative(view, recommendation);
   if (action.rating === 'mistake') return imperative;
   if (action.rating === 'marginal') {
     return isLeaning
       ? `this one is close, so given your tags, ${imperative}`
       : `better to ${imperative}`;
   }
-  if (action.move === recommendation.move) return `good ${action.move}`;
-  return `${formatGerund(action, currency)} is fine, though the first choice is to ${imperative}`;
+  if (action.move === recommendation.move) return `good ${getMoveName(view, action)}`;
+  return `${formatGerund(view, action)} is fine, though the first choice is to ${imperative}`;
 }
 
 function describeRanges(view: DecisionView): string {
-  const { facts } = view;
-  if (facts.kind === 'preflop' && isUnopenedPot(view)) {
-    return joinSentences([`from this seat, open ${describeRange(facts.raisingRange)}`]);
-  }
-  return `You have ${formatPercent(facts.equity)} equity against:\n${describeOpponentRanges(view)}`;
+  const ranges = describeOpponentRanges(view);
+  if (isUnopenedPot(view)) return ranges;
+  return `You have ${formatPercent(view.facts.equity)} equity against:\n${ranges}`;
 }
 
 function describeAlternatives(view: DecisionView): string {

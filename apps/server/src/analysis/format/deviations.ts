@@ -12,7 +12,7 @@ import {
 
 /** Returns a clause that says what is wrong with choice, or that nothing is. */
 export function describeDeviation(view: DecisionView, choice: RatedChoice): string {
-  const subject = formatGerund(choice, view.currency);
+  const subject = formatGerund(view, choice);
   if (choice.rating === 'good') return `${subject} is also fine`;
   const predicate = writeByStreet(
     view,
@@ -20,7 +20,10 @@ export function describeDeviation(view: DecisionView, choice: RatedChoice): stri
     (postflopView) => describePostflopFault(postflopView, choice),
   );
   if (choice.cost === null) return `${subject} ${predicate}`;
-  return `${subject} ${predicate}, at a cost of about ${formatEstimate(choice.cost, view.currency)}`;
+  const cost = formatEstimate(choice.cost, view.currency);
+  if (choice.deviation === 'looseCall') return `${subject} loses about ${cost} on average`;
+  if (choice.deviation === 'tightFold') return `${subject} gives up about ${cost}`;
+  return `${subject} ${predicate}, at a cost of about ${cost}`;
 }
 
 function describePreflopFault({ situation, facts }: PreflopView, choice: RatedChoice): string {
@@ -60,7 +63,7 @@ function describePostflopFault(view: PostflopView, choice: RatedChoice): string 
       return 'gives up a profitable hand';
     case 'missedValue':
       return view.street === 'river'
-        ? 'misses the last chance to get paid'
+        ? 'lets worse hands reach showdown without paying more'
         : 'lets worse hands draw cheaply and keeps the pot small';
     case 'missedBluff':
       return 'passes up a good chance to win without a showdown';

@@ -45,7 +45,11 @@ const WRITERS_BY_PERSPECTIVE: Record<Perspective, (view: DecisionView) => Decisi
 };
 
 export function formatAnalysis(analysis: HandAnalysis, options: FormatOptions): FormattedAnalysis {
-  const views = analysis.decisions.map((decision) => ({ ...decision, currency: options.currency }));
+  const views = analysis.decisions.map((decision) => ({
+    ...decision,
+    currency: options.currency,
+    isFirstOnStreet: !decision.situation.hasActed,
+  }));
   const streets: StreetTexts = {};
   for (const [street, streetViews] of Map.groupBy(views, (view) => view.street)) {
     streets[street] = formatStreet(streetViews, options);
@@ -57,10 +61,17 @@ function formatStreet(views: DecisionView[], { perspective, length }: AnalysisSt
   const writeText = WRITERS_BY_PERSPECTIVE[perspective];
   const assumption = describeAssumedCards(views.flatMap((view) => view.assumedCards));
   if (length === 'brief') return `${writeText(findKeyDecision(views)).brief} ${assumption}`.trim();
-  const paragraphs = views
+  const paragraphs = omitRoutineCheck(views)
     .map(writeText)
     .flatMap(({ standard, details }) => (length === 'deep' ? [standard, ...details] : [standard]));
   return [...paragraphs, assumption].filter((paragraph) => paragraph !== '').join('\n\n');
+}
+
+/** A correct check to the last aggressor needs no comment when a decision follows it. */
+function omitRoutineCheck(views: DecisionView[]): DecisionView[] {
+  const [first, second, ...rest] = views;
+  const isRoutine = first?.action.reason === 'checkToAggressor' && first.action.deviation === null;
+  return isRoutine && second ? [{ ...second, isFirstOnStreet: true }, ...rest] : views;
 }
 
 /** Returns the worst-rated decision, the latest of equals. */

@@ -1,4 +1,4 @@
-import { getRank, getSuit } from '@poker-journal/poker/cards';
+import { getCardIndex, getRank, getSuit } from '@poker-journal/poker/cards';
 import { hasPairOrBetter, type Holding, type MadeHand } from '../engine/board/holding.ts';
 import type { BoardTexture } from '../engine/board/texture.ts';
 import { sumShares } from './ranges.ts';
@@ -22,6 +22,11 @@ const MADE_HAND_NAMES: Record<MadeHand, string> = {
   highCard: 'no pair',
   board: 'only the board',
 };
+const NUT_HAND_NAMES: Partial<Record<MadeHand, string>> = {
+  flush: 'the nut flush',
+  straight: 'the nut straight',
+  set: 'top set',
+};
 const FLUSH_DRAW_NAMES = {
   nut: 'the nut flush draw',
   regular: 'a flush draw',
@@ -31,12 +36,15 @@ const FLUSH_DRAW_NAMES = {
 const STRAIGHT_DRAW_NAMES = { twoWay: 'an eight-out straight draw', gutshot: 'a gutshot' };
 /** The share of a range that a card must put ahead of hero to be worth naming. */
 const MIN_OVERTAKING_SHARE = 0.08;
+/** A new straight is named only if the opponents hold it this often. */
+const MIN_STRAIGHT_SHARE = 0.01;
 
 /** Returns "top pair and the nut flush draw". */
 export function describeHolding({ facts: { holding, hasNuts } }: PostflopView): string {
-  if (hasNuts && holding.madeHand !== 'board') return 'the nuts';
+  if (hasNuts && holding.madeHand !== 'board')
+    return NUT_HAND_NAMES[holding.madeHand] ?? 'the nuts';
   const draws = listDrawNames(holding);
-  if (hasPairOrBetter(holding)) return joinList([MADE_HAND_NAMES[holding.madeHand], ...draws]);
+  if (hasPairOrBetter(holding)) return joinList([getMadeHandName(holding), ...draws]);
   if (draws.length === 0) return MADE_HAND_NAMES[holding.madeHand];
   return joinList(holding.overcardCount === 2 ? ['two overcards', ...draws] : draws);
 }
@@ -49,7 +57,12 @@ export function describeBoard(view: PostflopView): string {
   const effects = [describeTextureChange(view), describeOvertakingHands(view)].filter(
     (effect) => effect !== null,
   );
-  return `the ${board.slice(-1).map(formatCard).join('')} ${effects.join(', and ') || 'changes little'}`;
+  return `the ${board.slice(-1).map(formatCard).join('')} ${effects.join(' and ') || 'changes little'}`;
+}
+
+function getMadeHandName({ madeHand, kicker }: Holding): string {
+  if (kicker === 'top') return 'top pair top kicker';
+  return kicker === 'weak' ? 'a weak top pair' : MADE_HAND_NAMES[madeHand];
 }
 
 function listDrawNames(holding: Holding): string[] {
@@ -68,27 +81,38 @@ function describeFlop(texture: BoardTexture): string {
   if (straightHoleCardCount !== null) return 'connected, with straights already possible';
   if (isWet) return 'wet, with both flush and straight draws';
   return maxSuitCount === 2
-    ? 'dry apart from the flush draw'
-    : 'a rainbow flop with few strong draws';
+    ? 'two-tone, so flush draws are out there'
+    : 'a rainbow flop, with no flush draw';
 }
 
 function describeTextureChange({
-  facts: { board, texture, previousTexture },
+  facts: { board, texture, previousTexture, holding, opponents },
   street,
 }: PostflopView): string | null {
   const [lastCard, ...earlierCards] = board.toReversed();
   if (!lastCard || !previousTexture) return null;
+  if (holding.madeHand === 'board') return 'leaves you playing the board';
   const suitCount = board.filter((card) => getSuit(card) === getSuit(lastCard)).length;
   if (suitCount === 3) return 'makes a flush possible';
   if (suitCount > 3) return `puts ${suitCount === 4 ? 'four to ' : ''}a flush on the board`;
   if (earlierCards.some((card) => getRank(card) === getRank(lastCard))) return 'pairs the board';
-  if (texture.straightHoleCardCount !== previousTexture.straightHoleCardCount) {
+  const straights = opponents.flatMap(({ range }) =>
+    range.filter(({ group }) => group === 'straight'),
+  );
+  const isStraightRelevant =
+    texture.straightHoleCardCount === 1 || sumShares(straights) >= MIN_STRAIGHT_SHARE;
+  if (
+    isStraightRelevant &&
+    texture.straightHoleCardCount !== previousTexture.straightHoleCardCount
+  ) {
     return texture.straightHoleCardCount === 1
       ? 'puts four to a straight on the board'
       : 'makes a straight possible';
   }
+  if (earlierCards.every((card) => getCardIndex(card) < getCardIndex(lastCard)))
+    return 'is an overcard';
   const hasFlushDrawMissed = street === 'river' && previousTexture.maxSuitCount === 2;
-  return hasFlushDrawMissed ? 'misses the flush draw' : null;
+  return hasFlushDrawMissed ? 'completes no flush' : null;
 }
 
 function describeOvertakingHands({ facts }: PostflopView): string | null {
@@ -96,6 +120,7 @@ function describeOvertakingHands({ facts }: PostflopView): string | null {
   const isRelevant =
     hasPairOrBetter(facts.holding) && sumShares(facts.overtakingHands) >= MIN_OVERTAKING_SHARE;
   if (!isRelevant) return null;
+  if (facts.overtakingHands[0]?.group === 'flush') return 'weakens your hand';
   const examples = facts.overtakingHands.flatMap((group) => group.examples.slice(0, 2));
   return `puts hands like ${joinList([...new Set(examples)].slice(0, 3))} ahead of you`;
 }

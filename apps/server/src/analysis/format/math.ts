@@ -44,15 +44,16 @@ export function writeMathText(view: DecisionView): DecisionText {
   };
 }
 
-function describeRating({ currency }: DecisionView, choice: RatedChoice): string {
-  const cost = choice.cost === null ? '' : ` (${formatSignedEstimate(-choice.cost, currency)})`;
-  return `${formatGerund(choice, currency)} is ${RATING_PHRASES[choice.rating]}${cost}`;
+function describeRating(view: DecisionView, choice: RatedChoice): string {
+  const cost =
+    choice.cost === null ? '' : ` (${formatSignedEstimate(-choice.cost, view.currency)})`;
+  return `${formatGerund(view, choice)} is ${RATING_PHRASES[choice.rating]}${cost}`;
 }
 
 function describeVerdict(view: DecisionView): string {
   const rating = describeRating(view, view.action);
   if (view.action.rating === 'good') return rating;
-  const imperative = formatImperative(view.recommendation, view.currency);
+  const imperative = formatImperative(view, view.recommendation);
   return `${rating}, so ${view.isLeaning ? `given your tags, ${imperative}` : imperative}`;
 }
 
@@ -69,7 +70,8 @@ function describePreflopKeyFigure(view: PreflopView): string {
 
 function describePostflopKeyFigure(view: PostflopView): string {
   const { action, recommendation, potOdds, facts } = view;
-  const bet = action.betOutcome ? action : recommendation;
+  const isBetMissed = action.rating !== 'good' && action.deviation === 'missedValue';
+  const bet = isBetMissed ? recommendation : action;
   if (bet.betOutcome) {
     const { foldShare, equityWhenCalled } = bet.betOutcome;
     return `a ${bet.move} gets ${formatShare(foldShare)} folds and has ${formatShare(equityWhenCalled)} equity when called`;
@@ -173,7 +175,8 @@ function describePassiveEv({ facts, situation, currency }: PostflopView): string
   return `EV if checked down: ${formatPercent(facts.equity, 1)} × ${formatMoney(pot, currency)} = ${formatSignedEstimate(facts.equity * pot, currency)}`;
 }
 
-function listBetLines({ situation, currency }: PostflopView, choice: RatedChoice): Lines {
+function listBetLines(view: PostflopView, choice: RatedChoice): Lines {
+  const { situation, currency } = view;
   if (!choice.betOutcome) return [];
   const { risk, calledPot, foldShare, equityWhenCalled, ev } = choice.betOutcome;
   const foldTerm = `${formatPercent(foldShare, 1)} folds × ${formatMoney(situation.pot, currency)}`;
@@ -182,7 +185,7 @@ function listBetLines({ situation, currency }: PostflopView, choice: RatedChoice
     choice.reason === 'valueBet'
       ? null
       : `folds a pure bluff needs: ${formatBreakEven(situation.pot, risk, currency)}`,
-    `EV of ${formatGerund(choice, currency)}: ${foldTerm} + ${callTerm} = ${formatSignedEstimate(ev, currency)}`,
+    `EV of ${formatGerund(view, choice)}: ${foldTerm} + ${callTerm} = ${formatSignedEstimate(ev, currency)}`,
   ];
 }
 

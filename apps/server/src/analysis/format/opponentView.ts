@@ -1,5 +1,6 @@
 import { formatPercent } from '@poker-journal/journal/numberFormat';
 import { isAggressiveMove } from '@poker-journal/poker/betting/legalActions';
+import type { Street } from '@poker-journal/poker/hand/hand';
 import type { Deviation, GroupShare, HoldingGroup, Reason } from '../engine/handAnalysis.ts';
 import { describeHolding } from './holdings.ts';
 import { describeFolds } from './postflopReasons.ts';
@@ -24,7 +25,8 @@ import {
 } from './wording.ts';
 
 const DRAW_GROUPS: HoldingGroup[] = ['flushDraw', 'straightDraw'];
-const WEAK_GROUPS: HoldingGroup[] = ['weakPair', 'unpaired', ...DRAW_GROUPS];
+const AIR_GROUPS: HoldingGroup[] = ['aceHigh', 'unpaired', 'board'];
+const WEAK_GROUPS: HoldingGroup[] = ['weakPair', ...AIR_GROUPS, ...DRAW_GROUPS];
 
 const EXPLOITS_BY_DEVIATION: Record<Deviation, string> = {
   looseCall:
@@ -74,6 +76,29 @@ const COUNTERS_BY_REASON: Record<Reason, string> = {
   foldToBet: 'they gain nothing as long as you continue with your better hands',
 };
 
+/** Replaces COUNTERS_BY_REASON where a later street changes the answer. */
+const LATER_COUNTERS: Partial<Record<Street, Partial<Record<Reason, string>>>> = {
+  turn: {
+    valueBet:
+      'they must now weigh a river bet as well, and can only counter by trapping with better hands',
+    semiBluff: 'with one card left, their counter is to stay stubborn with any good pair',
+    checkToAggressor: 'they will read that as a capped range and keep betting',
+    checkShowdownValue: 'they can value bet the river more thinly, so be ready for a close call',
+    checkWeakHand: 'a single bet will now win them the pot',
+    valueCall: 'they may try to push you off one pair on the river, and this hand can stand it',
+    drawCall: 'their counter is to stop paying when the obvious draw arrives',
+    potOddsCall: 'their counter is a big river bet, which this hand will struggle to call',
+  },
+  river: {
+    valueBet: 'they have to guess with their bluff-catchers, and every call with one pays you',
+    checkToAggressor: 'that leaves them free to value bet, bluff or take a showdown',
+    checkShowdownValue: 'they get no extra bet from you when they hold the better hand and check',
+    checkWeakHand: 'they win with any showdown value, but catch no bluff from you',
+    valueCall: 'their bluffs and thin value bets both lose money to this hand',
+    potOddsCall: 'this call keeps them honest, and loses only if they never bluff here',
+  },
+};
+
 /** Says what hero's line represents and how an opponent can exploit it. */
 export function writeOpponentText(view: DecisionView): DecisionText {
   const image = writeByStreet(view, describePreflopImage, describePostflopImage);
@@ -93,10 +118,9 @@ export function writeOpponentText(view: DecisionView): DecisionText {
   };
 }
 
-function describeExploit({ action }: DecisionView): string {
-  return action.rating !== 'good' && action.deviation
-    ? EXPLOITS_BY_DEVIATION[action.deviation]
-    : COUNTERS_BY_REASON[action.reason];
+function describeExploit({ action, street }: DecisionView): string {
+  if (action.rating !== 'good' && action.deviation) return EXPLOITS_BY_DEVIATION[action.deviation];
+  return LATER_COUNTERS[street]?.[action.reason] ?? COUNTERS_BY_REASON[action.reason];
 }
 
 function describePreflopImage({ action, situation, facts }: PreflopView): string {
@@ -138,7 +162,7 @@ function describePostflopImage(view: PostflopView): string {
 
 function describeBluffShare(range: GroupShare[]): string {
   const draws = range.filter(({ group }) => DRAW_GROUPS.includes(group));
-  const unpaired = range.filter(({ group }) => group === 'unpaired');
+  const unpaired = range.filter(({ group }) => AIR_GROUPS.includes(group));
   return `${formatShare(sumShares([...draws, ...unpaired]))} ${draws.length > 0 ? 'draws and bluffs' : 'unpaired bluffs'}`;
 }
 
@@ -163,10 +187,10 @@ function describePreflopAlternative({ action, facts, situation }: PreflopView): 
 }
 
 function describeResponse(view: PostflopView): string {
-  const { action, recommendation, alternatives, currency } = view;
+  const { action, recommendation, alternatives } = view;
   const bet = [action, recommendation, ...alternatives].find(({ betOutcome }) => betOutcome);
   if (!bet?.betOutcome) return '';
-  const condition = `${bet === action ? 'when' : 'if instead'} you ${formatImperative(bet, currency)}`;
+  const condition = `${bet === action ? 'when' : 'if instead'} you ${formatImperative(view, bet)}`;
   return joinSentences([
     `${condition}, ${describeFolds(view, bet.betOutcome)}, and the hands that continue have ${formatShare(1 - bet.betOutcome.equityWhenCalled)} equity against yours`,
   ]);

@@ -1,9 +1,13 @@
 import { formatMoney } from '@poker-journal/journal/money';
+import type { HoldingGroup } from '../engine/handAnalysis.ts';
+import { getHoldingGroup } from '../engine/rangeSummary.ts';
 import { getMatchedAmount, getSprAfterCall } from '../engine/situation.ts';
 import type { DecisionView } from './wording.ts';
 
 /** Equity when called from which a value bet can continue against a raise. */
 const STACK_OFF_EQUITY = 0.75;
+const MAX_ONE_PAIR_SPR = 4;
+const ONE_PAIR_GROUPS: HoldingGroup[] = ['overpair', 'topPair', 'weakPair'];
 
 /** Returns a clause on how to follow up the recommended move, or null if there is nothing to add. */
 export function describePlan(view: DecisionView): string | null {
@@ -12,6 +16,7 @@ export function describePlan(view: DecisionView): string | null {
   const isShallow = getSprAfterCall(situation) < 1;
   switch (recommendation.reason) {
     case 'isolate':
+      if (view.action.rating === 'good') return null;
       return `add ${formatMoney(getMatchedAmount(situation), currency)} to your usual raise for each limper`;
     case 'limp':
       return 'put more in only with two pair or better, or a strong draw';
@@ -32,13 +37,16 @@ export function describePlan(view: DecisionView): string | null {
   }
 }
 
-function describeValuePlan({
-  recommendation: { betOutcome },
-  situation,
-}: DecisionView): string | null {
-  if (!betOutcome || betOutcome.equityWhenCalled >= STACK_OFF_EQUITY) return null;
+function describeValuePlan({ recommendation, situation, facts }: DecisionView): string | null {
+  const { betOutcome, move } = recommendation;
+  if (facts.kind === 'preflop' || !betOutcome || move === 'raise') return null;
+  if (
+    betOutcome.equityWhenCalled >= STACK_OFF_EQUITY ||
+    !ONE_PAIR_GROUPS.includes(getHoldingGroup(facts.holding))
+  )
+    return null;
   if (situation.street === 'river') return 'the value is thin, so fold if you are raised';
-  return situation.street === 'flop' && getSprAfterCall(situation) > 4
-    ? 'the stacks are too deep to get it all in happily, so slow down if you are raised'
+  return situation.street === 'flop' && getSprAfterCall(situation) > MAX_ONE_PAIR_SPR
+    ? 'one pair is not worth a stack this deep, so slow down if you are raised'
     : null;
 }

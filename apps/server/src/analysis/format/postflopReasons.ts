@@ -2,7 +2,7 @@ import { formatPercent } from '@poker-journal/journal/numberFormat';
 import { countOuts, hasDraw, hasPairOrBetter } from '../engine/board/holding.ts';
 import type { BetOutcome, RatedChoice } from '../engine/handAnalysis.ts';
 import { describeHolding } from './holdings.ts';
-import { describeMainGroups, sumShares } from './ranges.ts';
+import { describeComparedGroups, sumShares } from './ranges.ts';
 import {
   formatCard,
   formatShare,
@@ -15,6 +15,8 @@ import {
 
 /** A smaller share of a range is not worth naming. */
 const MIN_NAMED_SHARE = 0.03;
+/** From this equity, a check or a call is a trap. */
+const TRAPPING_EQUITY = 0.7;
 
 /** Returns a clause that says why choice is right. */
 export function explainPostflopChoice(view: PostflopView, choice: RatedChoice): string {
@@ -22,13 +24,11 @@ export function explainPostflopChoice(view: PostflopView, choice: RatedChoice): 
   if (choice.betOutcome) return explainBet(view, choice, choice.betOutcome);
   switch (choice.reason) {
     case 'checkToAggressor':
-      return view.facts.equity > 0.6
-        ? `the last aggressor usually bets again, so with ${holding} you keep their bluffs in and can raise`
-        : `with ${holding} there is no reason to lead into the last aggressor, whose range has more of the strong hands`;
+      return explainCheckToAggressor(view);
     case 'checkStrongHand':
       return `with ${holding} you are usually ahead but not strong enough for a big pot, and a check lets weaker hands bluff or call later`;
     case 'checkShowdownValue':
-      return `with ${holding} you have ${formatPercent(view.facts.equity)} equity, but a bet mostly folds out what you beat${describeThreat(view, ' and gets called by')}`;
+      return `with ${holding} you have ${formatPercent(view.facts.equity)} equity, but a bet mostly folds out what you beat${describeThreat(view, ' and is called by')}`;
     case 'checkDraw':
       return `with ${holding} you want to see the next card cheaply, and ${describeFoldResistance(view)}`;
     case 'checkWeakHand':
@@ -51,13 +51,6 @@ export function describeBlockers({ facts, situation }: PostflopView): string | n
   return `holding the ${joinList(facts.missedDrawBlockers.map(formatCard))} also leaves them fewer missed flush draws to bluff with`;
 }
 
-/** Returns prefix and the main hands that beat hero, or '' if almost none does. */
-export function describeThreat({ facts: { betterHands } }: PostflopView, prefix: string): string {
-  return sumShares(betterHands) < MIN_NAMED_SHARE
-    ? ''
-    : `${prefix} ${describeMainGroups(betterHands)}`;
-}
-
 export function describeFolds(view: PostflopView, { foldShare }: BetOutcome): string {
   const isHeadsUp = view.situation.opponentSeatIndexes.length === 1;
   return `${isHeadsUp ? getMainOpponentName(view) : 'everyone'} folds ${formatShare(foldShare)} of the time`;
@@ -70,7 +63,7 @@ function explainBet(view: PostflopView, { reason }: RatedChoice, outcome: BetOut
     case 'valueBet':
       return explainValueBet(view, outcome);
     case 'commit':
-      return `with ${holding} you have too much equity to fold, and a call would leave too little behind to fold later, so get it in while ${folds}`;
+      return `with ${holding} you have too much equity and too little behind to fold later, so get it in now and deny a cheap card`;
     case 'semiBluff':
       return `with ${holding} you can win two ways, as ${folds} and you have ${countOuts(view.facts.holding)} outs when called`;
     case 'continuationBet':
@@ -86,11 +79,16 @@ function explainValueBet(view: PostflopView, outcome: BetOutcome): string {
   if (sumShares(outcome.worseCallingHands) < MIN_NAMED_SHARE) {
     return `with ${holding} you have ${equity} equity even when called`;
   }
-  const callers = describeMainGroups(outcome.worseCallingHands);
+  const callers = describeComparedGroups(outcome.worseCallingHands, view.facts.holding, 'worse');
   if (view.street === 'flop')
     return `with ${holding} you want to build the pot while worse hands will pay, mainly ${callers}`;
+  if (outcome.equityWhenCalled < 0.5) {
+    return `with ${holding} you have more than your share of the pot when called, and get paid by ${callers}`;
+  }
   if (view.street === 'turn')
     return `with ${holding} you have ${equity} equity against the hands that call, and you charge ${callers}`;
+  if (view.facts.hasNuts)
+    return `with ${holding} the only question is how much you can get from ${callers}`;
   return `with ${holding} you win ${equity} of the time when called, and get paid by ${callers}`;
 }
 
@@ -103,16 +101,40 @@ function isShortOfOdds({ facts, potOdds }: PostflopView): boolean {
   return facts.equity < (potOdds ?? 0);
 }
 
-function describeFoldResistance({ situation }: PostflopView): string {
-  const opponentCount = situation.opponentSeatIndexes.length;
-  return opponentCount > 1
-    ? `a bluff has to get through ${spellCount(opponentCount, 'player')}`
-    : 'too few better hands would fold';
+function explainCheckToAggressor(view: PostflopView): string {
+  const holding = describeHolding(view);
+  const aggressor = getMainOpponentName(view);
+  if (view.facts.equity > TRAPPING_EQUITY) {
+    return `${aggressor} will often bet again, so with ${holding} you keep the bluffs in and can still raise`;
+  }
+  if (view.street === 'flop')
+    return `with ${holding} let ${aggressor} act first, since the raiser has more of the strong hands`;
+  return `with ${holding} a lead into ${aggressor} gets little value and folds out few better hands`;
+}
+
+function describeFoldResistance({ situation, facts }: PostflopView): string {
+  switch (facts.bluffObstacle) {
+    case 'multiway':
+      return `a bluff has to get through ${spellCount(situation.opponentSeatIndexes.length, 'player')}`;
+    case 'weakRange':
+      return 'your line represents too few strong hands for a bluff to be believed';
+    case 'showdownValue':
+      return 'you have weaker hands than this to bluff with';
+    case null:
+      return 'too few better hands would fold';
+  }
+}
+
+/** Returns prefix and the main hands that beat hero, or '' if almost none does. */
+function describeThreat(view: PostflopView, prefix: string): string {
+  const { betterHands } = view.facts;
+  if (sumShares(betterHands) < MIN_NAMED_SHARE) return '';
+  return `${prefix} ${describeComparedGroups(betterHands, view.facts.holding, 'better')}`;
 }
 
 function explainNotRaising({ situation, facts }: PostflopView): string {
   if (situation.stackBehind === 0) return '';
-  return facts.equity > 0.8
+  return facts.equity > TRAPPING_EQUITY
     ? ', and a call keeps their bluffs in'
     : ', while a raise would fold out most of what you beat';
 }
@@ -121,15 +143,18 @@ function explainCall(view: PostflopView): string {
   const { worseHands } = view.facts;
   if (isShortOfOdds(view)) return ', which is close to break-even';
   if (sumShares(worseHands) < MIN_NAMED_SHARE) return '';
-  return `, since you still beat ${describeMainGroups(worseHands)}`;
+  return `, since you still beat ${describeComparedGroups(worseHands, view.facts.holding, 'worse')}`;
 }
 
 function explainFold(view: PostflopView): string {
   const { situation, facts, potOdds } = view;
-  if (facts.realizedEquity >= (potOdds ?? 0)) return ', which is close to break-even';
+  if (facts.realizedEquity >= (potOdds ?? 0)) {
+    const isDiscounted = facts.realizedEquity < facts.equity;
+    return `, which is close to break-even${isDiscounted ? ' once the action still to come is counted' : ''}`;
+  }
   if (!isShortOfOdds(view)) {
     return situation.pendingCount > 0
-      ? `, but that leaves out the ${spellCount(situation.pendingCount, 'player')} still to act behind you`
+      ? `, but that is too thin with ${spellCount(situation.pendingCount, 'player')} still to act behind you`
       : ', but more bets are coming and this hand will rarely get to a showdown';
   }
   if (hasDraw(facts.holding) && !hasPairOrBetter(facts.holding)) {

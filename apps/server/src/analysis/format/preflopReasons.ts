@@ -19,13 +19,14 @@ type HandKind =
   | 'highCards'
   | 'suitedAce'
   | 'suitedConnector'
+  | 'offsuitConnector'
   | 'weakSuited'
   | 'weakOffsuit';
 
 /** Each completes a sentence whose subject is the hand. */
 const HAND_TRAITS: Record<HandKind, { strength: string; weakness: string }> = {
   bigPair: {
-    strength: 'is often the best hand but does badly against the hands that would call a raise',
+    strength: 'is too strong to fold but does badly against the hands that would call a raise',
     weakness: 'runs into a bigger pair too often',
   },
   smallPair: {
@@ -44,6 +45,10 @@ const HAND_TRAITS: Record<HandKind, { strength: string; weakness: string }> = {
     strength: 'makes straights and flushes that can win a big pot',
     weakness: 'mostly flops a weak pair or nothing',
   },
+  offsuitConnector: {
+    strength: 'can make a well-hidden straight',
+    weakness: 'mostly flops a weak pair or a weak draw',
+  },
   weakSuited: {
     strength: 'flops a pair or a draw often enough',
     weakness: 'makes weak pairs and second-best flushes',
@@ -54,11 +59,14 @@ const HAND_TRAITS: Record<HandKind, { strength: string; weakness: string }> = {
   },
 };
 /** Below this stack-to-pot ratio, a call cannot win enough later to pay for missing most flops. */
-const SHALLOW_SPR = 4;
+const SHALLOW_SPR = 3;
+const PREMIUM_PERCENTILE = 0.03;
 
 const REASON_WRITERS: Partial<Record<Reason, (view: PreflopView) => string>> = {
   open: ({ facts, situation }) =>
-    `${facts.handClass} is in the ${formatRaiseShare(facts)} of hands worth opening from ${getPositionName(situation.position)}`,
+    facts.ranks.raising.percentile < PREMIUM_PERCENTILE
+      ? `${facts.handClass} is a premium hand, so build the pot and thin the field`
+      : `${facts.handClass} is in the ${formatRaiseShare(facts)} of hands worth opening from ${getPositionName(situation.position)}`,
   isolate: ({ facts, situation }) =>
     `${facts.handClass} is ahead of the hands that limp, so make ${situation.callerCount === 1 ? 'the limper' : `the ${spellCount(situation.callerCount, 'limper')}`} pay to see a flop`,
   shortStackShove: ({ facts, situation }) =>
@@ -136,7 +144,7 @@ function getHandKind(handClass: HandClass): HandKind {
   const isHigh = lowRank >= RANKS.indexOf('T');
   if (highRank === lowRank) return lowRank >= RANKS.indexOf('9') ? 'bigPair' : 'smallPair';
   if (isHigh) return 'highCards';
-  if (handClass.endsWith('o')) return 'weakOffsuit';
+  if (handClass.endsWith('o')) return highRank - lowRank === 1 ? 'offsuitConnector' : 'weakOffsuit';
   if (handClass.startsWith('A')) return 'suitedAce';
   return highRank - lowRank <= 2 ? 'suitedConnector' : 'weakSuited';
 }

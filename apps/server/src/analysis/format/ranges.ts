@@ -1,4 +1,5 @@
 import { RANDOM_RANGE_NOTATION } from '@poker-journal/poker/ranges/notation';
+import type { Holding } from '../engine/board/holding.ts';
 import type {
   GroupShare,
   HoldingGroup,
@@ -6,6 +7,7 @@ import type {
   PreflopRange,
 } from '../engine/handAnalysis.ts';
 import { sumValues } from '../engine/numeric.ts';
+import { getHoldingGroup } from '../engine/rangeSummary.ts';
 import { formatShare, joinList, joinSentences, spellCount, type DecisionView } from './wording.ts';
 
 const GROUP_NAMES: Record<HoldingGroup, string> = {
@@ -17,11 +19,21 @@ const GROUP_NAMES: Record<HoldingGroup, string> = {
   twoPair: 'two pair',
   overpair: 'overpairs',
   topPair: 'top pair',
-  weakPair: 'middle and low pairs',
+  weakPair: 'middling pairs',
   flushDraw: 'flush draws',
   straightDraw: 'straight draws',
-  unpaired: 'unpaired hands',
+  aceHigh: 'ace high',
+  unpaired: 'air',
+  board: 'hands that play the board',
 };
+const COMPARED_GROUP_NAMES: Partial<Record<HoldingGroup, string>> = {
+  fullHouseOrBetter: 'full houses',
+  topPair: 'kickers',
+  weakPair: 'pairs',
+  unpaired: 'high cards',
+};
+/** Ranks say little about these groups. */
+const GROUPS_WITHOUT_EXAMPLES: HoldingGroup[] = ['flush', 'flushDraw', 'aceHigh', 'board'];
 const MIN_LISTED_SHARE = 0.04;
 /** A second group is named if it is at least this large, relative to the first. */
 const MIN_SECOND_GROUP_RATIO = 0.3;
@@ -30,15 +42,26 @@ export function sumShares(groups: GroupShare[]): number {
   return sumValues(groups.map(({ share }) => share));
 }
 
-/** Returns "top pair (KQ, QJ) and flush draws (JT)". groups must have the largest first. */
-export function describeMainGroups(groups: GroupShare[]): string {
+/** Returns "top pair (KQ, QJ) and flush draws". groups must have the largest first. */
+export function describeMainGroups(groups: GroupShare[], names = GROUP_NAMES): string {
   const minShare = (groups[0]?.share ?? 0) * MIN_SECOND_GROUP_RATIO;
   return joinList(
     groups
       .slice(0, 2)
       .filter(({ share }) => share >= minShare)
-      .map(({ group, examples }) => `${GROUP_NAMES[group]} (${examples.slice(0, 2).join(', ')})`),
+      .map((group) => names[group.group] + formatExamples(group, 2)),
   );
+}
+
+/** Like describeMainGroups, but names the group of hero's holding by how it compares. */
+export function describeComparedGroups(
+  groups: GroupShare[],
+  holding: Holding,
+  comparison: 'better' | 'worse',
+): string {
+  const heroGroup = getHoldingGroup(holding);
+  const noun = COMPARED_GROUP_NAMES[heroGroup] ?? GROUP_NAMES[heroGroup];
+  return describeMainGroups(groups, { ...GROUP_NAMES, [heroGroup]: `${comparison} ${noun}` });
 }
 
 export function describeRange(range: PreflopRange | GroupShare[]): string {
@@ -46,8 +69,8 @@ export function describeRange(range: PreflopRange | GroupShare[]): string {
     return range
       .filter(({ share }) => share >= MIN_LISTED_SHARE)
       .map(
-        ({ group, share, examples }) =>
-          `${formatShare(share)} ${GROUP_NAMES[group]} (${examples.join(', ')})`,
+        (group) =>
+          `${formatShare(group.share)} ${GROUP_NAMES[group.group]}${formatExamples(group, 3)}`,
       )
       .join(', ');
   }
@@ -58,8 +81,11 @@ export function describeRange(range: PreflopRange | GroupShare[]): string {
 /** Returns one line for each distinct range. */
 export function describeOpponentRanges(view: DecisionView): string {
   const opponents: OpponentSummary<PreflopRange | GroupShare[]>[] = view.facts.opponents;
-  if (isUnopenedPot(view)) {
-    return `Any two cards for the ${spellCount(opponents.length, 'player')} still to act.`;
+  if (view.facts.kind === 'preflop' && isUnopenedPot(view)) {
+    return joinSentences([
+      `the ${spellCount(opponents.length, 'player')} still to act can hold any two cards`,
+      `against that, open ${describeRange(view.facts.raisingRange)}`,
+    ]);
   }
   const lines = [...Map.groupBy(opponents, ({ range }) => describeRange(range))].map(
     ([rangeText, holders]) => `${holders.map(formatOpponentLabel).join(', ')}: ${rangeText}`,
@@ -69,6 +95,11 @@ export function describeOpponentRanges(view: DecisionView): string {
 
 export function isUnopenedPot({ situation }: DecisionView): boolean {
   return situation.street === 'preflop' && situation.raiseCount + situation.callerCount === 0;
+}
+
+function formatExamples({ group, examples }: GroupShare, exampleCount: number): string {
+  if (GROUPS_WITHOUT_EXAMPLES.includes(group)) return '';
+  return ` (${examples.slice(0, exampleCount).join(', ')})`;
 }
 
 function formatOpponentLabel({ position, type }: OpponentSummary<unknown>): string {

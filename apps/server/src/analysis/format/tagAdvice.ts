@@ -3,6 +3,8 @@ import { hasDraw } from '../engine/board/holding.ts';
 import type { DecisionAnalysis, Deviation, TagAdvice } from '../engine/handAnalysis.ts';
 import { joinSentences } from './wording.ts';
 
+const FIRST_IN_HABIT = 'when you are first in, allow yourself only a raise or a fold';
+
 /** Names the tag, and gives one thing to do in decisions like this one. */
 export function formatTagAdvice(decision: DecisionAnalysis, advice: TagAdvice): string {
   const history = describeTagHistory(advice);
@@ -29,6 +31,7 @@ function getPreflopHabit({ situation }: DecisionAnalysis, deviation: Deviation):
   const isRaised = situation.raiseCount > 0;
   switch (deviation) {
     case 'looseCall':
+      if (situation.raiseCount + situation.callerCount === 0) return FIRST_IN_HABIT;
       return isRaised
         ? 'before calling a raise, name two worse hands that this player raises, and fold if you cannot'
         : 'limp behind only with pairs and suited hands that can make the nuts';
@@ -39,7 +42,7 @@ function getPreflopHabit({ situation }: DecisionAnalysis, deviation: Deviation):
     case 'tightFold':
       return 'set your range for the seat before you look, then play every hand in it';
     case 'openLimp':
-      return 'when you are first in, allow yourself only a raise or a fold';
+      return FIRST_IN_HABIT;
     default:
       return 'with a hand this good, count out the raise before you reach for calling chips';
   }

@@ -2,16 +2,18 @@ import type { Choice } from '@poker-journal/api/analysis';
 import type { Currency } from '@poker-journal/journal/currency';
 import { formatMoney, formatSignedMoney, roundToMajorUnit } from '@poker-journal/journal/money';
 import { formatPercent } from '@poker-journal/journal/numberFormat';
-import { isAggressiveMove } from '@poker-journal/poker/betting/legalActions';
+import { isAggressiveMove, type Move } from '@poker-journal/poker/betting/legalActions';
 import { getRank, getSuit, type Card, type Suit } from '@poker-journal/poker/cards';
 import type { Position } from '@poker-journal/poker/hand/positions';
 import type { DecisionAnalysis, PostflopFacts, PreflopFacts } from '../engine/handAnalysis.ts';
 
-/** A decision with the currency that its text is written in. */
+/** A decision with what its text depends on. */
 export interface DecisionView<
   Facts = PreflopFacts | PostflopFacts,
 > extends DecisionAnalysis<Facts> {
   currency: Currency;
+  /** Whether the street's text starts with this decision. */
+  isFirstOnStreet: boolean;
 }
 
 export type PreflopView = DecisionView<PreflopFacts>;
@@ -39,6 +41,7 @@ const IMPERATIVES = {
   fold: 'fold',
   check: 'check',
   call: 'call',
+  limp: 'limp',
   bet: 'bet',
   raise: 'raise to',
   allIn: 'move all-in',
@@ -47,6 +50,7 @@ const GERUNDS = {
   fold: 'folding',
   check: 'checking',
   call: 'calling',
+  limp: 'limping',
   bet: 'betting',
   raise: 'raising to',
   allIn: 'moving all-in',
@@ -124,23 +128,26 @@ export function getRangesName(view: DecisionView): string {
     : `${spellCount(opponentCount, 'opponent')}' ranges`;
 }
 
+/** Returns the move's name, which is "limp" for a call in an unraised pot. */
+export function getMoveName({ situation }: DecisionView, { move }: Choice): Move | 'limp' {
+  return move === 'call' && situation.raiseCount === 0 ? 'limp' : move;
+}
+
 /** Returns "fold", "call", "bet $55" or "move all-in". */
-export function formatImperative(choice: Choice, currency: Currency): string {
-  return formatVerb(choice, currency, IMPERATIVES);
+export function formatImperative(view: DecisionView, choice: Choice): string {
+  return formatVerb(view, choice, IMPERATIVES);
 }
 
 /** Returns "folding", "calling", "betting $55" or "moving all-in". */
-export function formatGerund(choice: Choice, currency: Currency): string {
-  return formatVerb(choice, currency, GERUNDS);
+export function formatGerund(view: DecisionView, choice: Choice): string {
+  return formatVerb(view, choice, GERUNDS);
 }
 
-function formatVerb(
-  { move, amount, isAllIn }: Choice,
-  currency: Currency,
-  verbs: typeof GERUNDS,
-): string {
-  if (!isAggressiveMove(move)) return verbs[move];
-  return isAllIn ? verbs.allIn : `${verbs[move]} ${formatMoney(amount, currency)}`;
+function formatVerb(view: DecisionView, choice: Choice, verbs: typeof GERUNDS): string {
+  const verb = verbs[getMoveName(view, choice)];
+  if (!isAggressiveMove(choice.move)) return verb;
+  const isAllIn = choice.amount >= view.situation.effectiveStack;
+  return isAllIn ? verbs.allIn : `${verb} ${formatMoney(choice.amount, view.currency)}`;
 }
 
 function roundEstimate(amount: number, currency: Currency): number {

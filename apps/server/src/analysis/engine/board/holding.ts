@@ -29,6 +29,8 @@ export interface Draws {
 
 export interface Holding extends Draws {
   madeHand: MadeHand;
+  /** Null unless madeHand is 'topPair'. */
+  kicker: 'top' | 'good' | 'weak' | null;
   overcardCount: number;
 }
 
@@ -37,9 +39,10 @@ type CardIndexes = readonly CardIndex[];
 const ACE_INDEX = RANKS.indexOf('A');
 const NO_DRAWS: Draws = { flushDraw: null, straightDraw: null };
 const UNPAIRED_HANDS: readonly MadeHand[] = ['aceHigh', 'highCard', 'board'];
+const WEAK_PAIRS: readonly MadeHand[] = ['underpair', 'lowPair', 'secondPair'];
 const MADE_HAND_LEVELS: readonly (readonly MadeHand[])[] = [
   UNPAIRED_HANDS,
-  ['underpair', 'lowPair', 'secondPair', 'topPair', 'overpair'],
+  [...WEAK_PAIRS, 'topPair', 'overpair'],
   ['twoPair'],
   ['trips', 'set'],
   ['straight'],
@@ -47,8 +50,8 @@ const MADE_HAND_LEVELS: readonly (readonly MadeHand[])[] = [
   ['fullHouse'],
   ['fourOfAKind', 'straightFlush'],
 ];
-/** A one-card flush draw is weak if more unseen cards of its suit than this outrank it. */
-const MAX_HIGHER_FLUSH_CARD_COUNT = 2;
+/** A kicker or a one-card flush draw is weak if more unseen ranks than this beat it. */
+const MAX_BETTER_CARD_COUNT = 2;
 
 export function classifyHolding(combo: Combo, board: CardIndexes): Holding {
   const holeCards = [combo.highCardIndex, combo.lowCardIndex];
@@ -60,6 +63,7 @@ export function classifyHolding(combo: Combo, board: CardIndexes): Holding {
   const { flushDraw, straightDraw } = canImprove ? findDraws(holeCards, board) : NO_DRAWS;
   return {
     madeHand,
+    kicker: madeHand === 'topPair' ? classifyKicker(holeCards, board) : null,
     flushDraw,
     straightDraw: madeHand === 'straight' ? null : straightDraw,
     overcardCount: holeCards.filter((card) => getRankIndex(card) > topBoardRank).length,
@@ -77,6 +81,10 @@ export function hasLastCardImproved(combo: Combo, board: CardIndexes): boolean {
 
 export function hasPairOrBetter({ madeHand }: Holding): boolean {
   return !UNPAIRED_HANDS.includes(madeHand);
+}
+
+export function hasTopPairOrBetter(holding: Holding): boolean {
+  return hasPairOrBetter(holding) && !WEAK_PAIRS.includes(holding.madeHand);
 }
 
 export function hasFlushDraw({ flushDraw }: Draws): boolean {
@@ -141,6 +149,16 @@ function classifyPairs(pairRanks: number[], boardRanks: number[]): MadeHand | nu
   return higherRankCount === 1 ? 'secondPair' : 'lowPair';
 }
 
+function classifyKicker(holeCards: CardIndexes, board: CardIndexes): Holding['kicker'] {
+  const boardRanks = board.map(getRankIndex);
+  const kickerRank = holeCards.map(getRankIndex).find((rank) => !boardRanks.includes(rank)) ?? 0;
+  const betterRanks = [...RANKS.keys()].filter(
+    (rank) => rank > kickerRank && !boardRanks.includes(rank),
+  );
+  if (betterRanks.length === 0) return 'top';
+  return betterRanks.length <= MAX_BETTER_CARD_COUNT ? 'good' : 'weak';
+}
+
 function findDraws(holeCards: CardIndexes, board: CardIndexes): Draws {
   return {
     flushDraw: findFlushDraw(holeCards, board),
@@ -161,7 +179,7 @@ function findFlushDraw(holeCards: CardIndexes, board: CardIndexes): Draws['flush
     const higherCardCount =
       ACE_INDEX - getRankIndex(holeCard) - suitedBoard.filter((card) => card > holeCard).length;
     if (higherCardCount === 0) return 'nut';
-    return isSuited || higherCardCount <= MAX_HIGHER_FLUSH_CARD_COUNT ? 'regular' : 'weak';
+    return isSuited || higherCardCount <= MAX_BETTER_CARD_COUNT ? 'regular' : 'weak';
   }
   return null;
 }

@@ -25,23 +25,29 @@ const RIVER_MODEL: StreetModel = { valueEquity: 0.72, bluffFactor: 1, raiseFrequ
 /** The fraction of the pot that a player who checks or calls declined to bet. */
 const TYPICAL_BET_SIZE = 0.6;
 /** How often a hand that is good enough to bet does so. */
-const BET_FREQUENCIES = { inPosition: 0.8, outOfPosition: 0.7, intoAggressor: 0.1 };
+const BET_FREQUENCIES = { inPosition: 0.75, outOfPosition: 0.62, intoAggressor: 0.1 };
 const MAX_BET_PROBABILITY = 0.9;
 
 /** Each earlier bet or raise on the street asks for a better value hand, and allows fewer bluffs. */
 const RAISE_VALUE_EQUITY = 0.04;
 const RAISE_BLUFF_FACTOR = 0.8;
-/** Each opponent after the first multiplies the bluffs, and adds to the exponent of an equity. */
-const MULTIWAY_BLUFF_FACTOR = 0.75;
-const MULTIWAY_EXPONENT = 0.5;
+/** Each opponent after the first multiplies the bluffs by this. */
+const MULTIWAY_BLUFF_FACTOR = 0.8;
+/** Players act as if they had to beat their number of contenders to this power. */
+const MULTIWAY_EXPONENT = 0.35;
 
 /** Players call when their realized equity reaches this multiple of the pot odds. */
-const CALL_EQUITY_FACTOR = 1.2;
+const CALL_EQUITY_FACTORS = { raisedHeadsUp: 1.25, loose: 1.1 };
+/** Calling a raise needs this much more equity while it threatens further bets. */
+const RAISE_CALL_EQUITY = 0.07;
 /** In equity: how much players disagree about the hands near a threshold. */
 const THRESHOLD_WIDTH = 0.06;
 
 /** Relative weights of bluffing with any hand, with one that is far behind, and with its nutEquity. */
 const BLUFF_WEIGHTS = { anyHand: 0.04, anyRiverHand: 0.015, weakHand: 0.2, draw: 6 };
+
+/** A range that is short of natural bluffs under-bluffs, and does not bluff with its good hands. */
+const MAX_BLUFF_SCALE = 4;
 
 /** Weights each combo of the actor's range by its probability of choice, which is not a fold. */
 export function narrowPostflopRange(context: PostflopContext, choice: Choice): Range {
@@ -65,7 +71,11 @@ function createChoiceModel(context: PostflopContext, { move, amount }: Choice): 
 
 function createContinueModel({ situation, actor, getStrength }: PostflopContext): ComboFunction {
   const potOdds = calculatePotOdds(situation.pot, situation.callAmount);
-  const requiredEquity = potOdds * CALL_EQUITY_FACTOR * actor.profile.callEquityFactor;
+  const potFactor = CALL_EQUITY_FACTORS[situation.potType];
+  const isThreatened =
+    situation.raiseCount > 1 && situation.street !== 'river' && situation.stackBehind > 0;
+  const requiredEquity =
+    potOdds * potFactor * actor.profile.callEquityFactor + (isThreatened ? RAISE_CALL_EQUITY : 0);
   return (combo) => {
     const equity = calculateRealizedEquity(getStrength(combo), situation);
     return calculateLogistic(
@@ -88,7 +98,10 @@ function createBetModel(context: PostflopContext, betSize: number): ComboFunctio
 
   const valueShare = averageOverRange(actor.range, getValueProbability);
   const bluffShare = valueShare * getBluffRatio(situation, betSize) * actor.profile.bluffFactor;
-  const bluffScale = bluffShare / averageOverRange(actor.range, getBluffWeight);
+  const bluffScale = Math.min(
+    MAX_BLUFF_SCALE,
+    bluffShare / averageOverRange(actor.range, getBluffWeight),
+  );
   const frequency = getBetFrequency(situation);
   return (combo) => {
     const weight = getValueProbability(combo) + bluffScale * getBluffWeight(combo);
@@ -104,7 +117,7 @@ function getStreetModel({ street }: Situation): StreetModel {
 /** Converts equity against an average contender into equity against all of them. */
 function adjustForMultiway(equity: number, { contenderSeatIndexes }: Situation): number {
   if (contenderSeatIndexes.length === 1) return equity;
-  return Math.max(0, equity) ** (1 + MULTIWAY_EXPONENT * (contenderSeatIndexes.length - 1));
+  return Math.max(0, equity) ** (contenderSeatIndexes.length ** MULTIWAY_EXPONENT);
 }
 
 /** A value bet must beat half of the hands that defend, and fewer defend against a larger bet. */

@@ -8,10 +8,10 @@ import { listChoices } from '../choices.ts';
 import { listContenders, type PostflopContext } from '../decisionContext.ts';
 import type { BetOutcome } from '../handAnalysis.ts';
 import { calculateHeroEquity } from '../heroEquity.ts';
-import { averageOverRange } from '../rangeMath.ts';
+import { averageOverRange, averageRanges } from '../rangeMath.ts';
 import type { Assessment } from '../verdict.ts';
 import { estimateBetOutcome } from './betOutcome.ts';
-import { getRangePercentile } from './comboStrength.ts';
+import { calculateComboStrengths, getRangePercentile } from './comboStrength.ts';
 import { collectPostflopFacts } from './facts.ts';
 import { judgePostflop } from './judgePostflop.ts';
 import { calculateRealizedEquity } from './realization.ts';
@@ -41,13 +41,12 @@ export function assessPostflop(
 }
 
 function measureHand(context: PostflopContext, hero: Combo): PostflopHand {
-  const { situation, board, actor, getStrength } = context;
-  const equity = calculateHeroEquity(
-    hero,
-    context,
-    listContenders(context).map(({ range }) => range),
-  );
-  const nutEquity = Math.min(equity, getStrength(hero).nutEquity);
+  const { situation, board, actor } = context;
+  const ranges = listContenders(context).map(({ range }) => range);
+  const getStrength = calculateComboStrengths(board, averageRanges(ranges));
+  const equity = calculateHeroEquity(hero, context, ranges);
+  const headsUp = getStrength(hero);
+  const nutEquity = headsUp.equity > 0 ? (equity * headsUp.nutEquity) / headsUp.equity : 0;
   return {
     situation,
     holding: classifyHolding(hero, board.cardIndexes),

@@ -9,14 +9,15 @@ import type { PostflopFacts } from '../handAnalysis.ts';
 import { groupHoldings } from '../rangeSummary.ts';
 import { getRangePercentile } from './comboStrength.ts';
 import { holdsNuts, listBetterHands, listOvertakingHands, listWorseHands } from './matchups.ts';
-import type { PostflopHand } from './strategy.ts';
+import { findBluffObstacle, type PostflopHand } from './strategy.ts';
 
 export function collectPostflopFacts(
   context: PostflopContext,
   hero: Combo,
-  { equity, realizedEquity, holding, texture }: PostflopHand,
+  hand: PostflopHand,
   representedRange: Range,
 ): PostflopFacts {
+  const { equity, realizedEquity, holding, texture } = hand;
   const { board, getStrength } = context;
   const { cards, cardIndexes } = board;
   const isFlop = cards.length === BOARD_CARD_COUNTS.flop;
@@ -44,6 +45,7 @@ export function collectPostflopFacts(
     missedDrawBlockers: canMakeFlush ? [] : listMissedDrawBlockers(hero, cards),
     representedRange: groupHoldings(representedRange, cardIndexes),
     rangePercentile: getRangePercentile(hero, representedRange, getStrength),
+    bluffObstacle: findBluffObstacle(hand),
   };
 }
 

@@ -1,11 +1,12 @@
 import type { Choice } from '@poker-journal/api/analysis';
 import type { Move } from '@poker-journal/poker/betting/legalActions';
 import { calculateCallEv } from '@poker-journal/poker/odds';
-import { hasDraw, hasPairOrBetter, hasStrongDraw } from '../board/holding.ts';
+import { hasDraw, hasPairOrBetter, hasStrongDraw, hasTopPairOrBetter } from '../board/holding.ts';
 import type { BetOutcome, PostflopReason } from '../handAnalysis.ts';
-import { getPotFraction } from '../situation.ts';
+import { getPotFraction, isMultiway } from '../situation.ts';
 import {
   createJudgement,
+  judgeAggression,
   judgeShortfall,
   limitSeverity,
   pickWorse,
@@ -19,6 +20,7 @@ import {
   getCallMargin,
   getValueMargin,
   isLeadIntoAggressor,
+  isNaturalBluff,
   type PostflopHand,
 } from './strategy.ts';
 
@@ -34,6 +36,7 @@ const MISTAKE_FOLD_MARGIN = 0.1;
 const MISTAKE_VALUE_MARGIN = 0.3;
 /** The loss, as a share of the pot, at which a bet or its size is a mistake. */
 const MISTAKE_BET_LOSS = 0.25;
+const MISTAKE_NATURAL_BLUFF_LOSS = 0.4;
 const MISTAKE_SIZE_LOSS = 0.5;
 /** Fractions of the pot. A size outside them is at best marginal. */
 const SENSIBLE_SIZES = { min: 0.2, max: 3 };
@@ -73,8 +76,9 @@ function judgePassive(hand: PostflopHand, bestBet: RecommendedBet | null): Judge
   if (bestBet.reason !== 'valueBet') return createJudgement(SEVERITY.acceptable);
 
   const { street, pendingCount } = hand.situation;
-  const cost = bestBet.outcome.ev - calculatePassiveEv(hand);
-  const judgement = judgeShortfall(
+  // An opponent who is still to act may put the bet in instead.
+  const cost = pendingCount === 0 ? bestBet.outcome.ev - calculatePassiveEv(hand) : null;
+  const judgement = judgeAggression(
     getValueMargin(hand, bestBet.outcome),
     MISTAKE_VALUE_MARGIN,
     cost,
@@ -95,14 +99,20 @@ function judgeSize(hand: PostflopHand, bestBet: RecommendedBet, outcome: BetOutc
 function judgeBet(hand: PostflopHand, outcome: BetOutcome): Judgement {
   const { situation, holding } = hand;
   const loss = calculatePassiveEv(hand) - outcome.ev;
+  const mistakeLoss = isNaturalBluff(hand) ? MISTAKE_NATURAL_BLUFF_LOSS : MISTAKE_BET_LOSS;
   const isValueBet = outcome.equityWhenCalled >= outcome.breakEvenEquity;
-  // A raise without value or outs rests entirely on the estimate of how often opponents fold.
-  const isPureBluffRaise = situation.callAmount > 0 && !isValueBet && !hasDraw(holding);
-  const severity = Math.max(
-    loss / situation.pot / MISTAKE_BET_LOSS,
-    isPureBluffRaise ? SEVERITY.marginal : SEVERITY.acceptable,
-  );
-  return { severity, isClose: isValueBet && !isLeadIntoAggressor(situation), cost: loss };
+  // Without value or outs, the EV rests entirely on the estimate of how often opponents fold.
+  const isSpeculative =
+    !isValueBet &&
+    !hasDraw(holding) &&
+    (situation.callAmount > 0 || (isMultiway(situation) && !hasPairOrBetter(holding)));
+  const minSeverity = isSpeculative ? SEVERITY.marginal : SEVERITY.acceptable;
+  const { isClose } = judgeAggression(-getValueMargin(hand, outcome), MISTAKE_VALUE_MARGIN);
+  return {
+    severity: Math.max(minSeverity, loss / situation.pot / mistakeLoss),
+    isClose: isClose && !isLeadIntoAggressor(situation),
+    cost: loss,
+  };
 }
 
 function judgeExtremeSize({ situation }: PostflopHand, { amount }: Choice): Judgement {
@@ -121,7 +131,10 @@ function hasShowdownValue({ situation, equity }: PostflopHand): boolean {
 }
 
 function getBetReason(hand: PostflopHand): PostflopReason {
-  return hasPairOrBetter(hand.holding) && hasShowdownValue(hand) ? 'valueBet' : classifyBluff(hand);
+  const { holding } = hand;
+  const isMeantAsValue =
+    hasTopPairOrBetter(holding) || (hasPairOrBetter(holding) && hasShowdownValue(hand));
+  return isMeantAsValue ? 'valueBet' : classifyBluff(hand);
 }
 
 function getPassiveReason(hand: PostflopHand, move: Move): PostflopReason {

@@ -7,7 +7,7 @@ import {
   type Holding,
 } from '../board/holding.ts';
 import type { BoardTexture } from '../board/texture.ts';
-import type { BetOutcome, PostflopReason } from '../handAnalysis.ts';
+import type { BetOutcome, BluffObstacle, PostflopReason } from '../handAnalysis.ts';
 import { getMatchedAmount, getSprAfterCall, isMultiway, type Situation } from '../situation.ts';
 
 /** Hero's hand in one postflop decision. */
@@ -31,7 +31,14 @@ const THIN_VALUE_EQUITY = { min: 0.5, max: 0.85 };
  * The equity when called that a value bet needs beyond break-even, because it can be raised and
  * because a check or call keeps the opponent's bluffs in.
  */
-const VALUE_EDGES = { flop: 0.08, turn: 0.16, river: 0.08, riverLead: 0.25, raise: 0.07 };
+const VALUE_EDGES = {
+  flop: 0.08,
+  turn: 0.16,
+  river: 0.08,
+  riverLead: 0.25,
+  raise: 0.08,
+  riverRaise: 0.01,
+};
 /** At or below this stack-to-pot ratio, a hand that continues before the river is committed. */
 const COMMITMENT_SPR = 0.7;
 const MIN_COMMITTED_EQUITY = 0.2;
@@ -57,7 +64,37 @@ export function findReasonToBet(hand: PostflopHand, outcome: BetOutcome): Postfl
   if (getValueMargin(hand, outcome) >= 0) return 'valueBet';
   if (isCommitted(hand, outcome)) return 'commit';
   if (outcome.ev - calculatePassiveEv(hand) < MIN_BLUFF_GAIN * situation.pot) return null;
-  return situation.callAmount > 0 ? findReasonToBluffRaise(hand) : findReasonToBluff(hand);
+  const canBluff =
+    situation.callAmount > 0 ? canRaiseAsBluff(hand) : findBluffObstacle(hand) === null;
+  return canBluff ? classifyBluff(hand) : null;
+}
+
+/** Returns why the hand should not bet as a bluff even if opponents fold often, or null. */
+export function findBluffObstacle(hand: PostflopHand): BluffObstacle | null {
+  const { situation, holding, rangeEquity, rangePercentile } = hand;
+  const isFlop = situation.street === 'flop';
+  const isCredible = rangeEquity >= CREDIBLE_RANGE_EQUITY && !isLeadIntoAggressor(situation);
+  const isUnpaired = !hasPairOrBetter(holding);
+  if (
+    isUnpaired &&
+    hasStrongDraw(holding) &&
+    (isFlop || isCredible || situation.initiative === 'actor')
+  )
+    return null;
+  if (isMultiway(situation)) return 'multiway';
+  if (!isCredible) return 'weakRange';
+
+  const isContinuationBet = isFlop && situation.initiative === 'actor' && isUnpaired;
+  const minPercentile = isContinuationBet ? CONTINUATION_BET_PERCENTILE : PURE_BLUFF_PERCENTILE;
+  return rangePercentile < minPercentile ? 'showdownValue' : null;
+}
+
+/** Returns whether the hand is one that a balanced player would pick to bluff with. */
+export function isNaturalBluff({ situation, holding, rangePercentile }: PostflopHand): boolean {
+  if (hasStrongDraw(holding)) return true;
+  return (
+    situation.callAmount === 0 && !isMultiway(situation) && rangePercentile >= PURE_BLUFF_PERCENTILE
+  );
 }
 
 /** Returns the equity when called beyond what a value bet needs. */
@@ -93,7 +130,10 @@ function getBetSize({ situation, texture, equity }: PostflopHand): number {
 
 function getValueEdge(situation: Situation): number {
   const { street, callAmount } = situation;
-  if (callAmount > 0) return street === 'river' ? 0 : VALUE_EDGES.raise;
+  if (callAmount > 0) {
+    const isHeadsUpRiver = street === 'river' && situation.potType === 'raisedHeadsUp';
+    return isHeadsUpRiver ? VALUE_EDGES.riverRaise : VALUE_EDGES.raise;
+  }
   if (street === 'river') {
     return isLeadIntoAggressor(situation) ? VALUE_EDGES.riverLead : VALUE_EDGES.river;
   }
@@ -115,26 +155,10 @@ function isCommitted(hand: PostflopHand, { equityWhenCalled }: BetOutcome): bool
   );
 }
 
-function findReasonToBluffRaise({ situation, holding }: PostflopHand): PostflopReason | null {
-  if (isMultiway(situation) || situation.raiseCount > 1 || hasPairOrBetter(holding)) return null;
-  const hasEnoughOuts =
-    situation.street === 'flop'
-      ? hasStrongDraw(holding)
-      : countOuts(holding) >= COMBO_DRAW_OUT_COUNT;
-  return hasEnoughOuts ? 'semiBluff' : null;
-}
-
-function findReasonToBluff(hand: PostflopHand): PostflopReason | null {
-  const { situation, holding, rangeEquity, rangePercentile } = hand;
-  const isFlop = situation.street === 'flop';
-  const isCredible = rangeEquity >= CREDIBLE_RANGE_EQUITY && !isLeadIntoAggressor(situation);
-  const isUnpaired = !hasPairOrBetter(holding);
-  if (isUnpaired && hasStrongDraw(holding) && (isFlop || isCredible)) return 'semiBluff';
-  if (!isCredible || isMultiway(situation)) return null;
-
-  const isContinuationBet = isFlop && situation.initiative === 'actor' && isUnpaired;
-  const minPercentile = isContinuationBet ? CONTINUATION_BET_PERCENTILE : PURE_BLUFF_PERCENTILE;
-  return rangePercentile >= minPercentile ? classifyBluff(hand) : null;
+function canRaiseAsBluff({ situation, holding }: PostflopHand): boolean {
+  if (isMultiway(situation) || situation.raiseCount > 1 || hasPairOrBetter(holding)) return false;
+  if (situation.street === 'flop') return hasStrongDraw(holding);
+  return countOuts(holding) >= COMBO_DRAW_OUT_COUNT;
 }
 
 export function classifyBluff({ situation, holding }: PostflopHand): PostflopReason {

@@ -10,10 +10,12 @@ import { getPreflopStrategy, isShortStacked, type Cutoff } from './strategy.ts';
 
 /** In log odds. Players disagree about the hands near a cutoff. */
 const CUTOFF_WIDTH = 0.2;
-/** Re-raising ranges hold occasional bluffs far outside their cutoff. */
+/** 3-bet and 4-bet ranges hold occasional bluffs far outside their cutoff. */
 const RERAISE_CUTOFF_WIDTH = 0.3;
 /** How often a raising hand checks or calls instead. */
 const SLOW_PLAY_FREQUENCY = 0.15;
+/** QQ+ and AK, which a typical player raises against any action. */
+const MIN_RAISE_SHARE = 0.026;
 const LIMP_CUTOFF: Cutoff = { order: 'impliedOdds', share: 0.33 };
 /** A raise beyond this fraction of the pot comes from a range that narrows with its size. */
 const LARGE_RAISE_POT_FRACTION = 2;
@@ -28,7 +30,8 @@ export function getCutoffMargin(handClass: HandClass, { order, share }: Cutoff):
 export function estimateRaiseShare(context: PreflopContext, raiseTo: number): number {
   const { situation, actor, raiserShare } = context;
   const { share } = getPreflopStrategy(situation, raiserShare).raiseCutoff;
-  return scaleOdds(share, actor.profile.preflopRaiseFactor * getSizeFactor(situation, raiseTo));
+  const sizedShare = Math.max(MIN_RAISE_SHARE, scaleOdds(share, getSizeFactor(situation, raiseTo)));
+  return scaleOdds(sizedShare, actor.profile.preflopRaiseFactor);
 }
 
 /** Weights each combo of the actor's range by its probability of choice. */
@@ -38,7 +41,7 @@ export function narrowPreflopRange(context: PreflopContext, { move, amount }: Ch
   const raiseCutoff = { ...strategy.raiseCutoff, share: estimateRaiseShare(context, amount) };
   const { order, share } = situation.raiseCount === 0 ? LIMP_CUTOFF : strategy.continueCutoff;
   const callCutoff = { order, share: scaleOdds(share, actor.profile.preflopCallFactor) };
-  const raiseWidth = situation.raiseCount === 0 ? CUTOFF_WIDTH : RERAISE_CUTOFF_WIDTH;
+  const raiseWidth = [1, 2].includes(situation.raiseCount) ? RERAISE_CUTOFF_WIDTH : CUTOFF_WIDTH;
 
   const getMoveProbability = (handClass: HandClass): number => {
     const raiseProbability = calculateLogistic(getCutoffMargin(handClass, raiseCutoff), raiseWidth);

@@ -4,6 +4,7 @@ import type { PreflopReason } from '../handAnalysis.ts';
 import type { Situation } from '../situation.ts';
 import {
   createJudgement,
+  judgeAggression,
   judgeShortfall,
   limitSeverity,
   pickWorse,
@@ -57,7 +58,7 @@ function judgeMove(hand: PreflopHand, choice: Choice): Judgement {
   // In position against a lone limper, any two cards can raise.
   const canRaiseAnyHand = isFree && situation.isInPosition && situation.callerCount === 1;
   const handJudgement = limitSeverity(
-    judgeShortfall(-raiseMargin, RAISE_OR_CALL_MISTAKE_MARGIN),
+    judgeAggression(-raiseMargin, RAISE_OR_CALL_MISTAKE_MARGIN),
     canRaiseAnyHand ? SEVERITY.acceptable : Infinity,
   );
   return pickWorse(handJudgement, sizeJudgement);
@@ -75,7 +76,7 @@ function judgeLoosePlay(hand: PreflopHand, choice: Choice, shortfall: number): J
 function judgeMissedRaise({ situation, raiseMargin, continueMargin }: PreflopHand): Judgement {
   if (isOpenLimp(situation)) return createJudgement(SEVERITY.minor);
   const judgement = pickWorse(
-    judgeShortfall(raiseMargin, RAISE_OR_CALL_MISTAKE_MARGIN),
+    judgeAggression(raiseMargin, RAISE_OR_CALL_MISTAKE_MARGIN),
     judgeShortfall(-continueMargin, MISTAKE_MARGIN),
   );
   // Heads-up, a premium hand can trap. With callers in, it invites a multiway pot.

@@ -1,6 +1,6 @@
 import { calculatePotOdds } from '@poker-journal/poker/odds';
-import { clampNumber, scaleOdds } from '../numeric.ts';
-import { getMatchedAmount, getSprAfterCall, type Situation } from '../situation.ts';
+import { multiplyValues, scaleOdds } from '../numeric.ts';
+import { getMatchedAmount, type Situation } from '../situation.ts';
 import type { HandOrder } from './handOrders.ts';
 
 /** The best `share` of all starting hands, as ranked by `order`. */
@@ -16,7 +16,7 @@ export interface PreflopStrategy {
 }
 
 /** In blinds. At or below it, a raise is all-in. */
-export const SHORT_STACK_DEPTH = 15;
+const SHORT_STACK_DEPTH = 15;
 
 /** By the number of opponents still to act. */
 const OPEN_SHARES = [0.46, 0.46, 0.43, 0.29, 0.225, 0.18, 0.155, 0.135, 0.12, 0.11];
@@ -34,8 +34,13 @@ const COMPLETE_BLIND_SHARE = 0.5;
 /** A defence widens more slowly than the raising range that it faces. */
 const RAISER_SHARE_EXPONENT = 0.65;
 const MAX_CONTINUE_SHARE = 0.8;
-/** Below this stack-to-pot ratio on the flop, small pairs and connectors lose their implied odds. */
-const IMPLIED_ODDS_SPR = 3;
+/** Small pairs and connectors need this multiple of the call behind to have implied odds. */
+const IMPLIED_ODDS_MULTIPLE = 10;
+/** A defence wider than this is made on raw pot odds, and so favours high cards. */
+const WIDE_DEFENCE_SHARE = 0.25;
+/** In blinds. From this depth, implied odds multiply the continuing range by DEEP_STACK_FACTOR. */
+const DEEP_STACK_DEPTH = 200;
+const DEEP_STACK_FACTOR = 1.2;
 
 type DefenderRole = 'closingBlind' | 'invested' | 'cold';
 
@@ -55,10 +60,13 @@ const IN_POSITION_FACTOR = 1.25;
 const BLIND_VERSUS_BLIND_FACTOR = 1.5;
 /** Against a re-raise, a player without chips in the pot also has the first raiser to beat. */
 const COLD_RERAISE_FACTOR = 0.22;
-/** Each caller adds dead money to a squeeze, and implied odds to a cold call. */
-const CALLER_BONUS = 0.15;
+/** A 4-bet offers a good price, but its range dominates most of the hands that would call. */
+const FOUR_BET_DEFENCE_FACTOR = 0.45;
+/** Callers add dead money to a squeeze, and each adds implied odds to a cold call. */
+const SQUEEZE_BONUS = 0.25;
+const OVERCALL_BONUS = 0.15;
 /** Each caller makes it harder for the weak hands of a wide defence to realize their equity. */
-const MULTIWAY_DEFENCE_FACTOR = 0.75;
+const MULTIWAY_DEFENCE_FACTOR = 0.8;
 
 /** raiserShare is the share of starting hands with which the last raiser would have raised. */
 export function getPreflopStrategy(situation: Situation, raiserShare: number): PreflopStrategy {
@@ -104,34 +112,50 @@ function getLimpedPotStrategy(situation: Situation): PreflopStrategy {
 }
 
 function getDefenceStrategy(situation: Situation, raiserShare: number): PreflopStrategy {
-  const { raiseCount, callerCount } = situation;
   const role = getDefenderRole(situation);
   const raiserWidth = raiserShare ** RAISER_SHARE_EXPONENT;
-  if (raiseCount > 1 && role !== 'invested') {
-    const raiseCutoff: Cutoff = { order: 'reraise', share: raiserWidth * COLD_RERAISE_FACTOR };
+  const order = isShortStacked(situation) ? 'shove' : 'reraise';
+  if (situation.raiseCount > 1 && role !== 'invested') {
+    const raiseCutoff: Cutoff = { order, share: raiserWidth * COLD_RERAISE_FACTOR };
     return { raiseCutoff, continueCutoff: raiseCutoff };
   }
-
-  const defence = DEFENCES[role];
-  const callerFactor = raiseCount === 1 ? 1 + CALLER_BONUS * callerCount : 1;
-  const continueShare =
-    raiserWidth *
-    defence.continueFactor *
-    (defence.potOdds / calculateHeadsUpPotOdds(situation)) ** defence.priceExponent *
-    getPositionFactor(situation, role) *
-    (role === 'cold' ? callerFactor : MULTIWAY_DEFENCE_FACTOR ** callerCount);
-  const isHeadsUpDefence = role === 'closingBlind' && callerCount === 0;
-  const hasImpliedOdds = getSprAfterCall(situation) >= IMPLIED_ODDS_SPR;
+  const continueShare = Math.min(
+    MAX_CONTINUE_SHARE,
+    raiserWidth * getContinueFactor(situation, role),
+  );
   return {
-    raiseCutoff: {
-      order: isShortStacked(situation) ? 'shove' : 'reraise',
-      share: raiserWidth * defence.raiseFactor * callerFactor,
-    },
-    continueCutoff: {
-      order: hasImpliedOdds && !isHeadsUpDefence ? 'impliedOdds' : 'open',
-      share: clampNumber(continueShare, 0, MAX_CONTINUE_SHARE),
-    },
+    raiseCutoff: { order, share: raiserWidth * getRaiseFactor(situation, role) },
+    continueCutoff: { order: getContinueOrder(situation, continueShare), share: continueShare },
   };
+}
+
+function getRaiseFactor(situation: Situation, role: DefenderRole): number {
+  const { raiseCount, callerCount, opponentSeatIndexes } = situation;
+  const fieldFactor =
+    raiseCount === 1
+      ? 1 + SQUEEZE_BONUS * Math.min(1, callerCount)
+      : MULTIWAY_DEFENCE_FACTOR ** (opponentSeatIndexes.length - 1);
+  return DEFENCES[role].raiseFactor * fieldFactor * Math.min(1, getPriceRatio(situation, role));
+}
+
+function getContinueFactor(situation: Situation, role: DefenderRole): number {
+  const { raiseCount, callerCount, effectiveStack, blind } = situation;
+  const { continueFactor, priceExponent } = DEFENCES[role];
+  return multiplyValues([
+    continueFactor,
+    getPriceRatio(situation, role) ** priceExponent,
+    getPositionFactor(situation, role),
+    role === 'cold' ? 1 + OVERCALL_BONUS * callerCount : MULTIWAY_DEFENCE_FACTOR ** callerCount,
+    raiseCount > 2 ? FOUR_BET_DEFENCE_FACTOR : 1,
+    effectiveStack >= DEEP_STACK_DEPTH * blind ? DEEP_STACK_FACTOR : 1,
+  ]);
+}
+
+function getContinueOrder(situation: Situation, continueShare: number): HandOrder {
+  const { stackBehind, callAmount, callerCount } = situation;
+  const isWideDefence = callerCount === 0 && continueShare > WIDE_DEFENCE_SHARE;
+  const hasImpliedOdds = stackBehind >= IMPLIED_ODDS_MULTIPLE * callAmount;
+  return hasImpliedOdds && !isWideDefence ? 'impliedOdds' : 'open';
 }
 
 function getDefenderRole({ hasActed, streetBet, blind }: Situation): DefenderRole {
@@ -146,10 +170,13 @@ function getPositionFactor({ isInPosition, pendingCount }: Situation, role: Defe
   return pendingCount <= 2 ? IN_POSITION_FACTOR : 1;
 }
 
-/** Leaves out the callers' chips: the better price that they give is offset by lower equity. */
-function calculateHeadsUpPotOdds(situation: Situation): number {
+/**
+ * Returns the typical pot odds over the actual ones. It leaves out the callers' chips: the better
+ * price that they give is offset by lower equity.
+ */
+function getPriceRatio(situation: Situation, role: DefenderRole): number {
   const { pot, callAmount, callerCount, streetBet } = situation;
   const matchedAmount = getMatchedAmount(situation);
   const headsUpPot = Math.max(pot - callerCount * matchedAmount, matchedAmount + streetBet);
-  return calculatePotOdds(headsUpPot, callAmount);
+  return DEFENCES[role].potOdds / calculatePotOdds(headsUpPot, callAmount);
 }

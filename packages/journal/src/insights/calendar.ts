@@ -6,6 +6,7 @@ import type { SessionResult } from './sessionResult.ts';
 export const DAYS_PER_WEEK = 7;
 
 export interface CalendarDay {
+  dayStart: LocalTime;
   dayOfMonth: number;
   /** The sessions that started on this day, or null if none did. */
   group: SessionGroup | null;
@@ -32,10 +33,8 @@ export function buildMonthCalendar(
     Array.from({ length: DAYS_PER_WEEK }, (_cell, columnIndex) => {
       const dayIndex = weekIndex * DAYS_PER_WEEK + columnIndex - leadingCellCount;
       if (dayIndex < 0 || dayIndex >= dayCount) return null;
-      return {
-        dayOfMonth: dayIndex + 1,
-        group: groupsByDayStart.get(monthStart + dayIndex * DAY_MS) ?? null,
-      };
+      const dayStart = monthStart + dayIndex * DAY_MS;
+      return { dayStart, dayOfMonth: dayIndex + 1, group: groupsByDayStart.get(dayStart) ?? null };
     }),
   );
 }

@@ -1,21 +1,11 @@
 import type { Currency } from '@poker-journal/journal/currency';
-import {
-  DEFAULT_INSIGHTS_FILTER,
-  filterByGameAndStakes,
-  type InsightsFilter,
-} from '@poker-journal/journal/insights/filter';
+import { filterByGameAndStakes, type InsightsFilter } from '@poker-journal/journal/insights/filter';
 import type { SessionResult } from '@poker-journal/journal/insights/sessionResult';
 import { calculateTotals, type Totals } from '@poker-journal/journal/insights/totals';
 import type { LocalTime } from '@poker-journal/journal/time/localTime';
 import { getPeriodDateRange } from '@poker-journal/journal/time/period';
-import type { LocalValue } from '../localValues.ts';
 import { listSessionCurrencies, listSessions } from '../sessions/sessionSummaries.ts';
 import type { Reader } from '../store.ts';
-
-export const INSIGHTS_FILTER: LocalValue<InsightsFilter> = {
-  key: 'insights_filter',
-  defaultValue: DEFAULT_INSIGHTS_FILTER,
-};
 
 /** The ended sessions that match an InsightsFilter, latest first. */
 export interface InsightsSelection {

@@ -1,6 +1,7 @@
 import { DEFAULT_CURRENCY } from '@poker-journal/storage/preferences';
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
 import List from 'lucide-react-native/icons/list';
 import Settings from 'lucide-react-native/icons/settings';
@@ -13,6 +14,7 @@ import { typography, useTheme } from '../../ui/theme.ts';
 const TABS = [
   { name: 'index', title: 'Home', icon: House },
   { name: 'sessions', title: 'Sessions', icon: List },
+  { name: 'insights', title: 'Insights', icon: ChartNoAxesColumn },
   { name: 'settings', title: 'Settings', icon: Settings },
 ];
 

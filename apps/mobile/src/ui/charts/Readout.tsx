@@ -28,7 +28,7 @@ export function Readout({ text, fraction }: ReadoutProps): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   track: {
     position: 'absolute',
-    top: -spacing.lg,
+    top: -spacing.md,
     left: -spacing.sm,
     right: -spacing.sm,
     flexDirection: 'row',

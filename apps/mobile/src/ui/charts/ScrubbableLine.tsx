@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart as WagmiChart } from 'react-native-wagmi-charts';
 import { TRANSITION_MS } from '../theme.ts';
-import { PLOT_INSET, type ChartPoint, type Position } from './geometry.ts';
+import { formatSvgPoints, PLOT_INSET, type ChartPoint, type Position } from './geometry.ts';
 import type { ValueRange } from './valueAxis.ts';
 
 /** wagmi-charts subtracts this from its height, for a cursor label that is not used here. */
@@ -47,6 +47,8 @@ export const ScrubbableLine = memo(function ScrubbableLine({
           shape={curveLinear}
         >
           <WagmiChart.Path
+            // Remounts on new data: a morphing line would leave the area and the dots behind.
+            key={formatSvgPoints(points)}
             color={color}
             width={2}
             animationDuration={TRANSITION_MS}

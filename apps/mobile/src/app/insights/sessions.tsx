@@ -1,0 +1,1 @@
+export { GroupSessionsScreen as default } from '../../features/insights/GroupSessionsScreen.tsx';

@@ -1,0 +1,86 @@
+import type { SlotQuality } from '@poker-journal/journal/insights/decisionQuality';
+import { formatCount } from '@poker-journal/journal/numberFormat';
+import { DECISION_SCORES } from '@poker-journal/storage/hands/hands';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../../ui/Badge.tsx';
+import { Row } from '../../../ui/layout/Row.tsx';
+import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
+import { Panel } from '../../../ui/Panel.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { createStyles, radius, spacing } from '../../../ui/theme.ts';
+
+const MAX_SCORE = Math.max(...DECISION_SCORES);
+const MAX_BAR_HEIGHT = 110;
+
+function SlotBar({ timeSlot, handCount, meanScore, isWorst }: SlotQuality): ReactNode {
+  const styles = useStyles();
+  const scoreText = meanScore?.toFixed(1);
+  const handCountText = formatCount(handCount, 'hand');
+  const height = ((meanScore ?? 0) / MAX_SCORE) * MAX_BAR_HEIGHT;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${timeSlot.label}: ${scoreText ?? 'no score'}, ${handCountText}`}
+      style={styles.slot}
+    >
+      <Text weight="semibold" color={scoreText ? 'text' : 'textSecondary'} align="center">
+        {scoreText ?? '–'}
+      </Text>
+      <View style={[styles.bar, isWorst && styles.worstBar, { height }]} />
+      <View>
+        <Text variant="caption" align="center" maxFontSizeMultiplier={1.1}>
+          {timeSlot.label}
+        </Text>
+        <Text
+          variant="micro"
+          weight="medium"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={1.1}
+        >
+          {handCountText}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function DecisionQualityPanel({ slots }: { slots: SlotQuality[] }): ReactNode {
+  const styles = useStyles();
+  const worstLabels = slots.filter(({ isWorst }) => isWorst).map(({ timeSlot }) => timeSlot.label);
+  return (
+    <>
+      <SectionHeader
+        title="Decision quality"
+        subtitle={`Your hand scores out of ${MAX_SCORE}, by when you sat down`}
+      />
+      <Panel>
+        {worstLabels.length > 0 && (
+          <View style={styles.badge}>
+            <Badge label={`Worst: ${worstLabels.join(', ')}`} color="loss" />
+          </View>
+        )}
+        {slots.every(({ handCount }) => handCount === 0) && (
+          <Text color="textSecondary">
+            Record a hand, analyse it and score your play to see when you decide best.
+          </Text>
+        )}
+        <Row style={styles.slots}>
+          {slots.map((slot) => (
+            <SlotBar key={slot.timeSlot.label} {...slot} />
+          ))}
+        </Row>
+      </Panel>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  badge: { alignSelf: 'flex-end' },
+  slots: { alignItems: 'flex-end' },
+  slot: { flex: 1, gap: spacing.xs + 2 },
+  bar: { minHeight: spacing.xs, borderRadius: radius.small, backgroundColor: colors.border },
+  worstBar: { backgroundColor: colors.loss },
+}));

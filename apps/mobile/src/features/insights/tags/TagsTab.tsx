@@ -1,0 +1,57 @@
+import { calculateDecisionQuality } from '@poker-journal/journal/insights/decisionQuality';
+import { compareTags } from '@poker-journal/journal/insights/tagComparisons';
+import type { InsightsSelection } from '@poker-journal/storage/insights/selection';
+import { useMemo, type ReactNode } from 'react';
+import { EmptyState } from '../../../ui/EmptyState.tsx';
+import { Columns, TabScrollView } from '../layout.tsx';
+import { useSessionBehaviourQuery } from '../queries.ts';
+import { TabIllustration } from '../TabIllustration.tsx';
+import { DecisionQualityPanel } from './DecisionQualityPanel.tsx';
+import { PendingTagList } from './PendingTagList.tsx';
+import { TagComparisonList } from './TagComparisonList.tsx';
+
+export function TagsTab({ sessions }: InsightsSelection): ReactNode {
+  const behaviour = useSessionBehaviourQuery();
+  const insights = useMemo(
+    () =>
+      behaviour && {
+        ...compareTags(sessions, behaviour.tagIdsBySession),
+        slots: calculateDecisionQuality(sessions, behaviour.scoresBySession),
+      },
+    [sessions, behaviour],
+  );
+  if (!insights) return null;
+
+  const { comparisons, pendingTags, slots } = insights;
+  const hasComparisons = comparisons.length > 0;
+  const pendingTagList = pendingTags.length > 0 && <PendingTagList pendingTags={pendingTags} />;
+  return (
+    <TabScrollView>
+      <Columns
+        first={
+          hasComparisons ? (
+            <TagComparisonList comparisons={comparisons} />
+          ) : (
+            pendingTagList || <NoTagsState />
+          )
+        }
+        second={
+          <>
+            <DecisionQualityPanel slots={slots} />
+            {hasComparisons && pendingTagList}
+          </>
+        }
+      />
+    </TabScrollView>
+  );
+}
+
+function NoTagsState(): ReactNode {
+  return (
+    <EmptyState
+      title="No tags yet"
+      message="Tag how you’re playing, during a session or afterwards, to see how often you win with each tag."
+      illustration={<TabIllustration tab="tags" />}
+    />
+  );
+}

@@ -16,6 +16,8 @@ const INITIAL_SCHEMA = [
     notes_text text not null, source text not null
   ) strict`,
   'create index sessions_by_local_start on sessions (started_at + utc_offset_minutes * 60000)',
+  `create index live_sessions_by_local_start on sessions (started_at + utc_offset_minutes * 60000)
+    where status = 'live'`,
   `create table rebuys (
     ${RECORD_COLUMNS}, session_id text not null, at integer,
     amount integer not null, stack_after integer, currency text not null

@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{packages,apps/server,bench,dev,test/integration}/**/*.test.ts'],
+    include: ['{packages,apps,bench,dev,test/integration}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -2,7 +2,7 @@ import { readLocalValue, saveLocalValue } from '@poker-journal/storage/localValu
 import { DEFAULT_CURRENCY } from '@poker-journal/storage/preferences';
 import type { Store } from '@poker-journal/storage/store';
 import { sql } from 'kysely';
-import { insertLiveSession, insertLongContent } from './scriptedSessions.ts';
+import { insertLiveSession, insertLongContent, insertTiltedSessions } from './scriptedSessions.ts';
 import { insertSimulatedSessions } from './simulatedSessions.ts';
 
 /** The values of the preview's `sample` parameter. Dates are relative to the store's clock. */
@@ -15,6 +15,7 @@ const DATASETS: Record<string, (store: Store) => Promise<unknown>> = {
   many: (store) => insertSimulatedSessions(store, { sessionCount: 3000, dayCount: 3650 }),
   live: insertLiveSession,
   long: insertLongContent,
+  tilted: insertTiltedSessions,
   newerSchema: (store) => sql`pragma user_version = 999`.execute(store.database),
 };
 

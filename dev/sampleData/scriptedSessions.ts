@@ -4,7 +4,7 @@ import {
   type SessionInput,
 } from '@poker-journal/journal/sessions/session';
 import { createDeviceStart } from '@poker-journal/journal/sessions/wallClock';
-import { HOUR_MS, MINUTE_MS } from '@poker-journal/journal/time/duration';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@poker-journal/journal/time/duration';
 import {
   saveQuickNote,
   saveRebuy,
@@ -61,4 +61,19 @@ export async function insertLongContent(store: Store): Promise<void> {
   const longNote = QUICK_NOTES.join('. ').padEnd(MAX_QUICK_NOTE_LENGTH, ' And so on.');
   await saveRebuy(store, { ...target, amount: 125_000_000, stackAfter: 130_000_000 });
   await saveQuickNote(store, { ...target, text: longNote });
+}
+
+/** Adds three $500 losses tagged Tilted and, a week later, three $400 wins without a tag. */
+export async function insertTiltedSessions(store: Store): Promise<void> {
+  function addSession(daysAgo: number, cashOut: number): Promise<string> {
+    const startedAt = store.getNow() - daysAgo * DAY_MS;
+    const endedAt = startedAt + 4 * HOUR_MS;
+    return addPastSession(store, { ...createInput(RIVER_CLUB, startedAt), endedAt, cashOut });
+  }
+
+  for (const daysAgo of [12, 11, 10]) {
+    const sessionId = await addSession(daysAgo, 0);
+    await saveTagEvent(store, { sessionId, tagId: getTagId('Tilted') });
+  }
+  for (const daysAgo of [3, 2, 1]) await addSession(daysAgo, 90_000);
 }

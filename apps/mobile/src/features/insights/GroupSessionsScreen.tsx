@@ -1,14 +1,16 @@
 import type { InsightsFilter } from '@poker-journal/journal/insights/filter';
 import { groupSessions, isGrouping, UNKNOWN_KEY } from '@poker-journal/journal/insights/groups';
 import { formatPeriod } from '@poker-journal/journal/time/period';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, type ReactNode } from 'react';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Header } from '../../ui/layout/Header.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
+import { SplitView } from '../../ui/layout/SplitView.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { StatGrid } from '../../ui/StatGrid.tsx';
+import { useSessionSelection } from '../sessionDetail/useSessionSelection.tsx';
 import { SessionList } from '../sessionList/SessionList.tsx';
 import { joinParts } from '../sessions/sessionText.ts';
 import { useInsightsFilter, useSelectionQuery } from './queries.ts';
@@ -21,13 +23,13 @@ export function GroupSessionsScreen(): ReactNode {
 }
 
 function FilteredGroupSessions({ filter }: { filter: InsightsFilter }): ReactNode {
-  const router = useRouter();
   const { grouping, groupKey = UNKNOWN_KEY } = useLocalSearchParams();
   const selection = useSelectionQuery(filter);
   const group = useMemo(() => {
     if (!selection || !isGrouping(grouping)) return undefined;
     return groupSessions(selection.sessions, grouping).find(({ key }) => key === groupKey);
   }, [selection, grouping, groupKey]);
+  const { detailPane, ...listProps } = useSessionSelection(group?.sessions ?? []);
 
   if (selection === undefined) return <Screen header={<Header />} />;
   if (!selection || !group) {
@@ -53,11 +55,11 @@ function FilteredGroupSessions({ filter }: { filter: InsightsFilter }): ReactNod
     createAmountStat('Profit', group.totals.profit, currency),
     ...listTotalsStats(group.totals, currency),
   ];
-  return (
+  const list = (
     <Screen header={<Header title={group.label} subtitle={subtitle} />} isScrollable={false}>
       <SessionList
+        {...listProps}
         sessions={group.sessions}
-        onPressSession={(sessionId) => router.navigate(`/session/${sessionId}`)}
         ListHeaderComponent={
           <Panel>
             <StatGrid stats={stats} />
@@ -66,4 +68,5 @@ function FilteredGroupSessions({ filter }: { filter: InsightsFilter }): ReactNod
       />
     </Screen>
   );
+  return <SplitView list={list} detail={detailPane} />;
 }

@@ -7,14 +7,14 @@ import { createFakeAlerts } from './fakes/fakeAlerts.tsx';
 import { PhoneInsetsProvider } from './preview/PhoneInsetsProvider.tsx';
 import { createPreviewServices } from './preview/services.ts';
 
-const { confirmAction, AlertHost } = createFakeAlerts();
-const services = createPreviewServices(new URLSearchParams(location.search), confirmAction);
+const alerts = createFakeAlerts();
+const services = createPreviewServices(new URLSearchParams(location.search), alerts);
 
 function PreviewApp(): ReactNode {
   return (
     <PhoneInsetsProvider>
       <App services={services} />
-      <AlertHost />
+      <alerts.AlertHost />
     </PhoneInsetsProvider>
   );
 }

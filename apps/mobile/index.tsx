@@ -4,6 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './src/App.tsx';
+import { createAccountServices } from './src/device/account.ts';
 import { confirmAction } from './src/device/alerts.ts';
 import { createDeviceApi } from './src/device/api.ts';
 import { setColorScheme } from './src/device/appearance.ts';
@@ -18,10 +19,12 @@ import { speechRecognizer } from './src/device/speechRecognizer.ts';
 import { runWorklet } from './src/device/worklets.ts';
 import type { Services } from './src/services/services.ts';
 
+const api = createDeviceApi(secureStorage);
 const services: Services = {
   openDatabase,
   secureStorage,
-  api: createDeviceApi(secureStorage),
+  api,
+  account: createAccountServices(api),
   network: createDeviceNetwork(),
   getRandomBytes,
   createId,

@@ -12,41 +12,43 @@ import {
 } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 
-interface OpenAlert extends Confirmation {
-  resolve: (isConfirmed: boolean) => void;
+export interface Dialog<Value> {
+  title: string;
+  message: string;
+  choices: { label: string; value: Value; variant?: 'primary' | 'secondary' | 'destructive' }[];
 }
 
+/** Resolves with the value of the pressed choice. */
+export type ShowDialog = <Value>(dialog: Dialog<Value>) => Promise<Value>;
+
 export interface FakeAlerts extends Pick<Services, 'confirmAction'> {
+  showDialog: ShowDialog;
   /** Draws the open alert. Render it after App. */
   AlertHost: ComponentType;
 }
 
-function AlertDialog({ alert, onClose }: { alert: OpenAlert; onClose: () => void }): ReactNode {
+function AlertDialog<Value>({
+  title,
+  message,
+  choices,
+  onSelect,
+}: Dialog<Value> & { onSelect: (value: Value) => void }): ReactNode {
   const theme = THEMES[useColorScheme() === 'light' ? 'light' : 'dark'];
-
-  function answerAlert(isConfirmed: boolean): void {
-    onClose();
-    alert.resolve(isConfirmed);
-  }
-
   return (
     <ThemeContext value={theme}>
-      <View role="alertdialog" aria-modal aria-label={alert.title} style={styles.backdrop}>
+      <View role="alertdialog" aria-modal aria-label={title} style={styles.backdrop}>
         <Panel style={styles.dialog}>
-          <Text variant="headline">{alert.title}</Text>
-          <Text color="textSecondary">{alert.message}</Text>
-          <Button
-            size="small"
-            variant={alert.isDestructive ? 'destructive' : 'primary'}
-            label={alert.confirmLabel}
-            onPress={() => answerAlert(true)}
-          />
-          <Button
-            size="small"
-            variant="secondary"
-            label={alert.cancelLabel ?? 'Cancel'}
-            onPress={() => answerAlert(false)}
-          />
+          <Text variant="headline">{title}</Text>
+          <Text color="textSecondary">{message}</Text>
+          {choices.map(({ label, value, variant = 'secondary' }) => (
+            <Button
+              key={label}
+              size="small"
+              variant={variant}
+              label={label}
+              onPress={() => onSelect(value)}
+            />
+          ))}
         </Panel>
       </View>
     </ThemeContext>
@@ -54,19 +56,37 @@ function AlertDialog({ alert, onClose }: { alert: OpenAlert; onClose: () => void
 }
 
 export function createFakeAlerts(): FakeAlerts {
-  const showAlertRef = createRef<(alert: OpenAlert) => void>();
+  const setAlertRef = createRef<(alert: ReactNode) => void>();
 
   function AlertHost(): ReactNode {
-    const [alert, setAlert] = useState<OpenAlert | null>(null);
-    useImperativeHandle(showAlertRef, () => setAlert);
-    return alert && <AlertDialog alert={alert} onClose={() => setAlert(null)} />;
+    const [alert, setAlert] = useState<ReactNode>(null);
+    useImperativeHandle(setAlertRef, () => setAlert);
+    return alert;
   }
 
-  return {
-    AlertHost,
-    confirmAction: (confirmation) =>
-      new Promise((resolve) => showAlertRef.current?.({ ...confirmation, resolve })),
-  };
+  function showDialog<Value>(dialog: Dialog<Value>): Promise<Value> {
+    return new Promise((resolve) => {
+      function handleSelect(value: Value): void {
+        setAlertRef.current?.(null);
+        resolve(value);
+      }
+      setAlertRef.current?.(<AlertDialog {...dialog} onSelect={handleSelect} />);
+    });
+  }
+
+  function confirmAction(confirmation: Confirmation): Promise<boolean> {
+    const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = confirmation;
+    return showDialog({
+      title,
+      message,
+      choices: [
+        { label: confirmLabel, value: true, variant: isDestructive ? 'destructive' : 'primary' },
+        { label: cancelLabel, value: false },
+      ],
+    });
+  }
+
+  return { AlertHost, showDialog, confirmAction };
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,5 @@
+import type { StoreProduct } from '@poker-journal/storage/account/storeKit';
+
 export type SubscriptionEvent = 'cancel' | 'resume' | 'failRenewal' | 'refund';
 
 /**
@@ -9,6 +11,7 @@ export interface FakeAppleApi {
     input: { nonce: string };
     output: { identityToken: string; authorizationCode: string };
   };
+  products: { input: object; output: StoreProduct[] };
   purchase: {
     input: { productId: string; appAccountToken: string };
     output: { signedTransaction: string };

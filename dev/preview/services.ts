@@ -1,8 +1,10 @@
-import { createDeviceApi } from '@poker-journal/mobile/device/api.ts';
+import { createDeviceApi, SERVER_URL } from '@poker-journal/mobile/device/api.ts';
 import { createDeviceNetwork } from '@poker-journal/mobile/device/network.ts';
 import { createId, getRandomBytes } from '@poker-journal/mobile/device/random.ts';
 import type { Services } from '@poker-journal/mobile/services/services.ts';
+import type { FakeAlerts } from '../fakes/fakeAlerts.tsx';
 import { runWorkletOnMainThread } from '../fakes/fakeWorkletRunner.ts';
+import { createPreviewAccountServices } from './apple/previewAccountServices.ts';
 import { browserSecureStorage } from './browserSecureStorage.ts';
 import { openPreviewDatabase } from './database.ts';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker.tsx';
@@ -12,12 +14,14 @@ import { createPreviewSpeechRecognizer } from './previewSpeechRecognizer.ts';
 /** options are the query parameters of the address that the preview was opened with. */
 export function createPreviewServices(
   options: URLSearchParams,
-  confirmAction: Services['confirmAction'],
+  { confirmAction, showDialog }: FakeAlerts,
 ): Services {
+  const api = createDeviceApi(browserSecureStorage);
   return {
     openDatabase: () => openPreviewDatabase(options.get('sample')?.split(',') ?? []),
     secureStorage: browserSecureStorage,
-    api: createDeviceApi(browserSecureStorage),
+    api,
+    account: createPreviewAccountServices(api, SERVER_URL, showDialog),
     network: createDeviceNetwork(),
     getRandomBytes,
     createId,

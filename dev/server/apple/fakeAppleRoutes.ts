@@ -3,6 +3,7 @@ import type { AppStoreTransaction } from '@poker-journal/server/entitlements/app
 import { RECEIVE_NOTIFICATION } from '@poker-journal/server/entitlements/entitlementRoutes';
 import type { FastifyInstance } from 'fastify';
 import type { FakeAppleApi, FakeAppleInput, SubscriptionEvent } from '../../fakes/fakeAppleApi.ts';
+import { SAMPLE_PRODUCTS } from '../../fakes/sampleProducts.ts';
 import type { FakeApple } from './fakeApple.ts';
 import type { FakeAppStore } from './fakeAppStore.ts';
 
@@ -28,6 +29,8 @@ export function addFakeAppleRoutes(app: FastifyInstance, { appleId, appStore }: 
       email_verified: 'true',
     }),
   );
+
+  addRoute('products', async () => SAMPLE_PRODUCTS);
 
   addRoute('purchase', async ({ appleAccount, productId, appAccountToken }) => {
     const purchase = appStore.buildTransaction({ productId, appAccountToken });

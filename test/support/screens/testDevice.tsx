@@ -3,12 +3,13 @@ import type { Services } from '@poker-journal/mobile/services/services.ts';
 import { saveLocalValue } from '@poker-journal/storage/localValues';
 import { DEFAULT_CURRENCY } from '@poker-journal/storage/preferences';
 import { renderRouter, screen, waitFor } from 'expo-router/testing-library';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createFakeAlerts } from '../../../dev/fakes/fakeAlerts.tsx';
 import { TEST_NOW } from '../sessionBuilders.ts';
 import { createTestStore } from '../testStore.ts';
 import { openNodeSqlite } from '../nodeSqlite.ts';
+import { createTestAccount } from './testAccount.ts';
 import { createTestNetwork } from './testNetwork.ts';
 import { createTestServices } from './testServices.ts';
 
@@ -33,10 +34,12 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
 
   const { confirmAction, AlertHost } = createFakeAlerts();
   const { api, network, server } = createTestNetwork();
+  const account = createTestAccount(api, server);
   const services = {
     ...createTestServices(connection),
     api,
     network,
+    account: Platform.OS === 'ios' ? account : null,
     confirmAction,
     ...options.services,
   };
@@ -65,5 +68,5 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
   }
 
   // store arranges data before a launch and reads it after: the app is not told of its writes.
-  return { store, connection, services, network, server, launchApp, restartApp };
+  return { store, connection, services, network, server, account, launchApp, restartApp };
 }

@@ -9,7 +9,7 @@ import { runWorkletOnMainThread } from '../../../dev/fakes/fakeWorkletRunner.ts'
 
 export function createTestServices(
   connection: SqliteConnection,
-): Omit<Services, 'api' | 'network' | 'confirmAction' | 'hideSplashScreen'> {
+): Omit<Services, 'account' | 'api' | 'network' | 'confirmAction' | 'hideSplashScreen'> {
   return {
     openDatabase: () => Promise.resolve(connection),
     secureStorage: createFakeSecureStorage(),

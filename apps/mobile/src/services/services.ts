@@ -3,6 +3,7 @@ import type { WorkletRunner } from '@poker-journal/poker/equity/equity';
 import type { SqliteConnection } from '@poker-journal/storage/database/dialect';
 import type { SecureStorage } from '@poker-journal/storage/secureStorage';
 import { createContext, use, type ComponentType } from 'react';
+import type { AccountServices } from './account.ts';
 import type { DateTimePickerProps } from './dateTimePicker.ts';
 import type { NetworkService } from './network.ts';
 import type { SheetPresenter } from './sheetPresenter.ts';
@@ -25,6 +26,8 @@ export interface Services {
   secureStorage: SecureStorage;
   api: ApiClient;
   network: NetworkService;
+  /** Null on a platform without sign-in, purchases and sync. */
+  account: AccountServices | null;
   /** Returns byteCount bytes from a cryptographically secure generator. */
   getRandomBytes: (byteCount: number) => Uint8Array;
   /** Returns a random UUID. */

@@ -14,8 +14,7 @@ type SubmissionResult = 'subscribed' | 'refused' | 'ownedByAnotherAccount';
 /** `unconfirmed`: the store charged the player, but the server has not stored the transaction. */
 export type PurchaseResult = SubmissionResult | 'pending' | 'cancelled' | 'unconfirmed';
 
-export type RestoreResult =
-  'subscribed' | 'ownedByAnotherAccount' | 'nothingToRestore' | 'cancelled';
+export type RestoreResult = 'subscribed' | 'ownedByAnotherAccount' | 'nothingToRestore';
 
 /** Every method that changes entitlements saves them to the AccountManager. */
 export interface EntitlementService {
@@ -95,7 +94,6 @@ export function createEntitlementService(
 
     async restorePurchases() {
       const transactions = await storeKit.restoreTransactions();
-      if (!transactions) return 'cancelled';
       const results = new Set<SubmissionResult>();
       for (const transaction of transactions) results.add(await submitTransaction(transaction));
       if (results.has('subscribed')) return 'subscribed';

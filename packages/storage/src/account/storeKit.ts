@@ -22,8 +22,8 @@ export type StorePurchaseResult =
 export interface StoreKit {
   fetchProducts: (productIds: string[]) => Promise<StoreProduct[]>;
   purchaseProduct: (productId: string, appAccountToken: string) => Promise<StorePurchaseResult>;
-  /** Returns the active subscriptions, or null if the player cancels the store's authentication. */
-  restoreTransactions: () => Promise<StoreTransaction[] | null>;
+  /** Authenticates with the store and returns the active subscriptions. */
+  restoreTransactions: () => Promise<StoreTransaction[]>;
   getUnfinishedTransactions: () => Promise<StoreTransaction[]>;
   /** Reports renewals and approved purchases. Returns the function that unsubscribes. */
   subscribe: (listener: (transaction: StoreTransaction) => void) => () => void;

@@ -1,6 +1,7 @@
 import { DEFAULT_CURRENCY, THEME_PREFERENCE } from '@poker-journal/storage/preferences';
 import type { ReactNode } from 'react';
 import { useLocalValue } from '../../data/localValues.ts';
+import { useAccountLifecycle } from '../account/useAccountLifecycle.ts';
 import { RequestRunners } from '../requests/RequestRunners.tsx';
 import { RootStack } from './RootStack.tsx';
 import { ThemeProvider } from './ThemeProvider.tsx';
@@ -9,7 +10,9 @@ import { ThemeProvider } from './ThemeProvider.tsx';
 export function RootLayout(): ReactNode {
   const themePreference = useLocalValue(THEME_PREFERENCE);
   const defaultCurrency = useLocalValue(DEFAULT_CURRENCY);
-  if (themePreference === undefined || defaultCurrency === undefined) return null;
+  const isAccountLoaded = useAccountLifecycle();
+  if (!isAccountLoaded || themePreference === undefined || defaultCurrency === undefined)
+    return null;
 
   return (
     <ThemeProvider preference={themePreference}>

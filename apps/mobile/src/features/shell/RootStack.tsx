@@ -6,6 +6,7 @@ import { useTheme } from '../../ui/theme.ts';
 export function RootStack({ isOnboarded }: { isOnboarded: boolean }): ReactNode {
   const { scheme, colors } = useTheme();
   const { getRouteOptions } = useServices().sheetPresenter;
+  const canSignIn = useServices().account !== null;
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const navigationColors = { ...baseTheme.colors, background: colors.background };
 
@@ -16,6 +17,10 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }): ReactNode 
         <Stack.Protected guard={!isOnboarded}>
           <Stack.Screen name="welcome/index" />
           <Stack.Screen name="welcome/currency" />
+        </Stack.Protected>
+        <Stack.Protected guard={canSignIn}>
+          <Stack.Screen name="account" />
+          <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
         </Stack.Protected>
         <Stack.Screen name="sheets/content" options={getRouteOptions('content', colors.surface)} />
         <Stack.Screen name="sheets/tall" options={getRouteOptions('tall', colors.surface)} />

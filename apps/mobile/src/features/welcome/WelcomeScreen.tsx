@@ -2,11 +2,11 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CardFan } from '../../ui/cards/CardFan.tsx';
-import { Button } from '../../ui/controls/Button.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
 import { RadialGlow } from '../../ui/RadialGlow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing, TABLE_GRADIENT, useTheme } from '../../ui/theme.ts';
+import { WelcomeActions } from '../account/WelcomeActions.tsx';
 
 export function WelcomeScreen(): ReactNode {
   const router = useRouter();
@@ -31,7 +31,7 @@ export function WelcomeScreen(): ReactNode {
       }
       footer={
         <>
-          <Button label="Use offline" onPress={openCurrencyStep} />
+          <WelcomeActions onContinue={openCurrencyStep} />
           <Text variant="caption" color="textSecondary" align="center" style={styles.note}>
             Your journal is stored on this phone.
           </Text>

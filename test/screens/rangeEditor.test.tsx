@@ -1,0 +1,89 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { pressButton, pressControl, typeText } from '../support/screens/actions.ts';
+import { enterRange, openCalculator } from '../support/screens/calculatorActions.ts';
+import { pickCards } from '../support/screens/cardActions.ts';
+
+async function openRangeEditor() {
+  await openCalculator('AhKh');
+  await pressButton('Opponent, Random');
+}
+
+function getNotationField() {
+  return screen.getByLabelText('Range notation');
+}
+
+test('tapping hands in the grid writes their notation', async () => {
+  await openRangeEditor();
+
+  await fireEvent.press(screen.getByLabelText('AA'));
+  await fireEvent.press(screen.getByLabelText('KK'));
+
+  expect(getNotationField()).toHaveDisplayValue('KK+');
+});
+
+test('typed notation selects its hands in the grid', async () => {
+  await openRangeEditor();
+
+  await typeText('Range notation', 'A2s-A5s');
+
+  expect(screen.getByLabelText('A3 suited')).toBeChecked();
+  expect(screen.getByLabelText('A3 offsuit')).not.toBeChecked();
+});
+
+test('the slider selects the top percent of hands', async () => {
+  await openRangeEditor();
+
+  await fireEvent(screen.getByLabelText('Top percent of hands'), 'valueChange', 20);
+  await pressButton('Done');
+
+  expect(await screen.findByText('Your equity vs Top 20%')).toBeVisible();
+});
+
+test('a preset fills in its notation', async () => {
+  await openRangeEditor();
+
+  await pressControl('radio', 'Premium');
+
+  expect(getNotationField()).toHaveDisplayValue('JJ+, AK');
+});
+
+test.each([
+  ['QQ+, AZ', /“AZ” isn’t a hand/],
+  ['AhQh', /No hand in this range is possible/],
+])('the range "%s" shows its error and cannot be used', async (notation, expectedMessage) => {
+  await openRangeEditor();
+
+  await typeText('Range notation', notation);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+});
+
+test('closing with an edited range asks before discarding it', async () => {
+  await openRangeEditor();
+  await typeText('Range notation', 'QQ+');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeVisible();
+});
+
+test('an opponent can hold exact cards', async () => {
+  await openRangeEditor();
+
+  await pressControl('tab', 'Exact cards');
+  await pickCards('QsQd');
+  await pressButton('Done');
+
+  expect(await screen.findByText(/^4[56]\.\d%$/)).toBeVisible();
+});
+
+test('a range applies only to the edited opponent', async () => {
+  await openCalculator('AhKh');
+  await pressButton('More players');
+
+  await enterRange('QQ+');
+
+  expect(screen.getByRole('button', { name: 'Opponent 1, QQ+' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Opponent 2, Random' })).toBeVisible();
+});

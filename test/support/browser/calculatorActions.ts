@@ -1,0 +1,22 @@
+import type { Page } from '@playwright/test';
+import { pressButton, typeAmount } from './actions.ts';
+import { pickCards } from './cardActions.ts';
+
+/** streets are the flop's three cards, then optionally the turn and the river. */
+export async function enterBoard(page: Page, ...streets: string[]) {
+  for (const cards of streets) {
+    // Any empty slot selects the first empty one.
+    await page.getByRole('radio', { name: 'River, empty' }).click();
+    await pickCards(page, cards);
+  }
+}
+
+export async function typeRange(page: Page, notation: string) {
+  await page.getByRole('textbox', { name: 'Range' }).fill(notation);
+}
+
+export async function enterAmount(page: Page, fieldName: RegExp, amount: string) {
+  await pressButton(page, fieldName);
+  await typeAmount(page, amount);
+  await pressButton(page, 'Done');
+}

@@ -14,6 +14,7 @@ import { playHaptic } from './src/device/haptics.ts';
 import { createDeviceNetwork } from './src/device/network.ts';
 import { createId, getRandomBytes } from './src/device/random.ts';
 import { secureStorage } from './src/device/secureStorage.ts';
+import { shareText } from './src/device/sharing.ts';
 import { sheetPresenter } from './src/device/sheetPresenter.tsx';
 import { speechRecognizer } from './src/device/speechRecognizer.ts';
 import { runWorklet } from './src/device/worklets.ts';
@@ -36,6 +37,7 @@ const services: Services = {
   runWorklet,
   confirmAction,
   setColorScheme,
+  shareText,
   hideSplashScreen: SplashScreen.hide,
   DateTimePicker,
   sheetPresenter,

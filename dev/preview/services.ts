@@ -8,6 +8,7 @@ import { createPreviewAccountServices } from './apple/previewAccountServices.ts'
 import { browserSecureStorage } from './browserSecureStorage.ts';
 import { openPreviewDatabase } from './database.ts';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker.tsx';
+import { createPreviewTextSharer } from './previewSharing.ts';
 import { previewSheetPresenter } from './previewSheetPresenter.tsx';
 import { createPreviewSpeechRecognizer } from './previewSpeechRecognizer.ts';
 
@@ -32,6 +33,7 @@ export function createPreviewServices(
     runWorklet: runWorkletOnMainThread,
     confirmAction,
     setColorScheme: () => undefined,
+    shareText: createPreviewTextSharer(confirmAction),
     hideSplashScreen: () => undefined,
     DateTimePicker: PreviewDateTimePicker,
     sheetPresenter: previewSheetPresenter,

@@ -21,6 +21,7 @@ export function createTestServices(
     playHaptic: jest.fn(),
     runWorklet: runWorkletOnMainThread,
     setColorScheme: jest.fn(),
+    shareText: jest.fn(),
     DateTimePicker: FakeDateTimePicker,
     sheetPresenter,
     speechRecognizer: new FakeSpeechRecognizer(),

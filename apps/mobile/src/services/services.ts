@@ -43,6 +43,8 @@ export interface Services {
   confirmAction: (confirmation: Confirmation) => Promise<boolean>;
   /** Makes native alerts, pickers and sheets follow the theme preference. */
   setColorScheme: (scheme: 'system' | 'dark' | 'light') => void;
+  /** Opens the platform's share sheet. Resolves when it closes, shared or not. */
+  shareText: (text: string) => Promise<void>;
   hideSplashScreen: () => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   sheetPresenter: SheetPresenter;

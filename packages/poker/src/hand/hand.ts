@@ -106,3 +106,14 @@ export function findAssumedPart(
 ): AssumedCard['part'] | undefined {
   return assumedCards.find((assumed) => assumed.card === card)?.part;
 }
+
+/** Returns the seatIndex of each opponent who did more than fold, in the order of play. */
+export function listPlayingOpponents({
+  setup,
+  actions,
+}: Pick<HandPlay, 'setup' | 'actions'>): number[] {
+  const seatIndexes = actions
+    .filter(({ seatIndex, type }) => type !== 'fold' && seatIndex !== setup.heroSeatIndex)
+    .map(({ seatIndex }) => seatIndex);
+  return [...new Set(seatIndexes)];
+}

@@ -15,7 +15,11 @@ export function getCardEntries(draft: HandDraft, owner: CardOwner): CardEntry[] 
   return owner === 'board' ? draft.board : (draft.holeCards[owner] ?? []);
 }
 
-function setCardEntries(draft: HandDraft, owner: CardOwner, entries: CardEntry[]): HandDraft {
+export function setCardEntries(
+  draft: HandDraft,
+  owner: CardOwner,
+  entries: CardEntry[],
+): HandDraft {
   return owner === 'board'
     ? { ...draft, board: entries }
     : { ...draft, holeCards: setItem(draft.holeCards, owner, entries) };

@@ -6,6 +6,7 @@ import { ActionTile } from '../../ui/controls/ActionTile.tsx';
 import { Row } from '../../ui/layout/Row.tsx';
 import { useOpenSheet } from '../../ui/sheets/useOpenSheet.ts';
 import { CalculatorTile } from '../calculator/CalculatorTile.tsx';
+import { RecordHandButton } from '../hands/sessionHands.tsx';
 import type { SessionProps } from '../sessions/SessionLoader.tsx';
 import { QuickTags } from '../tags/QuickTags.tsx';
 import { SessionTagSheet } from '../tags/SessionTagSheet.tsx';
@@ -35,6 +36,7 @@ export function LiveActions({ session }: SessionProps): ReactNode {
         />
         <CalculatorTile />
       </Row>
+      <RecordHandButton session={session} />
     </>
   );
 }

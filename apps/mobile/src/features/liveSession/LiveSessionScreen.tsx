@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { TextButton } from '../../ui/controls/Button.tsx';
 import { Header } from '../../ui/layout/Header.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
+import { SessionDrafts } from '../hands/sessionHands.tsx';
 import type { SessionProps } from '../sessions/SessionLoader.tsx';
 import { formatSessionTitle } from '../sessions/sessionText.ts';
 import { StackChart } from '../sessions/StackChart.tsx';
@@ -35,6 +36,7 @@ export function LiveSessionScreen({ session }: SessionProps): ReactNode {
     >
       <StillPlayingNotice session={session} />
       <LivePanel session={session} />
+      <SessionDrafts session={session} />
       <Timeline session={session} />
       <StackChart session={session} />
     </Screen>

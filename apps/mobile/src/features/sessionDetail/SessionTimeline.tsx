@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Chip, ChipGroup } from '../../ui/controls/Chip.tsx';
 import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
 import { useOpenSheet } from '../../ui/sheets/useOpenSheet.ts';
+import { AddHandChip, SessionDrafts } from '../hands/sessionHands.tsx';
 import type { SessionProps } from '../sessions/SessionLoader.tsx';
 import { NewQuickNoteSheet } from '../timeline/QuickNoteSheet.tsx';
 import { RebuySheet } from '../timeline/RebuySheet.tsx';
@@ -14,7 +15,9 @@ export function SessionTimeline({ session }: SessionProps): ReactNode {
     <>
       <SectionHeader title="Timeline" />
       <Timeline session={session} />
+      <SessionDrafts session={session} />
       <ChipGroup>
+        <AddHandChip session={session} />
         <Chip
           icon={Plus}
           label="Rebuy"

@@ -1,15 +1,14 @@
 import type { Currency } from '@poker-journal/journal/currency';
-import { formatCount } from '@poker-journal/journal/numberFormat';
 import { ALL_TIME, formatPeriod, type Period } from '@poker-journal/journal/time/period';
 import type { Venue } from '@poker-journal/journal/venue';
 import type { ReactNode } from 'react';
 import { ChipScroller } from '../../ui/controls/Chip.tsx';
 import { FilterChip } from '../../ui/controls/FilterChip.tsx';
-import { OptionSheet } from '../../ui/sheets/OptionSheet.tsx';
 import { useOpenSheet } from '../../ui/sheets/useOpenSheet.ts';
 import { CurrencySheet } from '../currency/CurrencySheet.tsx';
 import { PeriodSheet } from '../filters/PeriodSheet.tsx';
-import { useSessionCurrenciesQuery, useVenuesQuery } from '../sessions/queries.ts';
+import { VenueFilterChip } from '../filters/VenueFilterChip.tsx';
+import { useSessionCurrenciesQuery } from '../sessions/queries.ts';
 
 export interface FilterSelection {
   period?: Period;
@@ -24,7 +23,6 @@ interface SessionFiltersProps {
 
 export function SessionFilters({ selection, onChange }: SessionFiltersProps): ReactNode {
   const openSheet = useOpenSheet();
-  const venues = useVenuesQuery() ?? [];
   const currencies = useSessionCurrenciesQuery();
 
   function updateSelection(changes: FilterSelection): void {
@@ -37,17 +35,6 @@ export function SessionFilters({ selection, onChange }: SessionFiltersProps): Re
       onSelect={(period) =>
         updateSelection({ period: period.kind === 'allTime' ? undefined : period })
       }
-    />
-  );
-  const venueSheet = (
-    <OptionSheet
-      title="Venue"
-      options={venues.map(({ id, name, sessionCount }) => ({
-        value: id,
-        label: name,
-        subtitle: formatCount(sessionCount, 'session'),
-      }))}
-      onSelect={(venueId) => updateSelection({ venue: venues.find(({ id }) => id === venueId) })}
     />
   );
   const currencySheet = (
@@ -66,14 +53,7 @@ export function SessionFilters({ selection, onChange }: SessionFiltersProps): Re
         onOpen={() => openSheet(periodSheet)}
         onClear={() => updateSelection({ period: undefined })}
       />
-      {venues.length > 0 && (
-        <FilterChip
-          placeholder="Any venue"
-          value={selection.venue?.name}
-          onOpen={() => openSheet(venueSheet)}
-          onClear={() => updateSelection({ venue: undefined })}
-        />
-      )}
+      <VenueFilterChip venue={selection.venue} onChange={(venue) => updateSelection({ venue })} />
       <FilterChip
         placeholder="Any currency"
         value={selection.currency}

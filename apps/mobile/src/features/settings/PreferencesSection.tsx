@@ -3,8 +3,10 @@ import {
   THEME_PREFERENCE,
   type ThemePreference,
 } from '@poker-journal/storage/preferences';
+import { useRouter } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Moon from 'lucide-react-native/icons/moon';
+import Spade from 'lucide-react-native/icons/spade';
 import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
@@ -24,6 +26,7 @@ const THEME_OPTIONS: Option<ThemePreference>[] = [
 ];
 
 export function PreferencesSection(): ReactNode {
+  const router = useRouter();
   const openSheet = useOpenSheet();
   const defaultCurrency = useDefaultCurrency();
   const saveDefaultCurrency = useSaveLocalValue(DEFAULT_CURRENCY);
@@ -62,6 +65,11 @@ export function PreferencesSection(): ReactNode {
           title="Appearance"
           value={THEME_OPTIONS.find(({ value }) => value === themePreference)?.label}
           onPress={() => openSheet(themeSheet)}
+        />
+        <ListRow
+          icon={Spade}
+          title="Hand history"
+          onPress={() => router.navigate('/hand-history')}
         />
       </ListPanel>
     </>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useLocalValue } from '../../data/localValues.ts';
 import { useAccountLifecycle } from '../account/useAccountLifecycle.ts';
 import { RequestRunners } from '../requests/RequestRunners.tsx';
+import { DisplaySettingsProvider } from '../hands/displaySettings.tsx';
 import { RootStack } from './RootStack.tsx';
 import { ThemeProvider } from './ThemeProvider.tsx';
 
@@ -15,9 +16,11 @@ export function RootLayout(): ReactNode {
     return null;
 
   return (
-    <ThemeProvider preference={themePreference}>
-      <RequestRunners />
-      <RootStack isOnboarded={defaultCurrency !== null} />
-    </ThemeProvider>
+    <DisplaySettingsProvider>
+      <ThemeProvider preference={themePreference}>
+        <RequestRunners />
+        <RootStack isOnboarded={defaultCurrency !== null} />
+      </ThemeProvider>
+    </DisplaySettingsProvider>
   );
 }

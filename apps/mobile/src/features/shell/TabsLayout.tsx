@@ -5,6 +5,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
 import List from 'lucide-react-native/icons/list';
 import Settings from 'lucide-react-native/icons/settings';
+import Spade from 'lucide-react-native/icons/spade';
 import type { ReactNode } from 'react';
 import { useLocalValue } from '../../data/localValues.ts';
 import { Icon } from '../../ui/Icon.tsx';
@@ -14,6 +15,7 @@ import { typography, useTheme } from '../../ui/theme.ts';
 const TABS = [
   { name: 'index', title: 'Home', icon: House },
   { name: 'sessions', title: 'Sessions', icon: List },
+  { name: 'hands', title: 'Hands', icon: Spade },
   { name: 'insights', title: 'Insights', icon: ChartNoAxesColumn },
   { name: 'settings', title: 'Settings', icon: Settings },
 ];

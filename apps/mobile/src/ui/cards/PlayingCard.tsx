@@ -1,5 +1,6 @@
 import { formatCardName, formatRankSymbol } from '@poker-journal/poker/cardNames';
 import { getRank, getSuit, type Card } from '@poker-journal/poker/cards';
+import { findAssumedPart, type AssumedCard } from '@poker-journal/poker/hand/hand';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
@@ -12,16 +13,22 @@ import { SUIT_PATHS } from './SuitIcon.tsx';
 export const CARD_HEIGHT_RATIO = 1.38;
 export const CARD_RADIUS_RATIO = 0.16;
 
+const ASSUMED_OPACITY = 0.3;
+const ASSUMED_LABELS = { suit: ', suit assumed', card: ', assumed' };
+
 interface PlayingCardProps {
   card: Card;
   width: number;
+  /** What the player did not remember. It is drawn faded. */
+  assumedPart?: AssumedCard['part'];
 }
 
-export function PlayingCard({ card, width }: PlayingCardProps): ReactNode {
+export function PlayingCard({ card, width, assumedPart }: PlayingCardProps): ReactNode {
   const suit = getSuit(card);
   const { faceColor, inkColor } = useSuitColors(suit);
+  const label = formatCardName(card) + (assumedPart ? ASSUMED_LABELS[assumedPart] : '');
   return (
-    <View accessible role="img" aria-label={formatCardName(card)}>
+    <View accessible role="img" aria-label={label}>
       <Svg aria-hidden width={width} height={width * CARD_HEIGHT_RATIO} viewBox="0 0 100 138">
         <Rect
           x={1}
@@ -38,23 +45,40 @@ export function PlayingCard({ card, width }: PlayingCardProps): ReactNode {
           x={50}
           y={63}
           fill={inkColor}
+          opacity={assumedPart === 'card' ? ASSUMED_OPACITY : 1}
           fontFamily={FONT_FAMILIES.bold}
           fontSize={58}
           textAnchor="middle"
         >
           {formatRankSymbol(getRank(card))}
         </SvgText>
-        <Path d={SUIT_PATHS[suit]} fill={inkColor} transform="translate(26 75) scale(2)" />
+        <Path
+          d={SUIT_PATHS[suit]}
+          fill={inkColor}
+          opacity={assumedPart ? ASSUMED_OPACITY : 1}
+          transform="translate(26 75) scale(2)"
+        />
       </Svg>
     </View>
   );
 }
 
-export function CardRow({ cards, width }: { cards: readonly Card[]; width: number }): ReactNode {
+interface CardRowProps {
+  cards: readonly Card[];
+  width: number;
+  assumedCards?: readonly AssumedCard[];
+}
+
+export function CardRow({ cards, width, assumedCards = [] }: CardRowProps): ReactNode {
   return (
     <Row style={{ gap: width / 10 }}>
       {cards.map((card) => (
-        <PlayingCard key={card} card={card} width={width} />
+        <PlayingCard
+          key={card}
+          card={card}
+          width={width}
+          assumedPart={findAssumedPart(card, assumedCards)}
+        />
       ))}
     </Row>
   );

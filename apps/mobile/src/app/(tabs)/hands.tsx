@@ -1,0 +1,1 @@
+export { HandListScreen as default } from '../../features/handList/HandListScreen.tsx';

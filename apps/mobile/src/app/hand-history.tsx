@@ -1,0 +1,1 @@
+export { HandSettingsScreen as default } from '../features/handSettings/HandSettingsScreen.tsx';

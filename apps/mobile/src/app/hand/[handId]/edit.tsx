@@ -1,0 +1,1 @@
+export { EditHandScreen as default } from '../../../features/handRecorder/RecorderScreens.tsx';

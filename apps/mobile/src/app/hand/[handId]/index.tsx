@@ -1,0 +1,1 @@
+export { HandDetailScreen as default } from '../../../features/handDetail/HandDetailScreen.tsx';

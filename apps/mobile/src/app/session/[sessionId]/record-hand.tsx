@@ -1,0 +1,1 @@
+export { NewHandScreen as default } from '../../../features/handRecorder/RecorderScreens.tsx';

@@ -1,0 +1,108 @@
+import { replayActions } from '@poker-journal/poker/betting/replay';
+import { getPot } from '@poker-journal/poker/betting/state';
+import { listReplayFrames, type ReplayFrame } from '@poker-journal/poker/hand/frames';
+import type { Hand, Street } from '@poker-journal/poker/hand/hand';
+import { listHoleCards, settleHand } from '@poker-journal/poker/hand/settlement';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../ui/controls/Button.tsx';
+import { SegmentedControl } from '../../ui/controls/SegmentedControl.tsx';
+import { Fill, Row } from '../../ui/layout/Row.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { spacing } from '../../ui/theme.ts';
+import { describeResult, describeStep, STREET_NAMES } from '../hands/descriptions.ts';
+import type { HandFormat } from '../hands/handFormat.ts';
+import { PokerTable } from '../hands/table/PokerTable.tsx';
+import { TableCenter } from '../hands/table/TableCenter.tsx';
+
+type ReplaySection = Street | 'result';
+
+interface HandReplayProps {
+  hand: Hand;
+  format: HandFormat;
+}
+
+function describeFrame({ street, step }: ReplayFrame, format: HandFormat): string {
+  if (step) return describeStep(step, format);
+  return street === 'preflop' ? 'The cards are dealt' : `The ${street} is dealt`;
+}
+
+/** Without a frame it shows the end of the hand, with shown cards and winners. */
+function ReplayTable({
+  hand,
+  format,
+  frame,
+}: HandReplayProps & { frame?: ReplayFrame }): ReactNode {
+  const { play, outcome } = hand;
+  const state = frame?.state ?? replayActions(play).finalState;
+  const actorIndexes = frame?.step ? [frame.step.action.seatIndex] : [];
+  const winnerIndexes = settleHand(play, outcome).pots.flatMap((pot) => pot.winnerSeatIndexes);
+  return (
+    <PokerTable
+      format={format}
+      seats={state.seats}
+      holeCards={listHoleCards(play, frame ? [] : outcome.shownCards)}
+      assumedCards={play.assumedCards}
+      highlightedSeatIndexes={frame ? actorIndexes : winnerIndexes}
+      style={styles.table}
+    >
+      <TableCenter
+        potText={format.formatAmount(getPot(state))}
+        board={frame?.board ?? play.board}
+        assumedCards={play.assumedCards}
+      />
+    </PokerTable>
+  );
+}
+
+/** Steps through a hand by street or by action. It opens at the result. */
+export function HandReplay({ hand, format }: HandReplayProps): ReactNode {
+  const frames = listReplayFrames(hand.play);
+  // The index after the last frame is the result.
+  const [frameIndex, setFrameIndex] = useState(frames.length);
+  const frame = frames[frameIndex];
+  const sections: ReplaySection[] = [...frames.map(({ street }) => street), 'result'];
+
+  return (
+    <>
+      <ReplayTable hand={hand} format={format} frame={frame} />
+      <Row>
+        <IconButton
+          isFilled
+          icon={ChevronLeft}
+          label="Previous action"
+          isDisabled={frameIndex === 0}
+          onPress={() => setFrameIndex(frameIndex - 1)}
+        />
+        <Fill>
+          <Text weight="semibold" align="center" aria-live="polite">
+            {frame ? describeFrame(frame, format) : describeResult(hand.outcome.result, format)}
+          </Text>
+        </Fill>
+        <IconButton
+          isFilled
+          icon={frame ? ChevronRight : RotateCcw}
+          label={frame ? 'Next action' : 'Replay from the start'}
+          onPress={() => setFrameIndex(frame ? frameIndex + 1 : 0)}
+        />
+      </Row>
+      <SegmentedControl<ReplaySection>
+        label="Street"
+        options={[...new Set(sections)].map((section) => ({
+          value: section,
+          label: section === 'result' ? 'Result' : STREET_NAMES[section],
+        }))}
+        value={frame?.street ?? 'result'}
+        onChange={(section) => setFrameIndex(sections.indexOf(section))}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin leaves room for cards shown by the seat opposite hero.
+  table: { flexGrow: 0, height: 344, marginTop: spacing.xl + spacing.xs },
+});

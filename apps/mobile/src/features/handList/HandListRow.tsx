@@ -1,0 +1,75 @@
+import { formatStakes } from '@poker-journal/journal/sessions/game';
+import { formatCardName } from '@poker-journal/poker/cardNames';
+import { getPosition } from '@poker-journal/poker/hand/positions';
+import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CardRow } from '../../ui/cards/PlayingCard.tsx';
+import { Touchable } from '../../ui/controls/Touchable.tsx';
+import { FittedText } from '../../ui/FittedText.tsx';
+import { Fill, Row } from '../../ui/layout/Row.tsx';
+import { RowDivider } from '../../ui/lists/ListPanel.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { createStyles, getProfitColor, spacing } from '../../ui/theme.ts';
+import { describeResult } from '../hands/descriptions.ts';
+import { useHandFormat } from '../hands/handFormat.ts';
+import { joinParts } from '../sessions/sessionText.ts';
+
+interface HandListRowProps {
+  record: HandRecord;
+  isHighlighted: boolean;
+  onPress: () => void;
+}
+
+export function HandListRow({ record, isHighlighted, onPress }: HandListRowProps): ReactNode {
+  const styles = useStyles();
+  const format = useHandFormat(record);
+  const { arePositionsShown, areNotesShown } = format.settings;
+  const { hand, currency, notes, decisionScore } = record;
+  const { setup, heroCards, board, assumedCards } = hand.play;
+  const { result } = hand.outcome;
+
+  return (
+    <Touchable
+      label={[...heroCards.map(formatCardName), describeResult(result, format)].join(', ')}
+      onPress={() => onPress()}
+      style={[styles.row, isHighlighted && styles.highlightedRow]}
+    >
+      <RowDivider />
+      <Row gap="md">
+        <CardRow cards={heroCards} assumedCards={assumedCards} width={34} />
+        <View style={styles.summary}>
+          <Text variant="caption" color="textSecondary">
+            {joinParts(
+              arePositionsShown && getPosition(setup.heroSeatIndex, setup.stacks.length),
+              formatStakes({ ...setup, currency }),
+            )}
+          </Text>
+          <CardRow cards={board} assumedCards={assumedCards} width={19} />
+        </View>
+        <Fill style={styles.result}>
+          <FittedText variant="headline" color={getProfitColor(result)} align="right">
+            {format.formatResult(result)}
+          </FittedText>
+          {decisionScore !== null && (
+            <Text variant="caption" color="textSecondary" align="right">
+              {`Score ${decisionScore}/5`}
+            </Text>
+          )}
+        </Fill>
+      </Row>
+      {areNotesShown && notes !== '' && (
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {notes}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  highlightedRow: { backgroundColor: colors.surfaceRaised },
+  summary: { flexShrink: 1, gap: 3 },
+  result: { minWidth: 96 },
+}));

@@ -1,0 +1,55 @@
+import type { Currency } from '@poker-journal/journal/currency';
+import { formatMoney } from '@poker-journal/journal/money';
+import { getSignPrefix, groupDigits } from '@poker-journal/journal/numberFormat';
+import type { Hand, HandSetup } from '@poker-journal/poker/hand/hand';
+import { getPosition } from '@poker-journal/poker/hand/positions';
+import type { DisplaySettings } from '@poker-journal/storage/hands/displaySettings';
+import { useDisplaySettings } from './displaySettings.tsx';
+
+/** How one hand's amounts and seats read under the hand history settings. */
+export interface HandFormat {
+  setup: HandSetup;
+  currency: Currency;
+  settings: DisplaySettings;
+  /** Returns "$110" or "22 bb". */
+  formatAmount: (amount: number) => string;
+  /** Like formatAmount, with a sign. */
+  formatResult: (amount: number) => string;
+  /** Returns "You", "CO", or without positions "Player 2", counted clockwise from hero. */
+  getSeatName: (seatIndex: number) => string;
+}
+
+export function createHandFormat(
+  setup: HandSetup,
+  currency: Currency,
+  settings: DisplaySettings,
+): HandFormat {
+  const { stacks, heroSeatIndex, bigBlind } = setup;
+
+  function formatAmount(amount: number): string {
+    if (settings.units === 'money') return formatMoney(amount, currency);
+    return `${groupDigits(String(Math.round((amount / bigBlind) * 10) / 10))} bb`;
+  }
+
+  function getSeatName(seatIndex: number): string {
+    if (seatIndex === heroSeatIndex) return 'You';
+    if (settings.arePositionsShown) return getPosition(seatIndex, stacks.length);
+    return `Player ${((seatIndex - heroSeatIndex + stacks.length) % stacks.length) + 1}`;
+  }
+
+  return {
+    setup,
+    currency,
+    settings,
+    formatAmount,
+    formatResult: (amount) => getSignPrefix(amount) + formatAmount(Math.abs(amount)),
+    getSeatName,
+  };
+}
+
+export function useHandFormat(record: {
+  hand: Pick<Hand, 'play'>;
+  currency: Currency;
+}): HandFormat {
+  return createHandFormat(record.hand.play.setup, record.currency, useDisplaySettings());
+}

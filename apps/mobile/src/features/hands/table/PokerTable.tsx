@@ -1,0 +1,118 @@
+import type { SeatState } from '@poker-journal/poker/betting/state';
+import type { Card } from '@poker-journal/poker/cards';
+import type { AssumedCard } from '@poker-journal/poker/hand/hand';
+import { getButtonSeatIndex, getPosition } from '@poker-journal/poker/hand/positions';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { RadialGlow } from '../../../ui/RadialGlow.tsx';
+import { FELT_THEME, radius, TABLE_GRADIENT, ThemeContext, THEMES } from '../../../ui/theme.ts';
+import type { HandFormat } from '../handFormat.ts';
+import { listSeatPoints } from './seatLayout.ts';
+import { SEAT_HEIGHT, SEAT_WIDTH, TableSeat } from './TableSeat.tsx';
+
+export type SeatView = Pick<SeatState, 'stack' | 'streetBet' | 'hasFolded'>;
+
+interface PokerTableProps {
+  format: HandFormat;
+  seats: readonly SeatView[];
+  /** By seatIndex. */
+  holeCards?: readonly (readonly Card[] | null)[];
+  assumedCards?: readonly AssumedCard[];
+  highlightedSeatIndexes?: readonly number[];
+  /** Returns undefined for a seat that cannot be pressed. */
+  getSeatPressHandler?: (seatIndex: number) => (() => void) | undefined;
+  /** Drawn in the middle of the felt. */
+  children?: ReactNode;
+  /** For the height; by default the table fills its parent. */
+  style?: StyleProp<ViewStyle>;
+}
+
+function getSeatTitle(seatIndex: number, { setup, settings, getSeatName }: HandFormat): string {
+  const name = getSeatName(seatIndex);
+  const hasPosition = seatIndex === setup.heroSeatIndex && settings.arePositionsShown;
+  return hasPosition ? `${name} · ${getPosition(seatIndex, setup.stacks.length)}` : name;
+}
+
+function getSeatStatus({ stack, hasFolded }: SeatView, format: HandFormat): string {
+  if (hasFolded) return 'Folded';
+  return stack === 0 ? 'All-in' : format.formatAmount(stack);
+}
+
+/** A table seen from hero's seat, which is at the bottom. */
+export function PokerTable({
+  format,
+  seats,
+  holeCards = [],
+  assumedCards = [],
+  highlightedSeatIndexes = [],
+  getSeatPressHandler,
+  children,
+  style,
+}: PokerTableProps): ReactNode {
+  const { heroSeatIndex } = format.setup;
+  return (
+    <View style={[styles.table, style]}>
+      <View style={styles.seatArea}>
+        <View style={styles.rail}>
+          <View style={styles.felt}>
+            <RadialGlow color={TABLE_GRADIENT.from} centerX={0.5} centerY={0.45} extent={0.62} />
+            <ThemeContext value={FELT_THEME}>{children}</ThemeContext>
+          </View>
+        </View>
+        {listSeatPoints(seats.length).map((point, offset) => {
+          const seatIndex = (heroSeatIndex + offset) % seats.length;
+          const seat = seats[seatIndex];
+          return (
+            seat && (
+              <TableSeat
+                key={seatIndex}
+                point={point}
+                name={getSeatTitle(seatIndex, format)}
+                status={getSeatStatus(seat, format)}
+                betText={seat.streetBet > 0 ? format.formatAmount(seat.streetBet) : null}
+                cards={holeCards[seatIndex] ?? []}
+                assumedCards={assumedCards}
+                isHero={seatIndex === heroSeatIndex}
+                isButton={seatIndex === getButtonSeatIndex(seats.length)}
+                isHighlighted={highlightedSeatIndexes.includes(seatIndex)}
+                hasFolded={seat.hasFolded}
+                onPress={getSeatPressHandler?.(seatIndex)}
+              />
+            )
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: 300,
+    paddingHorizontal: SEAT_WIDTH / 2 - 4,
+    paddingVertical: SEAT_HEIGHT / 2,
+  },
+  seatArea: { flex: 1, maxHeight: 760 },
+  rail: {
+    position: 'absolute',
+    top: -6,
+    right: -12,
+    bottom: -6,
+    left: -12,
+    padding: 9,
+    borderRadius: radius.pill,
+    backgroundColor: THEMES.dark.colors.surfaceRaised,
+  },
+  felt: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Hero's cards and bet take the bottom of the felt.
+    paddingBottom: 48,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: TABLE_GRADIENT.to,
+  },
+});

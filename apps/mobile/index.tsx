@@ -1,3 +1,4 @@
+import { deriveScryptKey } from '@poker-journal/storage/sync/keyRecord';
 import { registerRootComponent } from 'expo';
 import { getCalendars } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
@@ -28,6 +29,7 @@ const services: Services = {
   account: createAccountServices(api),
   network: createDeviceNetwork(),
   getRandomBytes,
+  deriveKey: deriveScryptKey,
   createId,
   getNow: Date.now,
   uses24HourClock: getCalendars()[0].uses24hourClock ?? false,

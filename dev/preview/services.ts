@@ -2,6 +2,7 @@ import { createDeviceApi, SERVER_URL } from '@poker-journal/mobile/device/api.ts
 import { createDeviceNetwork } from '@poker-journal/mobile/device/network.ts';
 import { createId, getRandomBytes } from '@poker-journal/mobile/device/random.ts';
 import type { Services } from '@poker-journal/mobile/services/services.ts';
+import { deriveScryptKey } from '@poker-journal/storage/sync/keyRecord';
 import type { FakeAlerts } from '../fakes/fakeAlerts.tsx';
 import { runWorkletOnMainThread } from '../fakes/fakeWorkletRunner.ts';
 import { createPreviewAccountServices } from './apple/previewAccountServices.ts';
@@ -25,6 +26,7 @@ export function createPreviewServices(
     account: createPreviewAccountServices(api, SERVER_URL, showDialog),
     network: createDeviceNetwork(),
     getRandomBytes,
+    deriveKey: deriveScryptKey,
     createId,
     getNow: Date.now,
     uses24HourClock: false,

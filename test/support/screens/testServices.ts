@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { sheetPresenter } from '@poker-journal/mobile/device/sheetPresenter.tsx';
 import type { Services } from '@poker-journal/mobile/services/services.ts';
 import type { SqliteConnection } from '@poker-journal/storage/database/dialect';
@@ -6,6 +6,7 @@ import { FakeDateTimePicker } from '../../../dev/fakes/FakeDateTimePicker.tsx';
 import { createFakeSecureStorage } from '../../../dev/fakes/fakeSecureStorage.ts';
 import { FakeSpeechRecognizer } from '../../../dev/fakes/fakeSpeechRecognizer.ts';
 import { runWorkletOnMainThread } from '../../../dev/fakes/fakeWorkletRunner.ts';
+import { TEST_SYNC_CRYPTO } from '../testSyncCrypto.ts';
 
 export function createTestServices(
   connection: SqliteConnection,
@@ -13,7 +14,7 @@ export function createTestServices(
   return {
     openDatabase: () => Promise.resolve(connection),
     secureStorage: createFakeSecureStorage(),
-    getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
+    ...TEST_SYNC_CRYPTO,
     createId: () => randomUUID(),
     getNow: () => Date.now(),
     uses24HourClock: false,

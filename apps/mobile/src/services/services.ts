@@ -2,6 +2,7 @@ import type { ApiClient } from '@poker-journal/api/client';
 import type { WorkletRunner } from '@poker-journal/poker/equity/equity';
 import type { SqliteConnection } from '@poker-journal/storage/database/dialect';
 import type { SecureStorage } from '@poker-journal/storage/secureStorage';
+import type { SyncCrypto } from '@poker-journal/storage/sync/keyRecord';
 import { createContext, use, type ComponentType } from 'react';
 import type { AccountServices } from './account.ts';
 import type { DateTimePickerProps } from './dateTimePicker.ts';
@@ -30,6 +31,8 @@ export interface Services {
   account: AccountServices | null;
   /** Returns byteCount bytes from a cryptographically secure generator. */
   getRandomBytes: (byteCount: number) => Uint8Array;
+  /** Derives a key from the sync passphrase. */
+  deriveKey: SyncCrypto['deriveKey'];
   /** Returns a random UUID. */
   createId: () => string;
   getNow: () => number;

@@ -4,13 +4,17 @@ import { CardFan } from '../../ui/cards/CardFan.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
 import { createStyles, radius } from '../../ui/theme.ts';
+import { SyncBadge } from '../sync/SyncBadge.tsx';
+import { useSyncRefreshControl } from '../sync/useSyncRefreshControl.tsx';
 import { PendingReviews } from '../voice/PendingReviews.tsx';
 import { HomeActions, StartSessionButton } from './HomeActions.tsx';
 
 export function EmptyHome(): ReactNode {
   const styles = useStyles();
+  const refreshControl = useSyncRefreshControl();
   return (
     <Screen
+      refreshControl={refreshControl}
       footer={
         <>
           <StartSessionButton />
@@ -18,6 +22,7 @@ export function EmptyHome(): ReactNode {
         </>
       }
     >
+      <SyncBadge />
       <PendingReviews />
       <EmptyState
         illustration={

@@ -10,6 +10,7 @@ import { Screen } from '../../ui/layout/Screen.tsx';
 import { SplitView } from '../../ui/layout/SplitView.tsx';
 import { useNow } from '../../ui/useNow.ts';
 import { useSessionSelection } from '../sessionDetail/useSessionSelection.tsx';
+import { useSyncRefreshControl } from '../sync/useSyncRefreshControl.tsx';
 import { PendingReviews } from '../voice/PendingReviews.tsx';
 import { EmptyHome } from './EmptyHome.tsx';
 import { HomeActions, StartSessionButton } from './HomeActions.tsx';
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactNode {
   const localNow = toDeviceLocalTime(useNow(MINUTE_MS));
   const monthRange = getMonthRange(localNow);
   const areAmountsHidden = useLocalValue(ARE_AMOUNTS_HIDDEN);
+  const refreshControl = useSyncRefreshControl();
   const data = useStoreQuery({
     key: ['home', monthRange],
     tables: SESSION_SUMMARY_TABLES,
@@ -33,7 +35,10 @@ export function HomeScreen(): ReactNode {
   if (data.currencies.length === 0) return <EmptyHome />;
 
   const overview = (
-    <Screen footer={data.liveSessions.length === 0 && <StartSessionButton />}>
+    <Screen
+      refreshControl={refreshControl}
+      footer={data.liveSessions.length === 0 && <StartSessionButton />}
+    >
       <MonthSummary
         localNow={localNow}
         sessions={data.monthSessions}

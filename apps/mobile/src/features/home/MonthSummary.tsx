@@ -26,6 +26,7 @@ import { getProfitColor, spacing, useTheme } from '../../ui/theme.ts';
 import { CurrencySheet } from '../currency/CurrencySheet.tsx';
 import { useDefaultCurrency } from '../currency/useDefaultCurrency.ts';
 import { HIDDEN_AMOUNT, joinParts } from '../sessions/sessionText.ts';
+import { SyncBadge } from '../sync/SyncBadge.tsx';
 
 interface MonthSummaryProps {
   localNow: LocalTime;
@@ -71,6 +72,7 @@ export function MonthSummary({
             {formatMonth(localNow)} profit
           </Text>
         </Fill>
+        <SyncBadge />
         <IconButton
           icon={areAmountsHidden ? EyeOff : Eye}
           label={areAmountsHidden ? 'Show amounts' : 'Hide amounts'}

@@ -7,6 +7,7 @@ import { SessionDrafts } from '../hands/sessionHands.tsx';
 import type { SessionProps } from '../sessions/SessionLoader.tsx';
 import { formatSessionTitle } from '../sessions/sessionText.ts';
 import { StackChart } from '../sessions/StackChart.tsx';
+import { useSyncRefreshControl } from '../sync/useSyncRefreshControl.tsx';
 import { Timeline } from '../timeline/Timeline.tsx';
 import { LiveActions } from './LiveActions.tsx';
 import { LiveMenuButton } from './LiveMenuButton.tsx';
@@ -15,8 +16,10 @@ import { StillPlayingNotice } from './StillPlayingNotice.tsx';
 
 export function LiveSessionScreen({ session }: SessionProps): ReactNode {
   const router = useRouter();
+  const refreshControl = useSyncRefreshControl();
   return (
     <Screen
+      refreshControl={refreshControl}
       header={
         <Header
           title={formatSessionTitle(session)}

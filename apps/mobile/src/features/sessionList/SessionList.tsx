@@ -13,6 +13,7 @@ import type { SessionSelection } from '../sessionDetail/useSessionSelection.tsx'
 import { SessionRow } from '../sessions/SessionRow.tsx';
 import { getVenueName } from '../sessions/sessionText.ts';
 import { useDeleteSession } from '../sessions/useDeleteSession.ts';
+import { useSyncRefreshControl } from '../sync/useSyncRefreshControl.tsx';
 import { buildListItems, type MonthItem } from './listItems.ts';
 
 function MonthHeader({ month }: { month: MonthItem }): ReactNode {
@@ -31,9 +32,7 @@ function MonthHeader({ month }: { month: MonthItem }): ReactNode {
 }
 
 interface SessionListProps
-  extends
-    SessionSelection,
-    Pick<FlashListProps<unknown>, 'onEndReached' | 'refreshControl' | 'ListHeaderComponent'> {
+  extends SessionSelection, Pick<FlashListProps<unknown>, 'onEndReached' | 'ListHeaderComponent'> {
   /** Latest first. */
   sessions: readonly SessionSummary[];
 }
@@ -46,12 +45,14 @@ export function SessionList({
   ...listProps
 }: SessionListProps): ReactNode {
   const deleteSession = useDeleteSession();
+  const refreshControl = useSyncRefreshControl();
   const items = useMemo(() => buildListItems(sessions), [sessions]);
 
   return (
     <FlashList
       {...listProps}
       data={items}
+      refreshControl={refreshControl}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { LargeHeader } from '../../ui/layout/Header.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
 import { AccountSection } from '../account/AccountSection.tsx';
+import { DeleteDataRow } from '../deleteData/DeleteDataRow.tsx';
+import { SyncSection } from '../sync/SyncSection.tsx';
 import { JournalSection } from './JournalSection.tsx';
 import { PreferencesSection } from './PreferencesSection.tsx';
 
@@ -9,8 +11,10 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen header={<LargeHeader title="Settings" />}>
       <AccountSection />
+      <SyncSection />
       <PreferencesSection />
       <JournalSection />
+      <DeleteDataRow />
     </Screen>
   );
 }

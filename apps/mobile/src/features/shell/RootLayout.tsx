@@ -4,6 +4,7 @@ import { useLocalValue } from '../../data/localValues.ts';
 import { useAccountLifecycle } from '../account/useAccountLifecycle.ts';
 import { RequestRunners } from '../requests/RequestRunners.tsx';
 import { DisplaySettingsProvider } from '../hands/displaySettings.tsx';
+import { SyncProvider } from '../sync/SyncProvider.tsx';
 import { RootStack } from './RootStack.tsx';
 import { ThemeProvider } from './ThemeProvider.tsx';
 
@@ -19,7 +20,9 @@ export function RootLayout(): ReactNode {
     <DisplaySettingsProvider>
       <ThemeProvider preference={themePreference}>
         <RequestRunners />
-        <RootStack isOnboarded={defaultCurrency !== null} />
+        <SyncProvider>
+          <RootStack isOnboarded={defaultCurrency !== null} />
+        </SyncProvider>
       </ThemeProvider>
     </DisplaySettingsProvider>
   );

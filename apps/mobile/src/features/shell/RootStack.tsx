@@ -22,6 +22,14 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }): ReactNode 
           <Stack.Screen name="account" />
           <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
         </Stack.Protected>
+        <Stack.Protected guard={isOnboarded}>
+          <Stack.Screen name="delete-data" />
+        </Stack.Protected>
+        <Stack.Protected guard={isOnboarded && canSignIn}>
+          <Stack.Screen name="sync/index" />
+          <Stack.Screen name="sync/setup" />
+          <Stack.Screen name="sync/passphrase" />
+        </Stack.Protected>
         <Stack.Screen name="sheets/content" options={getRouteOptions('content', colors.surface)} />
         <Stack.Screen name="sheets/tall" options={getRouteOptions('tall', colors.surface)} />
       </Stack>

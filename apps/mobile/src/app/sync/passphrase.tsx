@@ -1,0 +1,1 @@
+export { ChangePassphraseScreen as default } from '../../features/sync/ChangePassphraseScreen.tsx';

@@ -1,0 +1,73 @@
+import type { PassphraseInput } from '@poker-journal/storage/sync/keyRecord';
+import {
+  findNewPassphraseErrors,
+  MIN_PASSPHRASE_LENGTH,
+} from '@poker-journal/storage/sync/passphrase';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState, type ReactNode } from 'react';
+import { useServices } from '../../services/services.ts';
+import { TextField } from '../../ui/controls/TextField.tsx';
+import { useDiscardGuard } from '../../ui/layout/useDiscardGuard.ts';
+import { Notice } from '../../ui/Notice.tsx';
+import { PassphraseLayout, type PassphraseText } from './PassphraseLayout.tsx';
+import { usePassphraseAction } from './usePassphraseAction.ts';
+import { usePassphraseFields } from './usePassphraseFields.tsx';
+
+interface NewPassphraseFormProps extends PassphraseText {
+  onSubmit: (input: PassphraseInput) => Promise<unknown>;
+}
+
+export function NewPassphraseForm({ onSubmit, ...text }: NewPassphraseFormProps): ReactNode {
+  const { playHaptic } = useServices();
+  const [passphrase, setPassphrase] = useState('');
+  const [confirmation, setConfirmation] = useState('');
+  const [areErrorsShown, setAreErrorsShown] = useState(false);
+  const action = usePassphraseAction(onSubmit);
+  const { inputProps, visibilityButton } = usePassphraseFields(action.isPending);
+  const errors = findNewPassphraseErrors({ passphrase, confirmation });
+  const shownErrors = areErrorsShown ? errors : {};
+  useDiscardGuard(passphrase !== '' && !action.isPending);
+
+  function handleSubmit(): void {
+    setAreErrorsShown(true);
+    if (Object.keys(errors).length === 0) action.run(passphrase);
+    else playHaptic('error');
+  }
+
+  return (
+    <PassphraseLayout
+      {...text}
+      icon={KeyRound}
+      action={action}
+      visibilityButton={visibilityButton}
+      onSubmit={handleSubmit}
+    >
+      <Notice
+        icon={TriangleAlert}
+        color="accentText"
+        title="It can’t be recovered"
+        message="We never see your passphrase. Keep it in a password manager."
+      />
+      <TextField
+        {...inputProps}
+        label="New passphrase"
+        placeholder={`At least ${MIN_PASSPHRASE_LENGTH} characters`}
+        autoComplete="new-password"
+        value={passphrase}
+        onChangeText={setPassphrase}
+        error={shownErrors.passphrase?.userMessage}
+      />
+      <TextField
+        {...inputProps}
+        label="Repeat passphrase"
+        autoComplete="new-password"
+        returnKeyType="done"
+        value={confirmation}
+        onChangeText={setConfirmation}
+        onSubmitEditing={handleSubmit}
+        error={shownErrors.confirmation?.userMessage}
+      />
+    </PassphraseLayout>
+  );
+}

@@ -72,7 +72,7 @@ function sumWeights(range: Range, combos: Combo[]): number {
 }
 
 function listExamples(range: Range, combos: Combo[]): string[] {
-  const hands = [...Map.groupBy(combos, (combo) => combo.cards.map(getRank).join(''))]
+  const hands = [...Map.groupBy(combos.toReversed(), (combo) => combo.cards.map(getRank).join(''))]
     .map(([ranks, rankCombos]) => ({ ranks, weight: sumWeights(range, rankCombos) }))
     .sort((first, second) => second.weight - first.weight)
     .slice(0, MAX_EXAMPLE_COUNT);

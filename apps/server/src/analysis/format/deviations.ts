@@ -32,7 +32,7 @@ function describePreflopFault({ situation, facts }: PreflopView, choice: RatedCh
       if (facts.isCommitting) return 'risks a stack without the odds';
       return situation.raiseCount === 0
         ? 'looks cheap, but leads to second-best hands after the flop'
-        : `is too loose, as only about ${formatShare(facts.ranks.continuing.share)} of hands can continue here`;
+        : `is too loose, as only ${formatShare(facts.ranks.continuing.share)} of hands can continue here`;
     case 'looseRaise':
       return 'builds a pot that mostly better hands will contest';
     case 'openLimp':
@@ -62,9 +62,10 @@ function describePostflopFault(view: PostflopView, choice: RatedChoice): string 
     case 'tightFold':
       return 'gives up a profitable hand';
     case 'missedValue':
-      return view.street === 'river'
-        ? 'lets worse hands reach showdown without paying more'
-        : 'lets worse hands draw cheaply and keeps the pot small';
+      if (view.street === 'flop') return 'keeps the pot small and lets worse hands catch up';
+      return view.street === 'turn'
+        ? 'gives the draws a cheap river'
+        : 'lets worse hands reach showdown without paying more';
     case 'missedBluff':
       return 'passes up a good chance to win without a showdown';
     default:

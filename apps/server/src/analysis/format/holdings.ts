@@ -1,10 +1,10 @@
-import { getCardIndex, getRank, getSuit } from '@poker-journal/poker/cards';
+import { getCardIndex, getRank, getSuit, type Rank } from '@poker-journal/poker/cards';
 import { hasPairOrBetter, type Holding, type MadeHand } from '../engine/board/holding.ts';
 import type { BoardTexture } from '../engine/board/texture.ts';
 import { sumShares } from './ranges.ts';
 import { formatCard, joinList, type PostflopView } from './wording.ts';
 
-const MADE_HAND_NAMES: Record<MadeHand, string> = {
+const MADE_HAND_NAMES: Record<Exclude<MadeHand, 'highCard'>, string> = {
   straightFlush: 'a straight flush',
   fourOfAKind: 'quads',
   fullHouse: 'a full house',
@@ -19,8 +19,13 @@ const MADE_HAND_NAMES: Record<MadeHand, string> = {
   lowPair: 'a low pair',
   underpair: 'an underpair',
   aceHigh: 'ace high',
-  highCard: 'no pair',
   board: 'only the board',
+};
+const HIGH_CARD_NAMES: Partial<Record<Rank, string>> = {
+  K: 'king',
+  Q: 'queen',
+  J: 'jack',
+  T: 'ten',
 };
 const NUT_HAND_NAMES: Partial<Record<MadeHand, string>> = {
   flush: 'the nut flush',
@@ -45,7 +50,7 @@ export function describeHolding({ facts: { holding, hasNuts } }: PostflopView): 
     return NUT_HAND_NAMES[holding.madeHand] ?? 'the nuts';
   const draws = listDrawNames(holding);
   if (hasPairOrBetter(holding)) return joinList([getMadeHandName(holding), ...draws]);
-  if (draws.length === 0) return MADE_HAND_NAMES[holding.madeHand];
+  if (draws.length === 0) return getMadeHandName(holding);
   return joinList(holding.overcardCount === 2 ? ['two overcards', ...draws] : draws);
 }
 
@@ -60,7 +65,8 @@ export function describeBoard(view: PostflopView): string {
   return `the ${board.slice(-1).map(formatCard).join('')} ${effects.join(' and ') || 'changes little'}`;
 }
 
-function getMadeHandName({ madeHand, kicker }: Holding): string {
+function getMadeHandName({ madeHand, kicker, highRank }: Holding): string {
+  if (madeHand === 'highCard') return `${HIGH_CARD_NAMES[highRank] ?? highRank} high`;
   if (kicker === 'top') return 'top pair top kicker';
   return kicker === 'weak' ? 'a weak top pair' : MADE_HAND_NAMES[madeHand];
 }
@@ -86,7 +92,7 @@ function describeFlop(texture: BoardTexture): string {
 }
 
 function describeTextureChange({
-  facts: { board, texture, previousTexture, holding, opponents },
+  facts: { board, texture, previousTexture, holding, hasImproved, opponents },
   street,
 }: PostflopView): string | null {
   const [lastCard, ...earlierCards] = board.toReversed();
@@ -110,7 +116,7 @@ function describeTextureChange({
       : 'makes a straight possible';
   }
   if (earlierCards.every((card) => getCardIndex(card) < getCardIndex(lastCard)))
-    return 'is an overcard';
+    return hasImproved ? null : 'is an overcard';
   const hasFlushDrawMissed = street === 'river' && previousTexture.maxSuitCount === 2;
   return hasFlushDrawMissed ? 'completes no flush' : null;
 }
@@ -122,5 +128,5 @@ function describeOvertakingHands({ facts }: PostflopView): string | null {
   if (!isRelevant) return null;
   if (facts.overtakingHands[0]?.group === 'flush') return 'weakens your hand';
   const examples = facts.overtakingHands.flatMap((group) => group.examples.slice(0, 2));
-  return `puts hands like ${joinList([...new Set(examples)].slice(0, 3))} ahead of you`;
+  return `moves hands like ${joinList([...new Set(examples)].slice(0, 3))} ahead of you`;
 }

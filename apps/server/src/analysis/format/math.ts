@@ -110,7 +110,7 @@ function listPreflopDetails(view: PreflopView): Lines {
   const { facts, situation, currency } = view;
   const { effectiveStack, blind } = situation;
   return [
-    `effective stack: ${formatMoney(effectiveStack, currency)} ÷ ${formatMoney(blind, currency)} = ${Math.round(effectiveStack / blind)} blinds`,
+    `effective stack: ${formatMoney(effectiveStack, currency)} ÷ ${formatMoney(blind, currency)} = ${(effectiveStack / blind).toFixed(1)} blinds`,
     isUnopenedPot(view)
       ? `equity against ${spellCount(facts.opponents.length, 'random hand')}: ${formatPercent(facts.equity, 1)}`
       : null,

@@ -128,13 +128,13 @@ function describePreflopImage({ action, situation, facts }: PreflopView): string
   const share = formatShare(facts.representedRange.share);
   if (action.move === 'fold') {
     const playedShare = Math.max(facts.ranks.raising.share, facts.ranks.continuing.share);
-    return `they expect you to play about ${formatShare(playedShare)} of hands from ${seat} here`;
+    return `they expect you to play ${formatShare(playedShare)} of hands from ${seat} here`;
   }
   if (action.move === 'check') return 'your check could be almost any two cards';
   if (action.move === 'call') {
-    return `your ${situation.raiseCount === 0 ? 'limp' : 'call'} from ${seat} represents about ${share} of hands`;
+    return `your ${situation.raiseCount === 0 ? 'limp' : 'call'} from ${seat} represents ${share} of hands`;
   }
-  return `your ${getRaiseName(situation.raiseCount + 1)} from ${seat} represents the top ${share} of hands`;
+  return `your ${getRaiseName(situation.raiseCount + 1)} from ${seat} represents ${share} of hands`;
 }
 
 function describePreflopRank({ action, facts: { handClass, ranks } }: PreflopView): string {

@@ -1,5 +1,5 @@
 import { formatPercent } from '@poker-journal/journal/numberFormat';
-import { countOuts, hasDraw, hasPairOrBetter } from '../engine/board/holding.ts';
+import { countOuts, hasPairOrBetter, isDrawing } from '../engine/board/holding.ts';
 import type { BetOutcome, RatedChoice } from '../engine/handAnalysis.ts';
 import { describeHolding } from './holdings.ts';
 import { describeComparedGroups, sumShares } from './ranges.ts';
@@ -28,11 +28,11 @@ export function explainPostflopChoice(view: PostflopView, choice: RatedChoice): 
     case 'checkStrongHand':
       return `with ${holding} you are usually ahead but not strong enough for a big pot, and a check lets weaker hands bluff or call later`;
     case 'checkShowdownValue':
-      return `with ${holding} you have ${formatPercent(view.facts.equity)} equity, but a bet mostly folds out what you beat${describeThreat(view, ' and is called by')}`;
+      return explainPotControl(view);
     case 'checkDraw':
       return `with ${holding} you want to see the next card cheaply, and ${describeFoldResistance(view)}`;
     case 'checkWeakHand':
-      return `with ${holding} few worse hands would call, and ${describeFoldResistance(view)}`;
+      return explainWeakCheck(view);
     case 'valueCall':
       return `${describePrice(view)}${explainNotRaising(view)}`;
     case 'drawCall':
@@ -112,6 +112,26 @@ function explainCheckToAggressor(view: PostflopView): string {
   return `with ${holding} a lead into ${aggressor} gets little value and folds out few better hands`;
 }
 
+function explainPotControl(view: PostflopView): string {
+  const holding = describeHolding(view);
+  const equity = formatShare(view.facts.equity);
+  if (view.street === 'river')
+    return `with ${holding} you win ${equity} of showdowns, but too few worse hands would call a bet`;
+  if (view.street === 'turn')
+    return `with ${holding} and ${equity} equity you want a cheap showdown, not a big pot${describeThreat(view, ' against')}`;
+  return `with ${holding} you have ${equity} equity, but a bet mostly folds out what you beat${describeThreat(view, ' and is called by')}`;
+}
+
+function explainWeakCheck(view: PostflopView): string {
+  const holding = describeHolding(view);
+  const resistance = describeFoldResistance(view);
+  if (view.street === 'river')
+    return `with ${holding} you can let this one go, since ${resistance}`;
+  if (view.street === 'turn')
+    return `with ${holding} you have ${formatShare(view.facts.equity)} equity, and ${resistance}`;
+  return `with ${holding} few worse hands would call, and ${resistance}`;
+}
+
 function describeFoldResistance({ situation, facts }: PostflopView): string {
   switch (facts.bluffObstacle) {
     case 'multiway':
@@ -157,7 +177,7 @@ function explainFold(view: PostflopView): string {
       ? `, but that is too thin with ${spellCount(situation.pendingCount, 'player')} still to act behind you`
       : ', but more bets are coming and this hand will rarely get to a showdown';
   }
-  if (hasDraw(facts.holding) && !hasPairOrBetter(facts.holding)) {
+  if (isDrawing(facts.holding)) {
     return situation.stackBehind > 0
       ? ', and you will not win enough when you hit to cover the gap'
       : ', with nothing more to win when you hit';

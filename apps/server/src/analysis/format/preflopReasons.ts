@@ -69,8 +69,8 @@ const REASON_WRITERS: Partial<Record<Reason, (view: PreflopView) => string>> = {
       : `${facts.handClass} is in the ${formatRaiseShare(facts)} of hands worth opening from ${getPositionName(situation.position)}`,
   isolate: ({ facts, situation }) =>
     `${facts.handClass} is ahead of the hands that limp, so make ${situation.callerCount === 1 ? 'the limper' : `the ${spellCount(situation.callerCount, 'limper')}`} pay to see a flop`,
-  shortStackShove: ({ facts, situation }) =>
-    `with ${Math.round(situation.effectiveStack / situation.blind)} blinds there is no room to raise and fold, and ${facts.handClass} is in the ${formatRaiseShare(facts)} of hands worth a stack`,
+  shortStackShove: ({ facts, situation, currency }) =>
+    `with only ${formatMoney(situation.effectiveStack, currency)} in play there is no room to raise and fold, and ${facts.handClass} is in the ${formatRaiseShare(facts)} of hands worth a stack`,
   valueReraise: (view) =>
     `${describeEquity(view)}, so ${getReraiseName(view)} for value${view.situation.callerCount > 0 ? ' and thin the field' : ''}`,
   pressureReraise: (view) =>

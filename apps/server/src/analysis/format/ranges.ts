@@ -75,7 +75,7 @@ export function describeRange(range: PreflopRange | GroupShare[]): string {
       .join(', ');
   }
   if (range.notation === RANDOM_RANGE_NOTATION) return 'any two cards';
-  return `about ${formatShare(range.share)} of hands (${range.notation})`;
+  return `${formatShare(range.share)} of hands (${range.notation})`;
 }
 
 /** Returns one line for each distinct range. */

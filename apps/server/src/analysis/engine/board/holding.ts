@@ -1,4 +1,11 @@
-import { getRankIndex, getSuitIndex, RANKS, type CardIndex } from '@poker-journal/poker/cards';
+import {
+  getRank,
+  getRankIndex,
+  getSuitIndex,
+  RANKS,
+  type CardIndex,
+  type Rank,
+} from '@poker-journal/poker/cards';
 import {
   evaluateCardIndexes,
   getHandCategory,
@@ -31,6 +38,7 @@ export interface Holding extends Draws {
   madeHand: MadeHand;
   /** Null unless madeHand is 'topPair'. */
   kicker: 'top' | 'good' | 'weak' | null;
+  highRank: Rank;
   overcardCount: number;
 }
 
@@ -66,6 +74,7 @@ export function classifyHolding(combo: Combo, board: CardIndexes): Holding {
     kicker: madeHand === 'topPair' ? classifyKicker(holeCards, board) : null,
     flushDraw,
     straightDraw: madeHand === 'straight' ? null : straightDraw,
+    highRank: getRank(combo.cards[0]),
     overcardCount: holeCards.filter((card) => getRankIndex(card) > topBoardRank).length,
   };
 }
@@ -93,6 +102,11 @@ export function hasFlushDraw({ flushDraw }: Draws): boolean {
 
 export function hasDraw(draws: Draws): boolean {
   return hasFlushDraw(draws) || draws.straightDraw !== null;
+}
+
+/** Returns whether holding has a draw and no pair. */
+export function isDrawing(holding: Holding): boolean {
+  return hasDraw(holding) && !hasPairOrBetter(holding);
 }
 
 export function hasStrongDraw({ flushDraw, straightDraw }: Draws): boolean {

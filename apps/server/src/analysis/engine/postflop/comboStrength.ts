@@ -1,5 +1,6 @@
 import { DECK, getCardIndex, type Card, type CardIndex } from '@poker-journal/poker/cards';
 import { BOARD_CARD_COUNTS } from '@poker-journal/poker/hand/hand';
+import { createRandomGenerator } from '@poker-journal/poker/random';
 import type { Combo } from '@poker-journal/poker/ranges/combos';
 import type { Range } from '@poker-journal/poker/ranges/range';
 import { averageOverRange } from '../rangeMath.ts';
@@ -24,11 +25,7 @@ export interface ComboStrength {
 
 export type StrengthLookup = (combo: Combo) => ComboStrength;
 
-/**
- * A flop is run out once per turn card, with the river this many unseen cards further on. Each card
- * then appears twice, so every draw gets its exact number of outs.
- */
-const RIVER_CARD_STRIDE = 19;
+const RUNOUT_SEED = 1;
 
 /** cards must hold 3 to 5 cards. */
 export function rankBoard(cards: Card[]): RankedBoard {
@@ -64,12 +61,18 @@ export function getRangePercentile(
   return averageOverRange(range, (other) => Number(getStrength(other).equity > equity));
 }
 
+/**
+ * A flop gets a sample: each pair of neighbours in a shuffled cycle of the unseen cards. Every card
+ * then appears exactly twice, so no draw gets more than its share of outs.
+ */
 function listRunouts(board: CardIndex[]): CardIndex[][] {
   if (board.length === BOARD_CARD_COUNTS.river) return [[]];
   const unseenCards = [...DECK.keys()].filter((card) => !board.includes(card));
   if (board.length === BOARD_CARD_COUNTS.turn) return unseenCards.map((card) => [card]);
-  const dealOrder = unseenCards.map(
-    (_, index) => unseenCards[(index * RIVER_CARD_STRIDE) % unseenCards.length] ?? 0,
-  );
+  const getRandom = createRandomGenerator(RUNOUT_SEED);
+  const dealOrder = unseenCards
+    .map((card) => ({ card, sortKey: getRandom() }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ card }) => card);
   return dealOrder.map((card, index) => [card, dealOrder.at(index - 1) ?? 0]);
 }

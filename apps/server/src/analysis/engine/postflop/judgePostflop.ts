@@ -1,9 +1,15 @@
 import type { Choice } from '@poker-journal/api/analysis';
 import type { Move } from '@poker-journal/poker/betting/legalActions';
 import { calculateCallEv } from '@poker-journal/poker/odds';
-import { hasDraw, hasPairOrBetter, hasStrongDraw, hasTopPairOrBetter } from '../board/holding.ts';
+import {
+  hasDraw,
+  hasPairOrBetter,
+  hasStrongDraw,
+  hasTopPairOrBetter,
+  isDrawing,
+} from '../board/holding.ts';
 import type { BetOutcome, PostflopReason } from '../handAnalysis.ts';
-import { getPotFraction, isMultiway } from '../situation.ts';
+import { getPotFraction, isMultiway, type Situation } from '../situation.ts';
 import {
   createJudgement,
   judgeAggression,
@@ -75,7 +81,7 @@ function judgePassive(hand: PostflopHand, bestBet: RecommendedBet | null): Judge
   if (!bestBet) return createJudgement(SEVERITY.best);
   if (bestBet.reason !== 'valueBet') return createJudgement(SEVERITY.acceptable);
 
-  const { street, pendingCount } = hand.situation;
+  const { pendingCount } = hand.situation;
   // An opponent who is still to act may put the bet in instead.
   const cost = pendingCount === 0 ? bestBet.outcome.ev - calculatePassiveEv(hand) : null;
   const judgement = judgeAggression(
@@ -84,8 +90,7 @@ function judgePassive(hand: PostflopHand, bestBet: RecommendedBet | null): Judge
     cost,
   );
   // Until the last action of the hand, a slow-play can still win the bets back.
-  const isLastChance = street === 'river' && pendingCount === 0;
-  return isLastChance ? judgement : limitSeverity(judgement, SEVERITY.minor);
+  return isLastAction(hand.situation) ? judgement : limitSeverity(judgement, SEVERITY.minor);
 }
 
 function judgeSize(hand: PostflopHand, bestBet: RecommendedBet, outcome: BetOutcome): Judgement {
@@ -110,7 +115,7 @@ function judgeBet(hand: PostflopHand, outcome: BetOutcome): Judgement {
   const { isClose } = judgeAggression(-getValueMargin(hand, outcome), MISTAKE_VALUE_MARGIN);
   return {
     severity: Math.max(minSeverity, loss / situation.pot / mistakeLoss),
-    isClose: isClose && !isLeadIntoAggressor(situation),
+    isClose: isClose && hasPairOrBetter(holding) && !isLeadIntoAggressor(situation),
     cost: loss,
   };
 }
@@ -122,32 +127,33 @@ function judgeExtremeSize({ situation }: PostflopHand, { amount }: Choice): Judg
   return createJudgement(isTooSmall || isTooLarge ? SEVERITY.marginal : SEVERITY.best);
 }
 
+function isLastAction({ street, pendingCount }: Situation): boolean {
+  return street === 'river' && pendingCount === 0;
+}
+
 function getCallEv({ situation, realizedEquity }: PostflopHand): number {
   return calculateCallEv(realizedEquity, situation.pot, situation.callAmount);
 }
 
-function hasShowdownValue({ situation, equity }: PostflopHand): boolean {
+function hasShowdownValue({ situation, holding, equity }: PostflopHand): boolean {
+  if (hasTopPairOrBetter(holding)) return true;
   return equity >= SHOWDOWN_VALUE_RATIO / (situation.contenderSeatIndexes.length + 1);
 }
 
 function getBetReason(hand: PostflopHand): PostflopReason {
-  const { holding } = hand;
-  const isMeantAsValue =
-    hasTopPairOrBetter(holding) || (hasPairOrBetter(holding) && hasShowdownValue(hand));
-  return isMeantAsValue ? 'valueBet' : classifyBluff(hand);
+  return hasPairOrBetter(hand.holding) && hasShowdownValue(hand) ? 'valueBet' : classifyBluff(hand);
 }
 
 function getPassiveReason(hand: PostflopHand, move: Move): PostflopReason {
   const { situation, holding, equity } = hand;
-  const isDrawing = hasDraw(holding) && !hasPairOrBetter(holding);
   if (move === 'fold') return 'foldToBet';
   if (move === 'call') {
-    if (isDrawing) return 'drawCall';
+    if (isDrawing(holding)) return 'drawCall';
     if (equity >= VALUE_EQUITY) return 'valueCall';
     return hasStrongDraw(holding) ? 'drawCall' : 'potOddsCall';
   }
   if (isLeadIntoAggressor(situation)) return 'checkToAggressor';
-  if (equity >= STRONG_EQUITY) return 'checkStrongHand';
-  if (isDrawing) return 'checkDraw';
+  if (equity >= STRONG_EQUITY && !isLastAction(situation)) return 'checkStrongHand';
+  if (isDrawing(holding)) return 'checkDraw';
   return hasShowdownValue(hand) ? 'checkShowdownValue' : 'checkWeakHand';
 }

@@ -4,6 +4,7 @@ import {
   hasDraw,
   hasPairOrBetter,
   hasStrongDraw,
+  isDrawing,
   type Holding,
 } from '../board/holding.ts';
 import type { BoardTexture } from '../board/texture.ts';
@@ -61,7 +62,9 @@ export function getPostflopRaiseTo(hand: PostflopHand): number {
 export function findReasonToBet(hand: PostflopHand, outcome: BetOutcome): PostflopReason | null {
   const { situation } = hand;
   if (isLeadIntoAggressor(situation) && situation.street !== 'river') return null;
-  if (getValueMargin(hand, outcome) >= 0) return 'valueBet';
+  if (getValueMargin(hand, outcome) >= 0) {
+    return isDrawing(hand.holding) ? 'semiBluff' : 'valueBet';
+  }
   if (isCommitted(hand, outcome)) return 'commit';
   if (outcome.ev - calculatePassiveEv(hand) < MIN_BLUFF_GAIN * situation.pot) return null;
   const canBluff =

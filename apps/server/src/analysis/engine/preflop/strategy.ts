@@ -80,8 +80,12 @@ export function isShortStacked({ effectiveStack, blind }: Situation): boolean {
 
 function getOpenCutoff(situation: Situation): Cutoff {
   const { pendingCount, opponentSeatIndexes, position, hasAnte } = situation;
+  // With a straddle, the small blind has two opponents with position, and plays one seat tighter.
+  const seatOffset = position === 'SB' && pendingCount === 2 ? 1 : 0;
   const isHeadsUpButton = position === 'BTN' && opponentSeatIndexes.length === 1;
-  const share = isHeadsUpButton ? HEADS_UP_OPEN_SHARE : (OPEN_SHARES[pendingCount] ?? 0);
+  const share = isHeadsUpButton
+    ? HEADS_UP_OPEN_SHARE
+    : (OPEN_SHARES[pendingCount + seatOffset] ?? 0);
   return {
     order: isShortStacked(situation) ? 'shove' : 'open',
     share: hasAnte ? scaleOdds(share, ANTE_FACTOR) : share,

@@ -1,7 +1,7 @@
 import { RATINGS, type TagSummary } from '@poker-journal/api/analysis';
 import type { DecisionAnalysis, TagAdvice } from '../handAnalysis.ts';
 import { findBestVerdict, findDeviation, SEVERITY, type Verdict } from '../verdict.ts';
-import { findRelevantTag, type TagMatch } from './relevance.ts';
+import { compareTagMatches, findRelevantTag, type TagMatch } from './relevance.ts';
 
 export interface JudgedDecision extends Pick<DecisionAnalysis, 'situation' | 'facts'> {
   /** One for each sensible move. */
@@ -60,16 +60,17 @@ function findLean(decision: JudgedDecision, tags: TagSummary): Lean | null {
   const closeOptions = options.filter(
     (option) => option.isClose && (hasSameMove(action, option) || hasSameMove(action, best)),
   );
-  for (const option of closeOptions) {
-    for (const pair of [
-      { biased: best, unbiased: option },
+  const [lean] = closeOptions
+    .flatMap((option) => [
       { biased: option, unbiased: best },
-    ]) {
+      { biased: best, unbiased: option },
+    ])
+    .flatMap((pair) => {
       const match = matchTag(decision, pair.biased, pair.unbiased, tags);
-      if (match) return { ...pair, match };
-    }
-  }
-  return null;
+      return match ? [{ ...pair, match }] : [];
+    })
+    .sort((first, second) => compareTagMatches(first.match, second.match));
+  return lean ?? null;
 }
 
 function applyLean(verdict: Verdict, { biased, unbiased }: Lean): Verdict {

@@ -56,7 +56,7 @@ export const SCOPES_BY_TAG_LABEL: Partial<Record<string, ErrorTest>> = {
   'C-betting too much': (error) => error.situation.initiative === 'actor' && !isFacingRaise(error),
 };
 
-/** Returns the tag that best explains error: one from this session, or else the most frequent. */
+/** Returns the tag that best explains error, or null if none bears on it. */
 export function findRelevantTag(tags: TagSummary, error: PossibleError): TagMatch | null {
   const recentCounts = new Map(tags.recentTags.map(({ tagId, count }) => [tagId, count]));
   const [match] = [...new Set([...tags.sessionTagIds, ...recentCounts.keys()])]
@@ -67,12 +67,16 @@ export function findRelevantTag(tags: TagSummary, error: PossibleError): TagMatc
       isFromSession: tags.sessionTagIds.includes(tagId),
       deviation: error.deviation,
     }))
-    .sort(
-      (first, second) =>
-        Number(second.isFromSession) - Number(first.isFromSession) ||
-        second.recentCount - first.recentCount,
-    );
+    .sort(compareTagMatches);
   return match ?? null;
+}
+
+/** Orders a tag from this session first, and then the most frequent. */
+export function compareTagMatches(first: TagMatch, second: TagMatch): number {
+  return (
+    Number(second.isFromSession) - Number(first.isFromSession) ||
+    second.recentCount - first.recentCount
+  );
 }
 
 function explainsError(tag: Tag, error: PossibleError): boolean {

@@ -2,6 +2,7 @@ import { readLocalValue, saveLocalValue } from '@poker-journal/storage/localValu
 import { DEFAULT_CURRENCY } from '@poker-journal/storage/preferences';
 import type { Store } from '@poker-journal/storage/store';
 import { sql } from 'kysely';
+import { insertSampleHands } from './sampleHands.ts';
 import { insertLiveSession, insertLongContent, insertTiltedSessions } from './scriptedSessions.ts';
 import { insertSimulatedSessions } from './simulatedSessions.ts';
 
@@ -10,7 +11,10 @@ const DATASETS: Record<string, (store: Store) => Promise<unknown>> = {
   /** Only skips Welcome. */
   empty: () => Promise.resolve(),
   one: (store) => insertSimulatedSessions(store, { sessionCount: 1, dayCount: 1 }),
-  year: (store) => insertSimulatedSessions(store, { sessionCount: 140, dayCount: 364 }),
+  year: async (store) => {
+    await insertSimulatedSessions(store, { sessionCount: 140, dayCount: 364 });
+    await insertSampleHands(store);
+  },
   losing: (store) => insertSimulatedSessions(store, { sessionCount: 40, dayCount: 120, edge: -25 }),
   many: (store) => insertSimulatedSessions(store, { sessionCount: 3000, dayCount: 3650 }),
   live: insertLiveSession,

@@ -5,6 +5,7 @@ import {
 } from '@poker-journal/journal/sessions/session';
 import { createDeviceStart } from '@poker-journal/journal/sessions/wallClock';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@poker-journal/journal/time/duration';
+import { saveHand } from '@poker-journal/storage/hands/hands';
 import {
   saveQuickNote,
   saveRebuy,
@@ -14,6 +15,7 @@ import {
 import { addPastSession, startSession } from '@poker-journal/storage/sessions/sessions';
 import type { Store } from '@poker-journal/storage/store';
 import { getTagId, QUICK_NOTES, RIVER_CLUB, TRIP_GAME, type SampleGame } from './sampleContent.ts';
+import { createCrowdedHand, createLostHand } from './scriptedHands.ts';
 
 const HIGH_STAKES_GAME: SampleGame = {
   venueName: 'The Grand Imperial Walkerhill International Poker Lounge and Members’ Club Seoul',
@@ -40,6 +42,15 @@ export async function insertLiveSession(store: Store): Promise<void> {
 
   await saveStackUpdate(store, { ...createTarget(70), stack: 68_000 });
   await saveQuickNote(store, { ...createTarget(109), text: QUICK_NOTES[0] });
+  await saveHand(store, {
+    id: 'sample-live',
+    sessionId,
+    createdAt: createTarget(193).at,
+    hand: createLostHand(),
+    currency: RIVER_CLUB.currency,
+    notes: '',
+    tagIds: [],
+  });
   await saveRebuy(store, { ...createTarget(196), amount: 20_000, stackAfter: 25_000 });
   await saveTagEvent(store, { ...createTarget(207), tagId: getTagId('Tilted') });
 }
@@ -61,6 +72,15 @@ export async function insertLongContent(store: Store): Promise<void> {
   const longNote = QUICK_NOTES.join('. ').padEnd(MAX_QUICK_NOTE_LENGTH, ' And so on.');
   await saveRebuy(store, { ...target, amount: 125_000_000, stackAfter: 130_000_000 });
   await saveQuickNote(store, { ...target, text: longNote });
+  await saveHand(store, {
+    id: 'sample-long',
+    sessionId,
+    createdAt: target.at,
+    hand: createCrowdedHand(),
+    currency: HIGH_STAKES_GAME.currency,
+    notes: longNote,
+    tagIds: ['Tired', 'Chasing losses'].map(getTagId),
+  });
 }
 
 /** Adds three $500 losses tagged Tilted and, a week later, three $400 wins without a tag. */

@@ -1,21 +1,19 @@
-import {
-  createBetOrRaise,
-  createCheckOrCall,
-  createFold,
-} from '@poker-journal/poker/betting/legalActions';
 import { replayActions } from '@poker-journal/poker/betting/replay';
 import type { BettingState } from '@poker-journal/poker/betting/state';
-import type {
-  Hand,
-  HandAction,
-  HandOutcome,
-  HandPlay,
-  HandSetup,
+import {
+  createSetup,
+  type Hand,
+  type HandOutcome,
+  type HandPlay,
+  type HandSetup,
 } from '@poker-journal/poker/hand/hand';
 import { toDraft } from '@poker-journal/poker/recorder/conversion';
 import type { HandDraft } from '@poker-journal/poker/recorder/draft';
 import { saveHand, type HandInput } from '@poker-journal/storage/hands/hands';
 import type { Store } from '@poker-journal/storage/store';
+import { buildActions } from '../../dev/sampleData/actionScript.ts';
+
+export { buildActions };
 
 /** CO raises to $15, hero to $50, the blinds fold and CO calls. */
 export const PREFLOP_SCRIPT = 'f f f f 1500 5000 f f c';
@@ -25,30 +23,7 @@ export const FULL_SCRIPT = `${PREFLOP_SCRIPT} c 5500 c 11000 c 28500 c`;
 /** Returns eight seats of $500 at 2/5, with hero on the button. */
 export function buildSetup(overrides: Partial<HandSetup> = {}): HandSetup {
   const stacks = overrides.stacks ?? Array.from({ length: 8 }, () => 50_000);
-  return {
-    stacks,
-    heroSeatIndex: stacks.length - 1,
-    smallBlind: 200,
-    bigBlind: 500,
-    ante: 0,
-    bigBlindAnte: 0,
-    straddles: [],
-    posts: [],
-    isBombPot: false,
-    ...overrides,
-  };
-}
-
-/** script has one token per action: f folds, c checks or calls, and a number is a raiseTo. */
-export function buildActions(setup: HandSetup, script: string): HandAction[] {
-  const actions: HandAction[] = [];
-  for (const token of script.split(' ').filter(Boolean)) {
-    const { finalState } = replayActions({ setup, actions });
-    if (token === 'f') actions.push(createFold(finalState));
-    else if (token === 'c') actions.push(createCheckOrCall(finalState));
-    else actions.push(createBetOrRaise(finalState, Number(token)));
-  }
-  return actions;
+  return { ...createSetup(stacks, { smallBlind: 200, bigBlind: 500 }), ...overrides };
 }
 
 export function buildState(script: string, overrides: Partial<HandSetup> = {}): BettingState {

@@ -1,4 +1,5 @@
 import type { Card, HoleCards } from '../cards.ts';
+import { getButtonSeatIndex } from './positions.ts';
 
 export const MIN_SEAT_COUNT = 2;
 export const MAX_SEAT_COUNT = 10;
@@ -94,6 +95,23 @@ export interface HandOutcome {
 export interface Hand {
   play: HandPlay;
   outcome: HandOutcome;
+}
+
+export type Blinds = Pick<HandSetup, 'smallBlind' | 'bigBlind'>;
+
+/** Returns a set-up with hero on the button and no forced bet but the blinds. */
+export function createSetup(stacks: number[], { smallBlind, bigBlind }: Blinds): HandSetup {
+  return {
+    stacks,
+    heroSeatIndex: getButtonSeatIndex(stacks.length),
+    smallBlind,
+    bigBlind,
+    ante: 0,
+    bigBlindAnte: 0,
+    straddles: [],
+    posts: [],
+    isBombPot: false,
+  };
 }
 
 export function getVisibleBoard(board: readonly Card[], street: Street): Card[] {

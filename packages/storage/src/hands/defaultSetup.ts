@@ -1,8 +1,7 @@
 import { getMinorUnitScale, type Currency } from '@poker-journal/journal/currency';
 import { MAX_AMOUNT } from '@poker-journal/journal/limits';
 import type { Session } from '@poker-journal/journal/sessions/session';
-import type { Hand, HandSetup } from '@poker-journal/poker/hand/hand';
-import { getButtonSeatIndex } from '@poker-journal/poker/hand/positions';
+import { createSetup, type Hand, type HandSetup } from '@poker-journal/poker/hand/hand';
 import { settleHand } from '@poker-journal/poker/hand/settlement';
 import { setItem, type HandDraft } from '@poker-journal/poker/recorder/draft';
 
@@ -22,17 +21,9 @@ function getDefaultStack(session: Session, bigBlind: number): number {
 function createFirstSetup(session: Session): HandSetup {
   const bigBlind =
     session.bigBlind || DEFAULT_BIG_BLIND_MAJOR_UNITS * getMinorUnitScale(session.currency);
-  return {
-    stacks: Array.from({ length: DEFAULT_SEAT_COUNT }, () => getDefaultStack(session, bigBlind)),
-    heroSeatIndex: getButtonSeatIndex(DEFAULT_SEAT_COUNT),
-    smallBlind: Math.min(session.smallBlind ?? Math.floor(bigBlind / 2), bigBlind),
-    bigBlind,
-    ante: 0,
-    bigBlindAnte: 0,
-    straddles: [],
-    posts: [],
-    isBombPot: false,
-  };
+  const smallBlind = Math.min(session.smallBlind ?? Math.floor(bigBlind / 2), bigBlind);
+  const stacks = Array<number>(DEFAULT_SEAT_COUNT).fill(getDefaultStack(session, bigBlind));
+  return createSetup(stacks, { smallBlind, bigBlind });
 }
 
 function getSetupAfterHand({ play, outcome }: Hand): HandSetup {

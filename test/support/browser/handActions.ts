@@ -1,0 +1,42 @@
+import type { Page } from '@playwright/test';
+import { pressButton, typeAmount } from './actions.ts';
+import { pickCards } from './cardActions.ts';
+
+/** Opens a new live session at 2/5, in for $500. */
+export async function startLiveSession(page: Page) {
+  await page.goto('/?sample=one');
+  await pressButton(page, 'Start session');
+  await pressButton(page, 'Start playing');
+}
+
+/** From Live session, records AsQs on the button through all eight steps and saves it. */
+export async function recordFullHand(page: Page) {
+  await pressButton(page, 'Record hand');
+  await pressButton(page, /^You · BTN/);
+  await pickCards(page, 'AsQs');
+  await pressButton(page, 'Next');
+
+  await pressButton(page, /^CO,/);
+  await pressButton(page, /^Raise to \$15,/);
+  await pressButton(page, 'Raise…');
+  await typeAmount(page, '50');
+  await pressButton(page, 'Done');
+  await pressButton(page, /^CO,/);
+  await pressButton(page, 'Call $35');
+
+  await pickCards(page, 'Qh9s4s');
+  await pressButton(page, 'Check');
+  await pressButton(page, /^Bet \$55,/);
+  await pressButton(page, 'Call $55');
+
+  await pickCards(page, '2d');
+  await pressButton(page, /^Bet \$110,/);
+  await pressButton(page, 'Call $110');
+
+  await pickCards(page, 'Kc');
+  await pressButton(page, 'Bet $285, All-in');
+  await pressButton(page, 'Call $285');
+
+  await page.getByRole('checkbox', { name: 'CO won the pot' }).click();
+  await pressButton(page, 'Save hand');
+}

@@ -97,6 +97,20 @@ describe('streets', () => {
     expect(formatWith({}, analyzeHand(play, NO_TAGS)).streets.flop).not.toMatch(/check/i);
   });
 
+  it.each(PERSPECTIVES)(
+    'ends each street differently when hero repeats an error, for %s',
+    (perspective) => {
+      const play = buildLivePlay({
+        position: 'BB',
+        cards: '9c8c',
+        board: 'AdQhJs3c',
+        actions: `${BUTTON_OPEN} c 40 c c 120 c`,
+      });
+      const { flop, turn } = formatWith({ perspective }, analyzeHand(play, NO_TAGS)).streets;
+      expect(turn).not.toContain(flop.split(/\.\s/).at(-1));
+    },
+  );
+
   it('names an assumed card on the street that shows it', () => {
     const play = buildPlay(FULL_SCRIPT, { assumedCards: [{ card: '2d', part: 'suit' }] });
     const { streets } = formatWith({ length: 'brief' }, analyzeHand(play, NO_TAGS));

@@ -6,7 +6,7 @@ import {
 } from '@poker-journal/api/analysis';
 import type { Currency } from '@poker-journal/journal/currency';
 import type { AssumedCard } from '@poker-journal/poker/hand/hand';
-import type { HandAnalysis } from '../engine/handAnalysis.ts';
+import type { DecisionAnalysis, HandAnalysis } from '../engine/handAnalysis.ts';
 import { writeCoachText } from './coach.ts';
 import { writeMathText } from './math.ts';
 import { writeOpponentText } from './opponentView.ts';
@@ -45,16 +45,34 @@ const WRITERS_BY_PERSPECTIVE: Record<Perspective, (view: DecisionView) => Decisi
 };
 
 export function formatAnalysis(analysis: HandAnalysis, options: FormatOptions): FormattedAnalysis {
-  const views = analysis.decisions.map((decision) => ({
-    ...decision,
-    currency: options.currency,
-    isFirstOnStreet: !decision.situation.hasActed,
-  }));
+  const views = analysis.decisions.map((decision) =>
+    createView(analysis, decision, options.currency),
+  );
   const streets: StreetTexts = {};
   for (const [street, streetViews] of Map.groupBy(views, (view) => view.street)) {
     streets[street] = formatStreet(streetViews, options);
   }
   return { streets, decisions: views.map(formatDecision) };
+}
+
+function createView(
+  { decisions }: HandAnalysis,
+  decision: DecisionAnalysis,
+  currency: Currency,
+): DecisionView {
+  const sameError = decisions.findLast(
+    ({ actionIndex, street, action }) =>
+      actionIndex < decision.actionIndex &&
+      street !== decision.street &&
+      action.rating !== 'good' &&
+      action.deviation === decision.action.deviation,
+  );
+  return {
+    ...decision,
+    currency,
+    isFirstOnStreet: !decision.situation.hasActed,
+    sameErrorStreet: sameError?.street ?? null,
+  };
 }
 
 function formatStreet(views: DecisionView[], { perspective, length }: AnalysisStyle): string {

@@ -1,4 +1,4 @@
-import { getCardIndex, getRank, getSuit, type Rank } from '@poker-journal/poker/cards';
+import { getCardIndex, getRank, getSuit, RANKS } from '@poker-journal/poker/cards';
 import { hasPairOrBetter, type Holding, type MadeHand } from '../engine/board/holding.ts';
 import type { BoardTexture } from '../engine/board/texture.ts';
 import { sumShares } from './ranges.ts';
@@ -21,12 +21,7 @@ const MADE_HAND_NAMES: Record<Exclude<MadeHand, 'highCard'>, string> = {
   aceHigh: 'ace high',
   board: 'only the board',
 };
-const HIGH_CARD_NAMES: Partial<Record<Rank, string>> = {
-  K: 'king',
-  Q: 'queen',
-  J: 'jack',
-  T: 'ten',
-};
+const RANK_NAMES = 'two three four five six seven eight nine ten jack queen king ace'.split(' ');
 const NUT_HAND_NAMES: Partial<Record<MadeHand, string>> = {
   flush: 'the nut flush',
   straight: 'the nut straight',
@@ -46,8 +41,9 @@ const MIN_STRAIGHT_SHARE = 0.01;
 
 /** Returns "top pair and the nut flush draw". */
 export function describeHolding({ facts: { holding, hasNuts } }: PostflopView): string {
-  if (hasNuts && holding.madeHand !== 'board')
+  if (hasNuts && holding.madeHand !== 'board') {
     return NUT_HAND_NAMES[holding.madeHand] ?? 'the nuts';
+  }
   const draws = listDrawNames(holding);
   if (hasPairOrBetter(holding)) return joinList([getMadeHandName(holding), ...draws]);
   if (draws.length === 0) return getMadeHandName(holding);
@@ -57,8 +53,9 @@ export function describeHolding({ facts: { holding, hasNuts } }: PostflopView): 
 /** Describes the flop's texture, or what the turn or river card changed for hero. */
 export function describeBoard(view: PostflopView): string {
   const { board, texture } = view.facts;
-  if (view.street === 'flop')
+  if (view.street === 'flop') {
     return `${board.map(formatCard).join(' ')} is ${describeFlop(texture)}`;
+  }
   const effects = [describeTextureChange(view), describeOvertakingHands(view)].filter(
     (effect) => effect !== null,
   );
@@ -66,7 +63,7 @@ export function describeBoard(view: PostflopView): string {
 }
 
 function getMadeHandName({ madeHand, kicker, highRank }: Holding): string {
-  if (madeHand === 'highCard') return `${HIGH_CARD_NAMES[highRank] ?? highRank} high`;
+  if (madeHand === 'highCard') return `${RANK_NAMES[RANKS.indexOf(highRank)]} high`;
   if (kicker === 'top') return 'top pair top kicker';
   return kicker === 'weak' ? 'a weak top pair' : MADE_HAND_NAMES[madeHand];
 }
@@ -115,8 +112,9 @@ function describeTextureChange({
       ? 'puts four to a straight on the board'
       : 'makes a straight possible';
   }
-  if (earlierCards.every((card) => getCardIndex(card) < getCardIndex(lastCard)))
+  if (earlierCards.every((card) => getCardIndex(card) < getCardIndex(lastCard))) {
     return hasImproved ? null : 'is an overcard';
+  }
   const hasFlushDrawMissed = street === 'river' && previousTexture.maxSuitCount === 2;
   return hasFlushDrawMissed ? 'completes no flush' : null;
 }

@@ -76,8 +76,9 @@ function describePostflopKeyFigure(view: PostflopView): string {
     const { foldShare, equityWhenCalled } = bet.betOutcome;
     return `a ${bet.move} gets ${formatShare(foldShare)} folds and has ${formatShare(equityWhenCalled)} equity when called`;
   }
-  if (potOdds === null)
+  if (potOdds === null) {
     return `equity is ${formatPercent(facts.equity, 1)} against ${getRangesName(view)}`;
+  }
   const realization = hasRealizationGap(view)
     ? ` and worth ${formatPercent(facts.realizedEquity, 1)} after later action`
     : '';
@@ -170,8 +171,9 @@ function describeStealOdds({
 
 function describePassiveEv({ facts, situation, currency }: PostflopView): string {
   const { pot, callAmount } = situation;
-  if (callAmount > 0)
+  if (callAmount > 0) {
     return `EV of calling: ${formatCallEv(facts.realizedEquity, pot, callAmount, currency)}`;
+  }
   return `EV if checked down: ${formatPercent(facts.equity, 1)} × ${formatMoney(pot, currency)} = ${formatSignedEstimate(facts.equity * pot, currency)}`;
 }
 

@@ -118,9 +118,12 @@ export function writeOpponentText(view: DecisionView): DecisionText {
   };
 }
 
-function describeExploit({ action, street }: DecisionView): string {
-  if (action.rating !== 'good' && action.deviation) return EXPLOITS_BY_DEVIATION[action.deviation];
-  return LATER_COUNTERS[street]?.[action.reason] ?? COUNTERS_BY_REASON[action.reason];
+function describeExploit({ action, street, isLeaning, sameErrorStreet }: DecisionView): string {
+  if (action.rating === 'good' || action.deviation === null || isLeaning) {
+    return LATER_COUNTERS[street]?.[action.reason] ?? COUNTERS_BY_REASON[action.reason];
+  }
+  if (sameErrorStreet === null) return EXPLOITS_BY_DEVIATION[action.deviation];
+  return `this repeats your ${sameErrorStreet} leak, so the same counter keeps working`;
 }
 
 function describePreflopImage({ action, situation, facts }: PreflopView): string {
@@ -137,10 +140,12 @@ function describePreflopImage({ action, situation, facts }: PreflopView): string
   return `your ${getRaiseName(situation.raiseCount + 1)} from ${seat} represents ${share} of hands`;
 }
 
-function describePreflopRank({ action, facts: { handClass, ranks } }: PreflopView): string {
+function describePreflopRank({ action, facts: { handClass, ranks } }: PreflopView): string | null {
+  if (action.move === 'check') return null;
   const { share, percentile } = isAggressiveMove(action.move) ? ranks.raising : ranks.continuing;
-  if (percentile > share)
+  if (percentile > share) {
     return `${handClass} is weaker than they would expect a solid player to have`;
+  }
   return `${handClass} is ${describePercentile(percentile / share)} of that range`;
 }
 

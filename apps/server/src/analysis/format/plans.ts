@@ -7,7 +7,7 @@ import type { DecisionView } from './wording.ts';
 
 /** Equity when called from which a value bet can continue against a raise. */
 const STACK_OFF_EQUITY = 0.75;
-/** Aces and kings always raise again, and this share of a raising range can continue. */
+/** Aces and kings always play for stacks, and this share of a raising range can continue. */
 const RERAISE_PLAN = { stackOffPercentile: 0.009, continueShare: 0.45 };
 /** Below this equity, a hand folds to any further bet. */
 const MIN_CALL_OFF_EQUITY = 0.25;
@@ -29,8 +29,9 @@ export function describePlan(view: DecisionView): string | null {
         ? 'in a multiway pot, continue after the flop only with a strong hand or a strong draw'
         : null;
     case 'isolate':
-      if (view.action.rating === 'good')
-        return 'if several of them call, bet the flop only when you connect with it';
+      if (view.action.rating === 'good') {
+        return 'if several of them call, bet only the flops that suit your hand';
+      }
       return `add ${formatMoney(getMatchedAmount(situation), currency)} to your usual raise for each limper`;
     case 'limp':
       return 'put more in only with two pair or better, or a strong draw';
@@ -44,8 +45,9 @@ export function describePlan(view: DecisionView): string | null {
         : null;
     case 'valueCall':
     case 'potOddsCall':
-      if (situation.street === 'river' || !isShallow || view.facts.equity < MIN_CALL_OFF_EQUITY)
+      if (situation.street === 'river' || !isShallow || view.facts.equity < MIN_CALL_OFF_EQUITY) {
         return null;
+      }
       return `only ${formatMoney(situation.stackBehind, currency)} is left behind, so decide now which cards you will call it off on`;
     default:
       return null;
@@ -56,9 +58,12 @@ function describeReraisePlan({ facts, situation }: DecisionView): string | null 
   if (facts.kind !== 'preflop') return null;
   const { percentile, share } = facts.ranks.raising;
   const reraise = `if you face a ${getRaiseName(situation.raiseCount + 2)}`;
-  if (percentile < RERAISE_PLAN.stackOffPercentile) return `${reraise}, raise again`;
-  if (percentile / share > RERAISE_PLAN.continueShare)
+  if (percentile < RERAISE_PLAN.stackOffPercentile) {
+    return `${reraise}, be happy to play for stacks`;
+  }
+  if (percentile / share > RERAISE_PLAN.continueShare) {
     return `${reraise}, let it go unless the price is small`;
+  }
   if (situation.raiseCount === 0) return `${reraise}, it is strong enough to continue`;
   return `${reraise}, continue against an aggressive player and be wary of a tight one`;
 }
@@ -69,8 +74,9 @@ function describeValuePlan({ recommendation, situation, facts }: DecisionView): 
   if (
     betOutcome.equityWhenCalled >= STACK_OFF_EQUITY ||
     !ONE_PAIR_GROUPS.includes(getHoldingGroup(facts.holding))
-  )
+  ) {
     return null;
+  }
   if (situation.street === 'river') return 'the value is thin, so fold if you are raised';
   return situation.street === 'flop' && getSprAfterCall(situation) > MAX_ONE_PAIR_SPR
     ? 'one pair is not worth a stack this deep, so slow down if you are raised'

@@ -1,5 +1,10 @@
 import { formatPercent } from '@poker-journal/journal/numberFormat';
-import { countOuts, hasPairOrBetter, isDrawing } from '../engine/board/holding.ts';
+import {
+  countOuts,
+  hasPairOrBetter,
+  hasTopPairOrBetter,
+  isDrawing,
+} from '../engine/board/holding.ts';
 import type { BetOutcome, RatedChoice } from '../engine/handAnalysis.ts';
 import { describeHolding } from './holdings.ts';
 import { describeComparedGroups, sumShares } from './ranges.ts';
@@ -75,20 +80,26 @@ function explainBet(view: PostflopView, { reason }: RatedChoice, outcome: BetOut
 
 function explainValueBet(view: PostflopView, outcome: BetOutcome): string {
   const holding = describeHolding(view);
-  const equity = formatPercent(outcome.equityWhenCalled);
+  const equity = formatShare(outcome.equityWhenCalled);
   if (sumShares(outcome.worseCallingHands) < MIN_NAMED_SHARE) {
     return `with ${holding} you have ${equity} equity even when called`;
   }
   const callers = describeComparedGroups(outcome.worseCallingHands, view.facts.holding, 'worse');
-  if (view.street === 'flop')
+  if (view.street === 'flop' && !hasTopPairOrBetter(view.facts.holding)) {
+    return `with ${holding} you are usually ahead but vulnerable, and a bet denies free cards and gets calls from ${callers}`;
+  }
+  if (view.street === 'flop') {
     return `with ${holding} you want to build the pot while worse hands will pay, mainly ${callers}`;
+  }
   if (outcome.equityWhenCalled < 0.5) {
     return `with ${holding} you have more than your share of the pot when called, and get paid by ${callers}`;
   }
-  if (view.street === 'turn')
+  if (view.street === 'turn') {
     return `with ${holding} you have ${equity} equity against the hands that call, and you charge ${callers}`;
-  if (view.facts.hasNuts)
+  }
+  if (view.facts.hasNuts) {
     return `with ${holding} the only question is how much you can get from ${callers}`;
+  }
   return `with ${holding} you win ${equity} of the time when called, and get paid by ${callers}`;
 }
 
@@ -107,28 +118,33 @@ function explainCheckToAggressor(view: PostflopView): string {
   if (view.facts.equity > TRAPPING_EQUITY) {
     return `${aggressor} will often bet again, so with ${holding} you keep the bluffs in and can still raise`;
   }
-  if (view.street === 'flop')
+  if (view.street === 'flop') {
     return `with ${holding} let ${aggressor} act first, since the raiser has more of the strong hands`;
+  }
   return `with ${holding} a lead into ${aggressor} gets little value and folds out few better hands`;
 }
 
 function explainPotControl(view: PostflopView): string {
   const holding = describeHolding(view);
   const equity = formatShare(view.facts.equity);
-  if (view.street === 'river')
+  if (view.street === 'river') {
     return `with ${holding} you win ${equity} of showdowns, but too few worse hands would call a bet`;
-  if (view.street === 'turn')
+  }
+  if (view.street === 'turn') {
     return `with ${holding} and ${equity} equity you want a cheap showdown, not a big pot${describeThreat(view, ' against')}`;
+  }
   return `with ${holding} you have ${equity} equity, but a bet mostly folds out what you beat${describeThreat(view, ' and is called by')}`;
 }
 
 function explainWeakCheck(view: PostflopView): string {
   const holding = describeHolding(view);
   const resistance = describeFoldResistance(view);
-  if (view.street === 'river')
+  if (view.street === 'river') {
     return `with ${holding} you can let this one go, since ${resistance}`;
-  if (view.street === 'turn')
+  }
+  if (view.street === 'turn') {
     return `with ${holding} you have ${formatShare(view.facts.equity)} equity, and ${resistance}`;
+  }
   return `with ${holding} few worse hands would call, and ${resistance}`;
 }
 
@@ -178,9 +194,10 @@ function explainFold(view: PostflopView): string {
       : ', but more bets are coming and this hand will rarely get to a showdown';
   }
   if (isDrawing(facts.holding)) {
-    return situation.stackBehind > 0
+    if (situation.stackBehind === 0) return ', with nothing more to win when you hit';
+    return view.street === 'flop'
       ? ', and you will not win enough when you hit to cover the gap'
-      : ', with nothing more to win when you hit';
+      : ', and one river bet cannot make up the difference';
   }
   return describeThreat(view, ', because you are behind');
 }

@@ -123,8 +123,9 @@ function describePrice({ situation, currency }: PreflopView): string {
 }
 
 function describeHandicap({ situation }: PreflopView): string {
-  if (getSprAfterCall(situation) < SHALLOW_SPR)
+  if (getSprAfterCall(situation) < SHALLOW_SPR) {
     return ', and the stacks are too short to make up for it';
+  }
   if (!situation.isInPosition) return ', and you would play it out of position';
   return situation.pendingCount > 0
     ? `, with ${spellCount(situation.pendingCount, 'player')} still to act`

@@ -4,6 +4,7 @@ import { formatMoney, formatSignedMoney, roundToMajorUnit } from '@poker-journal
 import { formatPercent } from '@poker-journal/journal/numberFormat';
 import { isAggressiveMove, type Move } from '@poker-journal/poker/betting/legalActions';
 import { getRank, getSuit, type Card, type Suit } from '@poker-journal/poker/cards';
+import type { Street } from '@poker-journal/poker/hand/hand';
 import type { Position } from '@poker-journal/poker/hand/positions';
 import type { DecisionAnalysis, PostflopFacts, PreflopFacts } from '../engine/handAnalysis.ts';
 
@@ -14,6 +15,8 @@ export interface DecisionView<
   currency: Currency;
   /** Whether the street's text starts with this decision. */
   isFirstOnStreet: boolean;
+  /** The latest earlier street on which hero made the same error, if any. */
+  sameErrorStreet: Street | null;
 }
 
 export type PreflopView = DecisionView<PreflopFacts>;
@@ -97,8 +100,9 @@ export function formatCard(card: Card): string {
   return getRank(card).replace('T', '10') + SUIT_SYMBOLS[getSuit(card)];
 }
 
-/** Formats an estimated share without claiming that it is exactly 0. */
+/** Formats an estimated share without claiming that it is exactly 0 or 1. */
 export function formatShare(share: number): string {
+  if (share >= 0.995) return 'over 99%';
   return share < 0.005 ? 'under 1%' : formatPercent(share);
 }
 

@@ -82,8 +82,9 @@ export function findBluffObstacle(hand: PostflopHand): BluffObstacle | null {
     isUnpaired &&
     hasStrongDraw(holding) &&
     (isFlop || isCredible || situation.initiative === 'actor')
-  )
+  ) {
     return null;
+  }
   if (isMultiway(situation)) return 'multiway';
   if (!isCredible) return 'weakRange';
 

@@ -10,16 +10,16 @@ import { getPreflopStrategy, isShortStacked, type Cutoff } from './strategy.ts';
 
 /** In log odds. Players disagree about the hands near a cutoff. */
 const CUTOFF_WIDTH = 0.2;
-/** 3-bet and 4-bet ranges hold occasional bluffs far outside their cutoff. */
+/** Re-raising ranges hold occasional bluffs far outside their cutoff. */
 const RERAISE_CUTOFF_WIDTH = 0.3;
 /** How often a raising hand checks or calls instead. */
 const SLOW_PLAY_FREQUENCY = 0.15;
 /** QQ+ and AK, which a typical player raises against any action. */
 const MIN_RAISE_SHARE = 0.026;
-const LIMP_CUTOFF: Cutoff = { order: 'impliedOdds', share: 0.33 };
+const LIMP_CUTOFF: Cutoff = { order: 'open', share: 0.38 };
 /** A raise beyond this fraction of the pot comes from a range that narrows with its size. */
 const LARGE_RAISE_POT_FRACTION = 2;
-const LARGE_RAISE_EXPONENT = 0.35;
+const LARGE_RAISE_EXPONENT = 0.25;
 
 /** Returns how far handClass is inside cutoff, in log odds. Negative if it is outside. */
 export function getCutoffMargin(handClass: HandClass, { order, share }: Cutoff): number {
@@ -41,7 +41,7 @@ export function narrowPreflopRange(context: PreflopContext, { move, amount }: Ch
   const raiseCutoff = { ...strategy.raiseCutoff, share: estimateRaiseShare(context, amount) };
   const { order, share } = situation.raiseCount === 0 ? LIMP_CUTOFF : strategy.continueCutoff;
   const callCutoff = { order, share: scaleOdds(share, actor.profile.preflopCallFactor) };
-  const raiseWidth = [1, 2].includes(situation.raiseCount) ? RERAISE_CUTOFF_WIDTH : CUTOFF_WIDTH;
+  const raiseWidth = situation.raiseCount > 0 ? RERAISE_CUTOFF_WIDTH : CUTOFF_WIDTH;
 
   const getMoveProbability = (handClass: HandClass): number => {
     const raiseProbability = calculateLogistic(getCutoffMargin(handClass, raiseCutoff), raiseWidth);

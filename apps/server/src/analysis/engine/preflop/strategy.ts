@@ -53,7 +53,7 @@ const DEFENCES: Record<
   { continueFactor: number; raiseFactor: number; potOdds: number; priceExponent: number }
 > = {
   closingBlind: { continueFactor: 0.95, raiseFactor: 0.21, potOdds: 0.273, priceExponent: 2 },
-  invested: { continueFactor: 0.55, raiseFactor: 0.19, potOdds: 0.36, priceExponent: 2 },
+  invested: { continueFactor: 0.5, raiseFactor: 0.19, potOdds: 0.36, priceExponent: 2 },
   cold: { continueFactor: 0.35, raiseFactor: 0.25, potOdds: 0.38, priceExponent: 1 },
 };
 const IN_POSITION_FACTOR = 1.25;

@@ -6,6 +6,7 @@ import {
   isDrawing,
 } from '../engine/board/holding.ts';
 import type { BetOutcome, RatedChoice } from '../engine/handAnalysis.ts';
+import { isMultiway } from '../engine/situation.ts';
 import { describeHolding } from './holdings.ts';
 import { describeComparedGroups, sumShares } from './ranges.ts';
 import {
@@ -57,8 +58,8 @@ export function describeBlockers({ facts, situation }: PostflopView): string | n
 }
 
 export function describeFolds(view: PostflopView, { foldShare }: BetOutcome): string {
-  const isHeadsUp = view.situation.opponentSeatIndexes.length === 1;
-  return `${isHeadsUp ? getMainOpponentName(view) : 'everyone'} folds ${formatShare(foldShare)} of the time`;
+  const subject = isMultiway(view.situation) ? 'everyone' : getMainOpponentName(view);
+  return `${subject} folds ${formatShare(foldShare)} of the time`;
 }
 
 function explainBet(view: PostflopView, { reason }: RatedChoice, outcome: BetOutcome): string {
@@ -74,7 +75,7 @@ function explainBet(view: PostflopView, { reason }: RatedChoice, outcome: BetOut
     case 'continuationBet':
       return `this flop suits your raising range, so even with ${holding} a bet works, as ${folds}`;
     default:
-      return `with ${holding} you rarely win a showdown, and ${folds} where a bluff needs ${formatPercent(outcome.breakEvenFoldShare)}`;
+      return `with ${holding} you rarely win a showdown, and ${folds} where a bluff with no outs needs ${formatPercent(outcome.breakEvenFoldShare)}`;
   }
 }
 
@@ -119,7 +120,7 @@ function explainCheckToAggressor(view: PostflopView): string {
     return `${aggressor} will often bet again, so with ${holding} you keep the bluffs in and can still raise`;
   }
   if (view.street === 'flop') {
-    return `with ${holding} let ${aggressor} act first, since the raiser has more of the strong hands`;
+    return `with ${holding} you let ${aggressor} act first, since the raiser has more of the strong hands`;
   }
   return `with ${holding} a lead into ${aggressor} gets little value and folds out few better hands`;
 }
@@ -170,7 +171,7 @@ function describeThreat(view: PostflopView, prefix: string): string {
 
 function explainNotRaising({ situation, facts }: PostflopView): string {
   if (situation.stackBehind === 0) return '';
-  return facts.equity > TRAPPING_EQUITY
+  return facts.equity > TRAPPING_EQUITY && situation.street !== 'river'
     ? ', and a call keeps their bluffs in'
     : ', while a raise would fold out most of what you beat';
 }

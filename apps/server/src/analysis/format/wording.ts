@@ -75,7 +75,7 @@ export function writeByStreet<Result>(
     : writePostflop({ ...view, facts });
 }
 
-export function capitalizeText(text: string): string {
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

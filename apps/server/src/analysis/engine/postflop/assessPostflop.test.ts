@@ -89,6 +89,7 @@ describe('limped multiway pots', () => {
 describe('postflop ratings', () => {
   it.each([
     ['folding the nuts', 'AsQs', 'Ks9s2d3c7s', 'c c c c 20 f', 'tightFold'],
+    ['folding a certain split to an all-in', '3c3d', 'AsKdQhJcTs', 'c c c c 485 f', 'tightFold'],
     ['calling off with no pair and no draw', '7s6s', 'AhKd2c', '485 c', 'looseCall'],
     ['checking back the nuts on the river', 'AsQs', 'Ks9s2d3c7s', 'c c c c c c', 'missedValue'],
     ['moving all-in for 15 pots with nothing', '7s6s', 'AhKd2c', 'c 485', 'oversized'],

@@ -14,6 +14,7 @@ import { estimateBetOutcome } from './betOutcome.ts';
 import { calculateComboStrengths, getRangePercentile } from './comboStrength.ts';
 import { collectPostflopFacts } from './facts.ts';
 import { judgePostflop } from './judgePostflop.ts';
+import { holdsNuts } from './matchups.ts';
 import { calculateRealizedEquity } from './realization.ts';
 import { findReasonToBet, getPostflopRaiseTo, type PostflopHand } from './strategy.ts';
 
@@ -47,12 +48,16 @@ function measureHand(context: PostflopContext, hero: Combo): PostflopHand {
   const equity = calculateHeroEquity(hero, context, ranges);
   const headsUp = getStrength(hero);
   const nutEquity = headsUp.equity > 0 ? (equity * headsUp.nutEquity) / headsUp.equity : 0;
+  const realizedEquity = calculateRealizedEquity({ equity, nutEquity }, situation);
+  const hasNuts = holdsNuts(hero, board);
   return {
     situation,
     holding: classifyHolding(hero, board.cardIndexes),
     texture: classifyBoard(board.cardIndexes),
+    hasNuts,
     equity,
-    realizedEquity: calculateRealizedEquity({ equity, nutEquity }, situation),
+    // No later action can force out the nuts, even when they only split the pot.
+    realizedEquity: hasNuts ? Math.max(equity, realizedEquity) : realizedEquity,
     rangeEquity: averageOverRange(actor.range, (combo) => getStrength(combo).equity),
     rangePercentile: getRangePercentile(hero, actor.range, getStrength),
   };

@@ -8,7 +8,7 @@ import { listContenders, type PostflopContext } from '../decisionContext.ts';
 import type { PostflopFacts } from '../handAnalysis.ts';
 import { groupHoldings } from '../rangeSummary.ts';
 import { getRangePercentile } from './comboStrength.ts';
-import { holdsNuts, listBetterHands, listOvertakingHands, listWorseHands } from './matchups.ts';
+import { listBetterHands, listOvertakingHands, listWorseHands } from './matchups.ts';
 import { findBluffObstacle, type PostflopHand } from './strategy.ts';
 
 export function collectPostflopFacts(
@@ -17,7 +17,7 @@ export function collectPostflopFacts(
   hand: PostflopHand,
   representedRange: Range,
 ): PostflopFacts {
-  const { equity, realizedEquity, holding, texture } = hand;
+  const { equity, realizedEquity, holding, texture, hasNuts } = hand;
   const { board, getStrength } = context;
   const { cards, cardIndexes } = board;
   const isFlop = cards.length === BOARD_CARD_COUNTS.flop;
@@ -31,7 +31,7 @@ export function collectPostflopFacts(
     previousTexture: isFlop ? null : classifyBoard(cardIndexes.slice(0, -1)),
     holding,
     hasImproved: !isFlop && hasLastCardImproved(hero, cardIndexes),
-    hasNuts: holdsNuts(hero, board),
+    hasNuts,
     equity,
     realizedEquity,
     opponents: contenders.map(({ position, type, range }) => ({

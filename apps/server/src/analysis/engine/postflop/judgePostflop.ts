@@ -69,7 +69,8 @@ export function judgePostflop(
 
 function judgeFold(hand: PostflopHand, bestBet: RecommendedBet | null): Judgement {
   const cost = Math.max(getCallEv(hand), bestBet?.outcome.ev ?? 0);
-  if (hand.situation.callAmount === 0) return createJudgement(SEVERITY.mistake, cost);
+  const isBlunder = hand.situation.callAmount === 0 || hand.hasNuts;
+  if (isBlunder) return createJudgement(SEVERITY.mistake, cost);
   const margin = getCallMargin(hand);
   if (margin < 0 && !bestBet) return createJudgement(SEVERITY.best);
   return judgeShortfall(margin, MISTAKE_FOLD_MARGIN, cost);
@@ -77,7 +78,9 @@ function judgeFold(hand: PostflopHand, bestBet: RecommendedBet | null): Judgemen
 
 function judgePassive(hand: PostflopHand, bestBet: RecommendedBet | null): Judgement {
   const margin = getCallMargin(hand);
-  if (margin < 0) return judgeShortfall(-margin, MISTAKE_CALL_MARGIN, -getCallEv(hand));
+  if (margin < 0 && !hand.hasNuts) {
+    return judgeShortfall(-margin, MISTAKE_CALL_MARGIN, -getCallEv(hand));
+  }
   if (!bestBet) return createJudgement(SEVERITY.best);
   if (bestBet.reason !== 'valueBet') return createJudgement(SEVERITY.acceptable);
 

@@ -16,6 +16,7 @@ export interface PostflopHand {
   situation: Situation;
   holding: Holding;
   texture: BoardTexture;
+  hasNuts: boolean;
   equity: number;
   realizedEquity: number;
   /** The equity of hero's whole range against an average opponent. */
@@ -78,13 +79,8 @@ export function findBluffObstacle(hand: PostflopHand): BluffObstacle | null {
   const isFlop = situation.street === 'flop';
   const isCredible = rangeEquity >= CREDIBLE_RANGE_EQUITY && !isLeadIntoAggressor(situation);
   const isUnpaired = !hasPairOrBetter(holding);
-  if (
-    isUnpaired &&
-    hasStrongDraw(holding) &&
-    (isFlop || isCredible || situation.initiative === 'actor')
-  ) {
-    return null;
-  }
+  const canSemiBluff = isFlop || isCredible || situation.initiative === 'actor';
+  if (isUnpaired && hasStrongDraw(holding) && canSemiBluff) return null;
   if (isMultiway(situation)) return 'multiway';
   if (!isCredible) return 'weakRange';
 

@@ -1,10 +1,16 @@
 // Intl.NumberFormat lacks signDisplay and compact notation on iOS, so signs are added here.
 
 const MINUS_SIGN = '−';
+const WORD_JOINER = '\u2060';
 
 export function getSignPrefix(value: number): string {
   if (value > 0) return '+';
   return value < 0 ? MINUS_SIGN : '';
+}
+
+/** For text that wraps. Without a word joiner, "−$136" can break after its sign. */
+export function preventSignBreaks(text: string): string {
+  return text.replace(/[+−](?=\S)/g, (sign) => sign + WORD_JOINER);
 }
 
 /** Inserts thousands separators into decimal text: "1240.5" becomes "1,240.5". */

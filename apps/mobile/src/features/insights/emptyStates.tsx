@@ -46,7 +46,7 @@ export function NoMatchState({ currency, onChange }: Omit<FilterProps, 'filter'>
       <EmptyState
         icon={SearchX}
         title="No sessions match"
-        message={`None of your ${currency} sessions fits these filters. Try a longer period.`}
+        message={`You have no ${currency} sessions for this period, game and stakes.`}
       >
         <Button
           variant="secondary"

@@ -7,7 +7,7 @@ import { scaleValue } from './geometry.ts';
 import type { ValueAxis } from './valueAxis.ts';
 
 const LABEL_HEIGHT = 22;
-const MIN_TIME_LABEL_SPACING = 120;
+const WIDE_PLOT_MIN_WIDTH = 440;
 
 function AxisLabel({ style, ...props }: TextProps): ReactNode {
   return (
@@ -63,24 +63,28 @@ interface TimeLabelsProps {
   formatTime: (time: number) => string;
 }
 
-/** Labels evenly spaced times. A label that repeats the previous one is left blank. */
+/** Labels evenly spaced times. A text that repeats is shown once, at an end if it belongs there. */
 export function TimeLabels({ startTime, endTime, width, formatTime }: TimeLabelsProps): ReactNode {
-  const intervalCount = Math.max(2, Math.floor(width / MIN_TIME_LABEL_SPACING));
-  const labels = Array.from({ length: intervalCount + 1 }, (_, index) =>
-    formatTime(startTime + Math.round(((endTime - startTime) * index) / intervalCount)),
-  ).map((label, index, allLabels) => (label === allLabels[index - 1] ? '' : label));
+  const intervalCount = width >= WIDE_PLOT_MIN_WIDTH ? 4 : 2;
+  const startLabel = formatTime(startTime);
+  const endLabel = formatTime(endTime);
+  const innerLabels = Array.from({ length: intervalCount - 1 }, (_, index) =>
+    formatTime(startTime + Math.round(((endTime - startTime) * (index + 1)) / intervalCount)),
+  ).map((label, index, labels) =>
+    [startLabel, labels[index - 1], endLabel].includes(label) ? '' : label,
+  );
 
   return (
     <View style={styles.outerTimeLabels}>
-      <AxisLabel>{labels[0]}</AxisLabel>
+      <AxisLabel>{startLabel}</AxisLabel>
       <View style={[styles.innerTimeLabels, { paddingHorizontal: width / intervalCount / 2 }]}>
-        {labels.slice(1, -1).map((label, index) => (
+        {innerLabels.map((label, index) => (
           <AxisLabel key={index} align="center" style={styles.innerTimeLabel}>
             {label}
           </AxisLabel>
         ))}
       </View>
-      <AxisLabel>{labels.at(-1)}</AxisLabel>
+      {endLabel !== startLabel && <AxisLabel>{endLabel}</AxisLabel>}
     </View>
   );
 }

@@ -22,12 +22,14 @@ export function PeriodAndCurrencyFilters(props: FilterProps): ReactNode {
   const { filter, currency, onChange } = props;
   const openSheet = useOpenSheet();
   const periodLabel = formatPeriod(filter.period);
+  const hasPeriod = filter.period.kind !== 'allTime';
   return (
     <Row style={styles.chips}>
       <Chip
         label={periodLabel}
         accessibilityLabel={`Period, ${periodLabel}`}
-        trailingIcon={ChevronDown}
+        isSelected={hasPeriod}
+        trailingIcon={hasPeriod ? undefined : ChevronDown}
         onPress={() =>
           openSheet(
             <PeriodSheet period={filter.period} onSelect={(period) => onChange({ period })} />,

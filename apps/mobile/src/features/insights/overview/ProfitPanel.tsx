@@ -11,7 +11,7 @@ import {
   formatShortMonthAndYear,
 } from '@poker-journal/journal/time/format';
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { LineChart } from '../../../ui/charts/LineChart.tsx';
 import { FittedText } from '../../../ui/FittedText.tsx';
 import { useIsWideLayout } from '../../../ui/layout/SplitView.tsx';
@@ -21,6 +21,7 @@ import { getProfitColor, useTheme } from '../../../ui/theme.ts';
 
 /** A longer curve labels its time axis with months instead of days. */
 const MAX_DAY_AXIS_SPAN_MS = 240 * DAY_MS;
+const WIDE_CHART_HEIGHT_RATIO = 0.36;
 
 interface ProfitPanelProps {
   overview: Overview;
@@ -47,6 +48,7 @@ function formatReadout({ session }: ProfitPoint): string {
 export function ProfitPanel({ overview, currency }: ProfitPanelProps): ReactNode {
   const { curve, totals } = overview;
   const { colors } = useTheme();
+  const windowHeight = useWindowDimensions().height;
   const isWide = useIsWideLayout();
   const [scrubbedPoint, setScrubbedPoint] = useState<ProfitPoint | null>(null);
   const summary = useMemo(() => formatSummary(overview, currency), [overview, currency]);
@@ -67,7 +69,7 @@ export function ProfitPanel({ overview, currency }: ProfitPanelProps): ReactNode
         points={curve}
         color={colors[getProfitColor(totals.profit)]}
         summary={summary}
-        height={isWide ? 380 : 160}
+        height={isWide ? Math.round(windowHeight * WIDE_CHART_HEIGHT_RATIO) : undefined}
         formatValue={(value) => formatCompactMoney(value, currency)}
         formatTime={spanMs > MAX_DAY_AXIS_SPAN_MS ? formatShortMonthAndYear : formatMonthAndDay}
         formatReadout={formatReadout}

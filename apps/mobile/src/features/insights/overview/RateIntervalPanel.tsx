@@ -5,7 +5,7 @@ import {
   type RateVerdict,
 } from '@poker-journal/journal/insights/rateEstimate';
 import { formatRoundedSignedMoney } from '@poker-journal/journal/money';
-import { formatPercent } from '@poker-journal/journal/numberFormat';
+import { formatPercent, preventSignBreaks } from '@poker-journal/journal/numberFormat';
 import type { ReactNode } from 'react';
 import { Meter } from '../../../ui/Meter.tsx';
 import { Panel } from '../../../ui/Panel.tsx';
@@ -31,6 +31,7 @@ interface IntervalProps {
 
 function IntervalSummary({ interval: { low, high, verdict }, currency }: IntervalProps): ReactNode {
   const { answer, color } = VERDICTS[verdict];
+  const bounds = [low, high].map((rate) => formatRoundedSignedMoney(rate, currency)).join(' and ');
   const min = Math.min(0, low);
   const span = Math.max(0, high) - min;
 
@@ -41,8 +42,7 @@ function IntervalSummary({ interval: { low, high, verdict }, currency }: Interva
   return (
     <>
       <Text color="textSecondary">
-        {answer} Your true rate is likely between {formatRoundedSignedMoney(low, currency)} and{' '}
-        {formatRoundedSignedMoney(high, currency)} an hour.
+        {answer} Your true rate is likely between {preventSignBreaks(bounds)} an hour.
       </Text>
       <Meter start={scaleRate(low)} end={scaleRate(high)} marker={scaleRate(0)} color={color} />
       <MeterLegend

@@ -5,7 +5,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../../ui/Badge.tsx';
 import { Row } from '../../../ui/layout/Row.tsx';
-import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
 import { Panel } from '../../../ui/Panel.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { createStyles, radius, spacing } from '../../../ui/theme.ts';
@@ -51,34 +50,34 @@ export function DecisionQualityPanel({ slots }: { slots: SlotQuality[] }): React
   const styles = useStyles();
   const worstLabels = slots.filter(({ isWorst }) => isWorst).map(({ timeSlot }) => timeSlot.label);
   return (
-    <>
-      <SectionHeader
-        title="Decision quality"
-        subtitle={`Your hand scores out of ${MAX_SCORE}, by when you sat down`}
-      />
-      <Panel>
-        {worstLabels.length > 0 && (
-          <View style={styles.badge}>
-            <Badge label={`Worst: ${worstLabels.join(', ')}`} color="loss" />
-          </View>
-        )}
-        {slots.every(({ handCount }) => handCount === 0) && (
-          <Text color="textSecondary">
-            Record a hand, analyse it and score your play to see when you decide best.
+    <Panel>
+      <View style={styles.heading}>
+        <Row style={styles.titleRow}>
+          <Text role="heading" variant="headline">
+            Decision quality
           </Text>
-        )}
-        <Row style={styles.slots}>
-          {slots.map((slot) => (
-            <SlotBar key={slot.timeSlot.label} {...slot} />
-          ))}
+          {worstLabels.length > 0 && (
+            <Badge label={`Worst: ${worstLabels.join(', ')}`} color="loss" />
+          )}
         </Row>
-      </Panel>
-    </>
+        <Text variant="caption" color="textSecondary">
+          {slots.some(({ handCount }) => handCount > 0)
+            ? `Your hand scores out of ${MAX_SCORE}, by when you sat down`
+            : 'Record a hand, analyse it and score your play to see when you decide best.'}
+        </Text>
+      </View>
+      <Row style={styles.slots}>
+        {slots.map((slot) => (
+          <SlotBar key={slot.timeSlot.label} {...slot} />
+        ))}
+      </Row>
+    </Panel>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  badge: { alignSelf: 'flex-end' },
+  heading: { gap: spacing.xs },
+  titleRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
   slots: { alignItems: 'flex-end' },
   slot: { flex: 1, gap: spacing.xs + 2 },
   bar: { minHeight: spacing.xs, borderRadius: radius.small, backgroundColor: colors.border },

@@ -10,7 +10,9 @@ const NARROW_FIRST_PAGE_SIZE = 4;
 
 /** Mounts the first of its rows, and a further page for each press of its button. */
 export function PagedListPanel({ children: rows }: { children: ReactNode[] }): ReactNode {
-  const [rowCount, setRowCount] = useState(useIsWideLayout() ? PAGE_SIZE : NARROW_FIRST_PAGE_SIZE);
+  const firstPageSize = useIsWideLayout() ? PAGE_SIZE : NARROW_FIRST_PAGE_SIZE;
+  const [extraPageCount, setExtraPageCount] = useState(0);
+  const rowCount = firstPageSize + extraPageCount * PAGE_SIZE;
   const nextPageSize = Math.min(PAGE_SIZE, rows.length - rowCount);
   return (
     <ListPanel>
@@ -20,7 +22,7 @@ export function PagedListPanel({ children: rows }: { children: ReactNode[] }): R
           <RowDivider />
           <TextButton
             label={`Show ${nextPageSize} more`}
-            onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+            onPress={() => setExtraPageCount(extraPageCount + 1)}
           />
         </View>
       )}

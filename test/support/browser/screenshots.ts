@@ -39,14 +39,21 @@ async function waitForStableLayout(page: Page) {
  * Waits for expectedText, then writes screenshots/<variant>/<screenName>.png for each variant.
  * SCREENSHOT_VARIANTS, such as "small,light", limits the variants other than "dark".
  */
-export async function captureScreen(page: Page, screenName: string, expectedText: string | RegExp) {
-  await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+export async function captureScreen(
+  page: Page,
+  screenName: string,
+  expectedText: string | RegExp,
+  { isScrolledToText = false } = {},
+) {
+  const text = page.getByText(expectedText).filter({ visible: true }).first();
+  await expect(text).toBeVisible();
   const selectedNames = process.env.SCREENSHOT_VARIANTS?.split(',');
   for (const { name, colorScheme, width, height } of VARIANTS) {
     if (name !== 'dark' && selectedNames && !selectedNames.includes(name)) continue;
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
     await waitForStableLayout(page);
+    if (isScrolledToText) await text.evaluate((element) => element.scrollIntoView());
     await page.screenshot({
       path: `screenshots/${name}/${screenName}.png`,
       animations: 'disabled',

@@ -9,6 +9,8 @@ import { Header } from '../../ui/layout/Header.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
 import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { AnalysisSection } from '../analysis/AnalysisSection.tsx';
+import { AnalyzeButton } from '../analysis/AnalyzeButton.tsx';
 import { describeOpponents, describeSession, describeTable } from '../hands/descriptions.ts';
 import { DraftList } from '../hands/DraftList.tsx';
 import { useHandFormat } from '../hands/handFormat.ts';
@@ -69,6 +71,7 @@ export function HandDetail({ record }: { record: HandRecord }): ReactNode {
           }
         />
       }
+      footer={<AnalyzeButton record={record} />}
     >
       <DraftList drafts={drafts} />
       {hasActions ? (
@@ -81,6 +84,7 @@ export function HandDetail({ record }: { record: HandRecord }): ReactNode {
           format={format}
         />
       )}
+      <AnalysisSection record={record} />
       <NotesPanel notes={record.notes} tagIds={record.tagIds} />
       {hasActions ? (
         <StreetByStreet record={record} />

@@ -15,7 +15,7 @@ import {
 import type { HandFormat } from '../hands/handFormat.ts';
 
 /** As players write them: "Kx" is a king of any suit, and "X" any card. */
-function formatKnownCards(cards: readonly Card[], { assumedCards }: HandPlay): string {
+export function formatKnownCards(cards: readonly Card[], { assumedCards }: HandPlay): string {
   const texts = cards.map((card) => {
     const assumedPart = findAssumedPart(card, assumedCards);
     if (assumedPart === undefined) return card;

@@ -1,0 +1,178 @@
+import { deleteAnalysis, type Analysis } from '@poker-journal/storage/analyses/analyses';
+import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
+import { useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState, type ReactNode } from 'react';
+import { useStore } from '../../data/store.ts';
+import { useServices } from '../../services/services.ts';
+import { Button, TextButton } from '../../ui/controls/Button.tsx';
+import { Chip, ChipGroup } from '../../ui/controls/Chip.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { Header } from '../../ui/layout/Header.tsx';
+import { Screen } from '../../ui/layout/Screen.tsx';
+import { useClose } from '../../ui/layout/useClose.ts';
+import { Notice } from '../../ui/Notice.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useAction } from '../../ui/useAction.ts';
+import { HandCards } from '../hands/HandCards.tsx';
+import { useHandQuery } from '../hands/queries.ts';
+import { AnalysisStatus } from './AnalysisStatus.tsx';
+import { DecisionScorePicker } from './DecisionScorePicker.tsx';
+import { useAnalysisListQuery } from './queries.ts';
+import { ShareAnalysisButton } from './ShareAnalysisButton.tsx';
+import { StreetList } from './StreetList.tsx';
+import { formatAnalysisName } from './styleNames.ts';
+import { useOpenStylePicker } from './useOpenStylePicker.tsx';
+
+const TITLE = 'Analysis';
+
+interface Selection {
+  analysisId: string | undefined;
+  /** Whether the player has just requested the analysis. */
+  isNew: boolean;
+}
+
+export function AnalysisScreen(): ReactNode {
+  const params = useLocalSearchParams<{ handId: string; analysisId?: string; isNew?: string }>();
+  const [selection, setSelection] = useState<Selection>({
+    analysisId: params.analysisId,
+    isNew: params.isNew === 'true',
+  });
+  const record = useHandQuery(params.handId);
+  const analyses = useAnalysisListQuery(params.handId);
+  if (record === undefined || !analyses) return <Screen header={<Header title={TITLE} />} />;
+
+  const analysis = analyses.find(({ id }) => id === selection.analysisId) ?? analyses[0];
+  if (!record || !analysis) {
+    return (
+      <Screen header={<Header title={TITLE} />}>
+        <EmptyState
+          icon={Sparkles}
+          title="No analysis here"
+          message="It was deleted, or its hand was. Open a hand and tap Analyse to run a new one."
+        />
+      </Screen>
+    );
+  }
+  return (
+    <AnalysisView
+      key={analysis.id}
+      record={record}
+      analyses={analyses}
+      analysis={analysis}
+      isNew={selection.isNew && analysis.id === selection.analysisId}
+      onSelect={setSelection}
+    />
+  );
+}
+
+interface AnalysisViewProps {
+  record: HandRecord;
+  analyses: Analysis[];
+  analysis: Analysis;
+  isNew: boolean;
+  onSelect: (selection: Selection) => void;
+}
+
+function AnalysisView({
+  record,
+  analyses,
+  analysis,
+  isNew,
+  onSelect,
+}: AnalysisViewProps): ReactNode {
+  const openStylePicker = useOpenStylePicker(record, (analysisId) =>
+    onSelect({ analysisId, isNew: true }),
+  );
+  const isDone = analysis.status === 'done';
+  const isOutdated = analysis.handVersion !== record.version;
+
+  return (
+    <Screen
+      header={
+        <Header title={TITLE} trailing={isDone && <ShareAnalysisButton analysis={analysis} />} />
+      }
+      footer={
+        isDone && (
+          <DecisionScorePicker
+            record={record}
+            suggestedScore={isOutdated ? null : analysis.response.suggestedScore}
+          />
+        )
+      }
+    >
+      <HandCards play={analysis.snapshot.hand} />
+      <ChipGroup>
+        {analyses.map((other) => (
+          <Chip
+            key={other.id}
+            role="radio"
+            label={formatAnalysisName(other, analyses)}
+            isSelected={other === analysis}
+            onPress={() => onSelect({ analysisId: other.id, isNew: false })}
+          />
+        ))}
+        {openStylePicker && (
+          <Chip
+            label="Style"
+            accessibilityLabel="Run another style"
+            icon={Plus}
+            color="accentText"
+            onPress={openStylePicker}
+          />
+        )}
+      </ChipGroup>
+      {isOutdated && (
+        <Notice
+          icon={Pencil}
+          color="info"
+          title="You’ve edited this hand since"
+          message="This analysis is of the hand as it was before."
+        >
+          {openStylePicker && (
+            <Button label="Analyse again" size="small" onPress={openStylePicker} />
+          )}
+        </Notice>
+      )}
+      {(isNew || !isDone) && <AnalysisStatus analysis={analysis} />}
+      <StreetList analysis={analysis} isNew={isNew} />
+      <Text variant="caption" color="textSecondary" align="center">
+        {getFootnote(analysis)}
+      </Text>
+      <DeleteButton analysis={analysis} isLast={analyses.length === 1} />
+    </Screen>
+  );
+}
+
+function getFootnote(analysis: Analysis): string {
+  if (analysis.status !== 'done') return 'Until it’s done, equity is against random hands.';
+  const basis = 'Equity is against your opponents’ estimated ranges.';
+  return analysis.response.engine === 'llm' ? `${basis} A third-party AI wrote the text.` : basis;
+}
+
+function DeleteButton({ analysis, isLast }: { analysis: Analysis; isLast: boolean }): ReactNode {
+  const store = useStore();
+  const { confirmAction } = useServices();
+  const closeScreen = useClose();
+  const isDone = analysis.status === 'done';
+
+  function confirmDeletion(): Promise<boolean> {
+    return confirmAction({
+      title: 'Delete this analysis?',
+      message: 'The hand and your score stay.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+  }
+
+  const deleteAction = useAction(async () => {
+    if (isDone && !(await confirmDeletion())) return;
+    await deleteAnalysis(store, analysis.id);
+    if (isLast) closeScreen();
+  });
+
+  const label = isDone ? 'Delete analysis' : 'Cancel analysis';
+  return <TextButton label={label} color="loss" onPress={deleteAction.run} />;
+}

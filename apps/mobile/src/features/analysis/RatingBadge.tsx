@@ -1,0 +1,24 @@
+import type { DecisionReview } from '@poker-journal/api/analysis';
+import type { Currency } from '@poker-journal/journal/currency';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { Badge } from '../../ui/Badge.tsx';
+import { formatRating, getWorstRating, RATING_COLORS } from './ratings.ts';
+
+interface RatingBadgeProps {
+  reviews: DecisionReview[];
+  currency: Currency;
+}
+
+/** Renders nothing without reviews. */
+export function RatingBadge({ reviews, currency }: RatingBadgeProps): ReactNode {
+  if (reviews.length === 0) return null;
+  const rating = getWorstRating(reviews);
+  return (
+    <Badge
+      label={formatRating(reviews, currency)}
+      color={RATING_COLORS[rating]}
+      icon={rating === 'good' ? Check : undefined}
+    />
+  );
+}

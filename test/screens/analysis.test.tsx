@@ -1,0 +1,295 @@
+import { ANALYZE_HAND, GET_ANALYSIS_PROVIDER } from '@poker-journal/api/analysis';
+import { getTagByLabel } from '@poker-journal/journal/tags/catalogue';
+import { findHand } from '@poker-journal/storage/hands/handRecords';
+import { deleteHand, type HandInput } from '@poker-journal/storage/hands/hands';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+import {
+  CANNED_GOOD_TEXT,
+  CANNED_MISTAKE_TEXT,
+  FakeAnalysisEngine,
+} from '../../dev/fakes/fakeAnalysisEngine.ts';
+import { createErrorResponse } from '../../dev/fakes/fakeServer.ts';
+import { addHand, buildHand, buildPlay } from '../support/handBuilders.ts';
+import { advanceTime, pressButton, pressControl } from '../support/screens/actions.ts';
+import { openHand } from '../support/screens/handActions.ts';
+import { rejectWithPhoneFetchError } from '../support/screens/testNetwork.ts';
+
+/** Hero calls $15, then calls $20 on the flop. */
+const HAND = buildHand(buildPlay('f f f f 1500 c f f 2000 c'));
+const CHASING_LOSSES_ID = getTagByLabel('Chasing losses').id;
+
+/** Launches the app at the detail of HAND, with the fake engine behind the API client. */
+async function openHandWithEngine(overrides: Partial<HandInput> = {}) {
+  const device = await openHand({ hand: HAND, ...overrides });
+  const engine = new FakeAnalysisEngine();
+  const restoreServer = () =>
+    device.server.setHandler(ANALYZE_HAND, (request) => engine.analyzeHand(request));
+  restoreServer();
+  device.server.setHandler(GET_ANALYSIS_PROVIDER, () => ({ providerName: engine.providerName }));
+  return {
+    ...device,
+    engine,
+    restoreServer,
+    reopenHand: () => device.restartApp(0, `/hand/${device.handId}`),
+    setOnline: (isOnline: boolean) => act(() => device.network.setOnline(isOnline)),
+  };
+}
+
+async function submitAnalysis() {
+  await pressButton('Analyse');
+  await pressButton('Run analysis');
+  await screen.findByRole('heading', { name: 'Analysis' });
+}
+
+async function completeAnalysis() {
+  await submitAnalysis();
+  await screen.findByText('Analysis done');
+}
+
+describe('requesting an analysis', () => {
+  it('shows the metrics first, then the text of each street', async () => {
+    const { server, engine } = await openHandWithEngine();
+    const responseGate = Promise.withResolvers<undefined>();
+    server.setHandler(ANALYZE_HAND, (request) =>
+      responseGate.promise.then(() => engine.analyzeHand(request)),
+    );
+    await submitAnalysis();
+    expect(await screen.findByText('Analysing your hand')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Pot odds: 26.0%')).toBeOnTheScreen();
+
+    responseGate.resolve(undefined);
+    expect(await screen.findByText(CANNED_MISTAKE_TEXT)).toBeOnTheScreen();
+    expect(screen.getByText(CANNED_GOOD_TEXT)).toBeOnTheScreen();
+  });
+
+  it('sends the metrics and the tags, and not the notes', async () => {
+    const { engine } = await openHandWithEngine({ tagIds: [CHASING_LOSSES_ID], notes: 'Private' });
+    await completeAnalysis();
+    expect(engine.requests).toMatchObject([
+      {
+        metrics: [{ street: 'preflop' }, { street: 'flop', potOdds: 20 / 77 }],
+        tagSummary: { recentTags: [{ tagId: CHASING_LOSSES_ID, count: 1 }] },
+        notes: '',
+      },
+    ]);
+  });
+
+  it('runs the hand again in another style and keeps both', async () => {
+    const { engine } = await openHandWithEngine();
+    await completeAnalysis();
+    await pressButton('Run another style');
+    await pressControl('radio', /^Math,/);
+    await pressControl('tab', 'Brief');
+    await pressButton('Run analysis');
+    expect(
+      await screen.findByRole('radio', { name: 'Math · Brief', checked: true }),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Coach · Standard' })).not.toBeChecked();
+    expect(engine.requests[1]).toMatchObject({ perspective: 'math', length: 'brief' });
+  });
+
+  it('offers no analysis of a hand without actions', async () => {
+    await openHandWithEngine({ hand: buildHand(buildPlay('')) });
+    expect(await screen.findByText(/to get an analysis/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Analyse' })).toBeNull();
+  });
+});
+
+describe('a finished analysis', () => {
+  it('shows the cost, better play, assumed range and tag advice of a mistake', async () => {
+    await openHandWithEngine({ tagIds: [CHASING_LOSSES_ID] });
+    await completeAnalysis();
+    expect(screen.getByRole('button', { name: 'Flop, Call $20, Mistake · −$95' })).toBeExpanded();
+    expect(screen.getByText('Better play: Fold')).toBeOnTheScreen();
+    expect(screen.getByText(/CO: 46% two pair/)).toBeOnTheScreen();
+    expect(screen.getByText(/^You tagged Chasing losses recently/)).toBeOnTheScreen();
+  });
+
+  it('reopens with its good streets collapsed', async () => {
+    const { reopenHand } = await openHandWithEngine();
+    await completeAnalysis();
+    await reopenHand();
+    await pressButton(/^Coach · Standard, Done/);
+    expect(await screen.findByText(CANNED_MISTAKE_TEXT)).toBeOnTheScreen();
+    expect(screen.queryByText(CANNED_GOOD_TEXT)).toBeNull();
+
+    await pressButton('Preflop, Call $15, Good');
+    expect(screen.getByText(CANNED_GOOD_TEXT)).toBeOnTheScreen();
+  });
+
+  it('suggests a score and saves only the one that the player picks', async () => {
+    const { store, handId } = await openHandWithEngine();
+    await completeAnalysis();
+    expect(screen.getByText('Suggested: 2 of 5')).toBeOnTheScreen();
+    expect(await findHand(store, handId)).toMatchObject({ decisionScore: null });
+
+    await pressControl('radio', 'Score 3 of 5');
+    expect(await findHand(store, handId)).toMatchObject({ decisionScore: 3 });
+  });
+
+  it('keeps the hand that it reviewed, and says so after an edit', async () => {
+    const { store, sessionId, handId, reopenHand } = await openHandWithEngine();
+    await completeAnalysis();
+    await addHand(store, sessionId, { id: handId, hand: buildHand(buildPlay('f f f f 2500 c')) });
+    await reopenHand();
+    await pressButton(/Before your edit$/);
+    expect(await screen.findByText('You’ve edited this hand since')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Preflop, Call \$15/ })).toBeOnTheScreen();
+  });
+
+  it('is shared as text, without the tag advice', async () => {
+    const { services } = await openHandWithEngine({ tagIds: [CHASING_LOSSES_ID] });
+    await completeAnalysis();
+    await pressButton('Share analysis');
+    expect(services.shareText).toHaveBeenCalledWith(
+      [
+        'As Qs on Qh 9s 4s 2d Kc',
+        `Preflop: Call $15 (Good)\n${CANNED_GOOD_TEXT}`,
+        `Flop: Call $20 (Mistake · −$95)\n${CANNED_MISTAKE_TEXT}`,
+      ].join('\n\n'),
+    );
+  });
+
+  it('is deleted after a confirmation', async () => {
+    await openHandWithEngine();
+    await completeAnalysis();
+    await pressButton('Delete analysis');
+    await pressButton('Delete');
+    expect(await screen.findByRole('button', { name: 'Analyse' })).toBeOnTheScreen();
+    expect(screen.queryByText('Coach · Standard')).toBeNull();
+  });
+});
+
+describe('the queue', () => {
+  it('keeps a request across a restart and runs it when the network returns', async () => {
+    const { setOnline, reopenHand } = await openHandWithEngine();
+    await setOnline(false);
+    await submitAnalysis();
+    await reopenHand();
+    expect(await screen.findByText('Will run when online')).toBeOnTheScreen();
+
+    await setOnline(true);
+    expect(
+      await screen.findByRole('button', { name: /^Coach · Standard, Done/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it("stays queued through any number of the phone's fetch errors", async () => {
+    const { server, restoreServer } = await openHandWithEngine();
+    server.setResponder(ANALYZE_HAND, rejectWithPhoneFetchError);
+    await submitAnalysis();
+    await advanceTime(160_000);
+    expect(server.countRequests(ANALYZE_HAND)).toBe(6);
+    expect(screen.getByText('Will run when online')).toBeOnTheScreen();
+
+    restoreServer();
+    await advanceTime(30_000);
+    expect(screen.getByText('Analysis done')).toBeOnTheScreen();
+  });
+
+  it('runs a waiting request when the app enters the foreground', async () => {
+    const { server, restoreServer } = await openHandWithEngine();
+    server.setResponder(ANALYZE_HAND, rejectWithPhoneFetchError);
+    await submitAnalysis();
+    await screen.findByText('Will run when online');
+
+    restoreServer();
+    await act(() => {
+      for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+        listener('active');
+    });
+    expect(await screen.findByText('Analysis done')).toBeOnTheScreen();
+  });
+
+  it('sends nothing for a cancelled request', async () => {
+    const { server, setOnline } = await openHandWithEngine();
+    await setOnline(false);
+    await submitAnalysis();
+    await pressButton('Cancel analysis');
+    await setOnline(true);
+    await advanceTime(1_000);
+    expect(server.countRequests(ANALYZE_HAND)).toBe(0);
+  });
+
+  it('sends nothing for a hand that was deleted while queued', async () => {
+    const { server, store, handId, setOnline } = await openHandWithEngine();
+    await setOnline(false);
+    await submitAnalysis();
+    await screen.findByText('Will run when online');
+    await deleteHand(store, handId);
+    await setOnline(true);
+    await advanceTime(1_000);
+    expect(server.countRequests(ANALYZE_HAND)).toBe(0);
+  });
+
+  it.each([
+    ['429', async () => createErrorResponse(429, 'rate_limited'), 4, /a lot of requests/],
+    ['5xx', async () => createErrorResponse(503, 'overloaded'), 4, /having trouble/],
+    ['a timeout', () => new Promise<Response>(() => undefined), 1, /took too long/],
+    ['malformed JSON', async () => new Response('{"streets":'), 1, /couldn’t be read/],
+  ])('fails on %s and says why', async (_name, createResponse, expectedCount, expectedMessage) => {
+    const { server } = await openHandWithEngine();
+    server.setResponder(ANALYZE_HAND, createResponse);
+    await submitAnalysis();
+    await advanceTime(61_000);
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(server.countRequests(ANALYZE_HAND)).toBe(expectedCount);
+  });
+
+  it('runs a failed request again on Retry', async () => {
+    const { server, restoreServer } = await openHandWithEngine();
+    server.setResponder(ANALYZE_HAND, async () => new Response('<html></html>'));
+    await submitAnalysis();
+    await screen.findByText('The analysis failed');
+    restoreServer();
+    await pressButton('Retry');
+    expect(await screen.findByText('Analysis done')).toBeOnTheScreen();
+  });
+});
+
+describe('consent to a language model provider', () => {
+  async function setConsent(isOn: boolean) {
+    await fireEvent(await screen.findByLabelText('Let Example AI write it'), 'valueChange', isOn);
+    await advanceTime(1);
+  }
+
+  async function openPickerWithProvider() {
+    const device = await openHandWithEngine({ notes: 'He looked strong' });
+    device.engine.providerName = 'Example AI';
+    await pressButton('Analyse');
+    return device;
+  }
+
+  it('is sent with the notes once the player turns it on', async () => {
+    const { engine } = await openPickerWithProvider();
+    expect(await screen.findByLabelText('Let Example AI write it')).not.toBeChecked();
+    await setConsent(true);
+    await pressButton('Run analysis');
+    await screen.findByText('Analysis done');
+    expect(engine.requests).toMatchObject([
+      { consentedProvider: 'Example AI', notes: 'He looked strong' },
+    ]);
+  });
+
+  it('does not carry over to another provider', async () => {
+    const { engine } = await openPickerWithProvider();
+    await setConsent(true);
+    await pressButton('Close');
+    engine.providerName = 'Other AI';
+    await pressButton('Analyse');
+    expect(await screen.findByLabelText('Let Other AI write it')).not.toBeChecked();
+  });
+
+  it('can be withdrawn offline, for a request that is already queued', async () => {
+    const { engine, setOnline } = await openPickerWithProvider();
+    await setConsent(true);
+    await setOnline(false);
+    await pressButton('Run analysis');
+    await pressButton('Run another style');
+    await setConsent(false);
+    await setOnline(true);
+    await advanceTime(1_000);
+    expect(engine.requests).toMatchObject([{ consentedProvider: null, notes: '' }]);
+  });
+});

@@ -77,7 +77,7 @@ test('sessions list and settings', async ({ page }) => {
 test('long content', async ({ page }) => {
   await page.goto('/?sample=long');
   await captureScreen(page, 'home-long', 'Recent sessions');
-  await pressButton(page, /^The Grand Imperial/);
+  await pressButton(page, /· The Grand Imperial/);
   await captureScreen(page, 'session-detail-long', 'Hourly');
   await pressButton(page, 'Edit');
   await captureScreen(page, 'session-edit-long', 'Save changes');

@@ -4,6 +4,7 @@ import { useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Touchable } from '../../ui/controls/Touchable.tsx';
 import { FittedText } from '../../ui/FittedText.tsx';
 import { Icon } from '../../ui/Icon.tsx';
@@ -26,20 +27,18 @@ function LiveSessionCard({ sessionId, isAmountHidden }: LiveSessionCardProps): R
   const session = useSessionQuery(sessionId);
   if (!session) return null;
 
-  const title = formatSessionTitle(session);
   const totalBuyInText = formatMoney(session.totalBuyIn ?? 0, session.currency);
   return (
     <>
-      <Touchable
-        label={`Live session, ${title}`}
-        onPress={() => router.navigate(`/session/${session.id}`)}
-      >
+      <Touchable label={undefined} onPress={() => router.navigate(`/session/${session.id}`)}>
         <FeltPanel>
           <Row>
-            <LiveBadge session={session} />
+            <View role="img" aria-label="Live session">
+              <LiveBadge session={session} />
+            </View>
             <Fill>
               <Text weight="semibold" numberOfLines={1}>
-                {title}
+                {formatSessionTitle(session)}
               </Text>
             </Fill>
             <Icon icon={ChevronRight} size={20} />

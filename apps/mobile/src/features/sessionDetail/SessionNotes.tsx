@@ -33,7 +33,8 @@ export function SessionNotes({ session }: SessionProps): ReactNode {
     <>
       <SectionHeader title="Notes" />
       <Touchable
-        label={notes ? `Edit notes: ${notes}` : 'Add notes'}
+        label={undefined}
+        accessibilityHint="Edits the session notes"
         onPress={() => openSheet(sheet)}
       >
         <Panel>

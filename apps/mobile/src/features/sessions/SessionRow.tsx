@@ -3,7 +3,7 @@ import { formatStakesAndGame } from '@poker-journal/journal/sessions/game';
 import { calculateHourlyRate } from '@poker-journal/journal/sessions/profit';
 import { getLocalStartTime, type SessionSummary } from '@poker-journal/journal/sessions/session';
 import { formatDuration } from '@poker-journal/journal/time/duration';
-import { formatDate, formatShortWeekday } from '@poker-journal/journal/time/format';
+import { formatMonthAndYear, formatShortWeekday } from '@poker-journal/journal/time/format';
 import type { LocalTime } from '@poker-journal/journal/time/localTime';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -26,19 +26,27 @@ function DayLabel({ localTime }: { localTime: LocalTime }): ReactNode {
   );
 }
 
-function SessionResult({ session }: { session: SessionSummary }): ReactNode {
-  const { status, profit, currency } = session;
+/** Returns the profit, then the hourly rate, as far as each is known. */
+function listResultTexts(session: SessionSummary): string[] {
+  const { profit, currency } = session;
   const hourlyRate = calculateHourlyRate(session);
-  if (status === 'live') return <Badge label="Live" color="profit" hasDot />;
-  if (profit === null) return null;
+  return [
+    profit === null ? null : formatSignedMoney(profit, currency),
+    hourlyRate === null ? null : `${formatRoundedSignedMoney(hourlyRate, currency)}/h`,
+  ].filter((text) => text !== null);
+}
+
+function SessionResult({ session }: { session: SessionSummary }): ReactNode {
+  const [profitText, rateText] = listResultTexts(session);
+  if (session.status === 'live') return <Badge label="Live" color="profit" hasDot />;
   return (
     <View style={styles.result}>
-      <Text variant="headline" color={getProfitColor(profit)} maxFontSizeMultiplier={1.3}>
-        {formatSignedMoney(profit, currency)}
+      <Text variant="headline" color={getProfitColor(session.profit)} maxFontSizeMultiplier={1.3}>
+        {profitText}
       </Text>
-      {hourlyRate !== null && (
+      {rateText !== undefined && (
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {formatRoundedSignedMoney(hourlyRate, currency)}/h
+          {rateText}
         </Text>
       )}
     </View>
@@ -55,26 +63,28 @@ export function SessionRow({
   isAmountHidden = false,
   ...rowProps
 }: SessionRowProps): ReactNode {
-  const { status, profit, currency, durationMs } = session;
+  const { status, durationMs } = session;
   const localStartTime = getLocalStartTime(session);
   const venueName = getVenueName(session);
   const subtitle = joinParts(
     formatStakesAndGame(session),
     durationMs !== null && formatDuration(durationMs),
   );
-  const resultText = profit !== null && !isAmountHidden && formatSignedMoney(profit, currency);
+  const label = joinParts(
+    `${formatShortWeekday(localStartTime)} ${new Date(localStartTime).getUTCDate()}`,
+    venueName,
+    subtitle,
+    status === 'live' && 'Live',
+    ...(isAmountHidden ? [] : listResultTexts(session)),
+  );
 
   return (
     <ListRow
       title={venueName}
       titleLineCount={1}
       subtitle={subtitle}
-      label={joinParts(
-        venueName,
-        formatDate(localStartTime),
-        subtitle,
-        status === 'live' ? 'Live' : resultText,
-      )}
+      label={label}
+      accessibilityHint={formatMonthAndYear(localStartTime)}
       leading={<DayLabel localTime={localStartTime} />}
       trailing={
         isAmountHidden ? (

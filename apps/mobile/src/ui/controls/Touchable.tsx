@@ -8,8 +8,11 @@ import {
 } from 'react-native';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
-  /** The accessibility label. */
-  label: string;
+  /**
+   * The accessibility label. It must contain the visible text in order, for voice control.
+   * Undefined names the control by its content.
+   */
+  label: string | undefined;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }

@@ -19,7 +19,7 @@ describe('the serialized equity worklets', () => {
     ['random hands', { hero: 'AhAs', board: '', opponents: ['random', 'random'] }],
     [
       'wide and narrow ranges',
-      { hero: 'JhTh', board: 'Ah7h2c', opponents: ['20%', 'QQ+', 'AsKs'] },
+      { hero: 'JhTh', board: 'Ah7h2c', opponents: ['20%', '10%', 'QQ+', 'AsKs'] },
     ],
     ['an enumerated flop', { hero: 'JhTh', board: 'Ah7h2c', opponents: ['AK'] }],
   ])('give the result of the source modules for %s', async (_, matchup) => {

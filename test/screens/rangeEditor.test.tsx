@@ -55,8 +55,16 @@ test.each([
 
   await typeText('Range notation', notation);
 
-  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
   expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+});
+
+test('a half-typed term shows no error while typing continues', async () => {
+  await openRangeEditor();
+
+  await typeText('Range notation', 'Q');
+
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 test('closing with an edited range asks before discarding it', async () => {

@@ -25,14 +25,17 @@ function listDetailLines({ draft, equity }: EquityPanelProps): string[] {
   return [draft.heroCards.length < 2 ? 'Pick your two cards' : 'Pick all three flop cards'];
 }
 
-/** Spacers in the ratio of potOdds keep the label under its marker and inside the panel. */
+/** Centered under the marker, unless that would cross the left edge. potOdds is at most 0.5. */
 function PotOddsLabel({ potOdds }: { potOdds: number }): ReactNode {
   return (
-    <Row>
-      <View style={{ flexGrow: potOdds }} />
-      <Text variant="caption" color="textSecondary">{`Pot odds ${formatShare(potOdds)}`}</Text>
-      <View style={{ flexGrow: 1 - potOdds }} />
-    </Row>
+    <Text
+      variant="caption"
+      color="textSecondary"
+      align="center"
+      style={[styles.potOdds, { minWidth: `${2 * potOdds * 100}%` }]}
+    >
+      {`Pot odds ${formatShare(potOdds)}`}
+    </Text>
   );
 }
 
@@ -74,5 +77,6 @@ export function EquityPanel(props: EquityPanelProps): ReactNode {
 const styles = StyleSheet.create({
   panel: { gap: spacing.sm },
   figures: { flexWrap: 'wrap', alignItems: 'flex-end', justifyContent: 'space-between', rowGap: 0 },
+  potOdds: { alignSelf: 'flex-start', marginBottom: -spacing.xs },
   details: { paddingBottom: 6 },
 });

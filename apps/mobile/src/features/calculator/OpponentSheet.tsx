@@ -57,7 +57,7 @@ export function OpponentSheet({ draft, opponentIndex, onSubmit }: OpponentSheetP
   return (
     <TallSheet
       title={formatOpponentName(opponentIndex, opponentNotations.length)}
-      subtitle={isExact ? 'For a hand that you saw or can name' : formatRangeSize(rangeInput)}
+      subtitle={isExact ? 'The two cards that they hold' : formatRangeSize(rangeInput)}
       toolbar={
         <SegmentedControl
           isOnSurface

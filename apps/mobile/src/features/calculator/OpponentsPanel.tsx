@@ -83,13 +83,15 @@ export function OpponentsPanel({
       <ListRow
         title="Players"
         trailing={
-          <Stepper
-            noun="players"
-            value={notations.length + 1}
-            min={2}
-            max={MAX_OPPONENT_COUNT + 1}
-            onChange={(playerCount) => onChange(resizeOpponents(notations, playerCount - 1))}
-          />
+          <View style={styles.stepper}>
+            <Stepper
+              noun="players"
+              value={notations.length + 1}
+              min={2}
+              max={MAX_OPPONENT_COUNT + 1}
+              onChange={(playerCount) => onChange(resizeOpponents(notations, playerCount - 1))}
+            />
+          </View>
         }
       />
       {isHeadsUp ? (
@@ -105,6 +107,7 @@ export function OpponentsPanel({
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  stepper: { marginVertical: -spacing.xs },
   tiles: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
   tile: {
     maxWidth: 180,

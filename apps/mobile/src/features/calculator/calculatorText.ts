@@ -2,7 +2,7 @@ import { getMinorUnitScale, type Currency } from '@poker-journal/journal/currenc
 import { formatRoundedSignedMoney, formatSignedMoney } from '@poker-journal/journal/money';
 import { formatCount, formatPercent } from '@poker-journal/journal/numberFormat';
 import { calculateMarginOfError, type EquityResult } from '@poker-journal/poker/equity/result';
-import { RANDOM_RANGE_NOTATION } from '@poker-journal/poker/ranges/notation';
+import { findExactCards, RANDOM_RANGE_NOTATION } from '@poker-journal/poker/ranges/notation';
 import { RANGE_PRESETS } from './range/rangePresets.ts';
 
 /** The smallest share that one decimal of a percentage can show. */
@@ -39,14 +39,20 @@ export function formatRangeName(notation: string): string {
   return RANGE_PRESETS.find((preset) => preset.notation === notation)?.label ?? notation;
 }
 
-/** Returns what an equity is against: "vs 2 random hands", "vs Top 20%" or "vs 1 range, 2 random". */
+/** Returns what an equity is against: "vs Top 20%" or "vs 1 range, 2 random hands". */
 export function formatOpposition(notations: readonly string[]): string {
-  const rangeNames = notations
-    .filter((notation) => notation !== RANDOM_RANGE_NOTATION)
-    .map(formatRangeName);
-  const randomCount = notations.length - rangeNames.length;
-  if (rangeNames.length === 0) return `vs ${formatCount(randomCount, 'random hand')}`;
-  if (notations.length === 1) return `vs ${rangeNames.join()}`;
-  const rangeCountText = formatCount(rangeNames.length, 'range');
-  return randomCount === 0 ? `vs ${rangeCountText}` : `vs ${rangeCountText}, ${randomCount} random`;
+  const randomCount = notations.filter((notation) => notation === RANDOM_RANGE_NOTATION).length;
+  if (notations.length === 1 && randomCount === 0)
+    return `vs ${notations.map(formatRangeName).join()}`;
+
+  const exactCount = notations.filter(findExactCards).length;
+  const countsByNoun = {
+    'known hand': exactCount,
+    range: notations.length - exactCount - randomCount,
+    'random hand': randomCount,
+  };
+  const parts = Object.entries(countsByNoun)
+    .filter(([, count]) => count > 0)
+    .map(([noun, count]) => formatCount(count, noun));
+  return `vs ${parts.join(', ')}`;
 }

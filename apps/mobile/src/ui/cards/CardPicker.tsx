@@ -13,7 +13,7 @@ import { useServices } from '../../services/services.ts';
 import { Touchable, type TouchableProps } from '../controls/Touchable.tsx';
 import { Icon } from '../Icon.tsx';
 import { Text } from '../Text.tsx';
-import { createStyles, MIN_TOUCH_SIZE, radius } from '../theme.ts';
+import { createStyles, MIN_TOUCH_SIZE, radius, useTheme } from '../theme.ts';
 import { useSuitColors } from './cardAppearance.ts';
 import { SuitIcon } from './SuitIcon.tsx';
 
@@ -50,15 +50,16 @@ function SuitKey({
   ...props
 }: { suit: Suit } & Pick<KeyProps, 'isDisabled' | 'onPress'>): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { faceColor, inkColor } = useSuitColors(suit);
   return (
     <Key
       {...props}
       label={SUIT_NAMES[suit]}
       widthPercent={25}
-      style={[styles.suitKey, { backgroundColor: faceColor }]}
+      style={!props.isDisabled && [styles.suitKey, { backgroundColor: faceColor }]}
     >
-      <SuitIcon suit={suit} size={28} color={inkColor} />
+      <SuitIcon suit={suit} size={28} color={props.isDisabled ? colors.text : inkColor} />
     </Key>
   );
 }

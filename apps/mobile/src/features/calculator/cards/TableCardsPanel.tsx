@@ -6,7 +6,7 @@ import { TextButton } from '../../../ui/controls/Button.tsx';
 import { Fill, Row } from '../../../ui/layout/Row.tsx';
 import { FeltPanel } from '../../../ui/Panel.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from '../../../ui/theme.ts';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing, useTheme } from '../../../ui/theme.ts';
 import {
   CardEntryPicker,
   CardEntrySlots,
@@ -68,12 +68,13 @@ interface TableCardsPickerProps {
 
 /** The keypad for the active slot of a TableCardsPanel. */
 export function TableCardsPicker({ tableCards, knownCards }: TableCardsPickerProps): ReactNode {
+  const { colors } = useTheme();
   if (!tableCards.focus) return null;
   const { field, cursor } = tableCards.focus;
   const entry = tableCards[field];
   return (
     <View>
-      <Row style={styles.toolbar}>
+      <Row style={[styles.toolbar, { borderColor: colors.border }]}>
         <Fill>
           <Text color="textSecondary" aria-live="polite" maxFontSizeMultiplier={1.3}>
             {formatPickerPrompt(cursor)}
@@ -100,5 +101,10 @@ const styles = StyleSheet.create({
   },
   group: { gap: spacing.sm },
   title: { paddingLeft: 2 },
-  toolbar: { marginTop: -spacing.xs, paddingHorizontal: spacing.xs },
+  toolbar: {
+    marginTop: -spacing.sm,
+    marginHorizontal: -spacing.lg,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+  },
 });

@@ -3,7 +3,14 @@ import { COMBO_COUNT } from '@poker-journal/poker/ranges/combos';
 import type { HandClass } from '@poker-journal/poker/ranges/handClasses';
 import { countCombos } from '@poker-journal/poker/ranges/range';
 import Slider from '@react-native-community/slider';
-import { useCallback, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../../services/services.ts';
 import { Chip, ChipScroller } from '../../../ui/controls/Chip.tsx';
@@ -21,6 +28,23 @@ import {
   type RangeInput,
 } from './rangeInput.ts';
 import { RANGE_PRESETS } from './rangePresets.ts';
+
+/** A half-typed term is invalid, so an error shows only once typing pauses for this long. */
+const ERROR_DELAY_MS = 900;
+
+function useIsTypingPaused(text: string): boolean {
+  const [pausedText, setPausedText] = useState(text);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setPausedText(text), ERROR_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [text]);
+  return pausedText === text;
+}
+
+function getSliderPercent(input: RangeInput): number {
+  if (isBlank(input)) return 100;
+  return Math.max(1, Math.round((100 * countCombos(input.range)) / COMBO_COUNT));
+}
 
 /** Returns "266 combos · 20.1% of hands". */
 export function formatRangeSize(input: RangeInput): string {
@@ -71,6 +95,7 @@ interface RangeEditorProps {
 /** Four views of one range: presets, notation, the grid and the top-percent slider. */
 export function RangeEditor({ input, error, setInput }: RangeEditorProps): ReactNode {
   const { playHaptic } = useServices();
+  const isTypingPaused = useIsTypingPaused(input.text);
   const currentNotation = getNotation(input);
   const handleCellChange = useCallback(
     (handClass: HandClass, isSelected: boolean) => {
@@ -102,11 +127,11 @@ export function RangeEditor({ input, error, setInput }: RangeEditorProps): React
         autoCorrect={false}
         returnKeyType="done"
         value={input.text}
-        error={error}
+        error={isTypingPaused ? error : undefined}
         onChangeText={(text) => setInput((previous) => setRangeText(previous, text))}
       />
       <TopPercentSlider
-        percent={Math.max(1, Math.round((100 * countCombos(input.range)) / COMBO_COUNT))}
+        percent={getSliderPercent(input)}
         onChange={(percent) => setInput(createRangeInput(`${percent}%`))}
       />
       <RangeGrid range={isBlank(input) ? null : input.range} onChange={handleCellChange} />

@@ -21,17 +21,17 @@ const MAX_QUOTED_TERM_LENGTH = 20;
 /** The range editor's state. Blank text stands for a random hand. */
 export interface RangeInput {
   text: string;
-  /** The range of the latest valid text. */
+  /** The range of the latest valid text; empty for blank text. */
   range: Range;
   syntaxError?: string;
 }
 
-export function isBlank({ text }: Pick<RangeInput, 'text'>): boolean {
+export function isBlank({ text }: RangeInput): boolean {
   return text.trim() === '';
 }
 
 function parseText(text: string): RangeInput {
-  return { text, range: parseRange(isBlank({ text }) ? RANDOM_RANGE_NOTATION : text) };
+  return { text, range: parseRange(text) };
 }
 
 /** notation must be valid. */
@@ -40,7 +40,7 @@ export function createRangeInput(notation: string): RangeInput {
 }
 
 export function getNotation(input: RangeInput): string {
-  return isFullRange(input.range) ? RANDOM_RANGE_NOTATION : input.text.trim();
+  return isBlank(input) || isFullRange(input.range) ? RANDOM_RANGE_NOTATION : input.text.trim();
 }
 
 export function setRangeText({ range }: RangeInput, text: string): RangeInput {
@@ -49,24 +49,23 @@ export function setRangeText({ range }: RangeInput, text: string): RangeInput {
   } catch (error) {
     const syntaxError =
       error instanceof RangeSyntaxError
-        ? `“${error.term.slice(0, MAX_QUOTED_TERM_LENGTH)}” isn’t a hand. Write hands like QQ+, AKs, A2s-A5s or AhKd.`
+        ? `“${error.term.slice(0, MAX_QUOTED_TERM_LENGTH)}” isn’t a hand. Write hands like A2s-A5s, QQ+, AKs or AhKd.`
         : `Shorten the range to ${groupDigits(String(MAX_NOTATION_LENGTH))} characters.`;
     return { text, range, syntaxError };
   }
 }
 
-/** Selecting in a blank input starts a range with only handClass. */
 export function setHandClassSelected(
   input: RangeInput,
   handClass: HandClass,
   isSelected: boolean,
 ): RangeInput {
-  if (isBlank(input)) return isSelected ? createRangeInput(handClass) : input;
   return parseText(formatRange(setHandClassWeight(input.range, handClass, isSelected ? 1 : 0)));
 }
 
 export function findRangeError(input: RangeInput, knownCards: readonly Card[]): string | undefined {
   if (input.syntaxError) return input.syntaxError;
-  if (countCombos(removeBlockedCombos(input.range, knownCards)) > 0) return undefined;
+  if (isBlank(input) || countCombos(removeBlockedCombos(input.range, knownCards)) > 0)
+    return undefined;
   return 'No hand in this range is possible with the cards already out. Add another hand.';
 }

@@ -75,6 +75,9 @@ export function SaveToSessionSheet({
             <SessionRow
               key={session.id}
               session={session}
+              // Neighbours at the table can see this sheet, so it shows no result.
+              {...(session.status === 'ended' && { isAmountHidden: true, trailing: null })}
+
               onPress={() => saveAction.run(session)}
             />
           ))}

@@ -11,23 +11,34 @@ import { TextField } from '../../ui/controls/TextField.tsx';
 import { useDiscardGuard } from '../../ui/layout/useDiscardGuard.ts';
 import { Notice } from '../../ui/Notice.tsx';
 import { PassphraseLayout, type PassphraseText } from './PassphraseLayout.tsx';
-import { usePassphraseAction } from './usePassphraseAction.ts';
+import { usePassphraseAction, type PassphraseHandler } from './usePassphraseAction.ts';
 import { usePassphraseFields } from './usePassphraseFields.tsx';
 
 interface NewPassphraseFormProps extends PassphraseText {
-  onSubmit: (input: PassphraseInput) => Promise<unknown>;
+  successMessage: string;
+  onSubmit: PassphraseHandler;
 }
 
-export function NewPassphraseForm({ onSubmit, ...text }: NewPassphraseFormProps): ReactNode {
+export function NewPassphraseForm({
+  successMessage,
+  onSubmit,
+  ...text
+}: NewPassphraseFormProps): ReactNode {
   const { playHaptic } = useServices();
   const [passphrase, setPassphrase] = useState('');
   const [confirmation, setConfirmation] = useState('');
   const [areErrorsShown, setAreErrorsShown] = useState(false);
-  const action = usePassphraseAction(onSubmit);
+  const action = usePassphraseAction(savePassphrase, successMessage);
   const { inputProps, visibilityButton } = usePassphraseFields(action.isPending);
   const errors = findNewPassphraseErrors({ passphrase, confirmation });
   const shownErrors = areErrorsShown ? errors : {};
-  useDiscardGuard(passphrase !== '' && !action.isPending);
+  const releaseGuard = useDiscardGuard(passphrase !== '' && !action.isPending);
+
+  async function savePassphrase(input: PassphraseInput): Promise<boolean> {
+    const isSaved = await onSubmit(input);
+    if (isSaved) releaseGuard();
+    return isSaved;
+  }
 
   function handleSubmit(): void {
     setAreErrorsShown(true);

@@ -4,17 +4,17 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { createQueryKey } from '../../data/queries.ts';
-import { useServices } from '../../services/services.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Header } from '../../ui/layout/Header.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
-import { useClose } from '../../ui/layout/useClose.ts';
 import { useTheme } from '../../ui/theme.ts';
 import { useShowToast } from '../../ui/Toast.tsx';
 import { NewPassphraseForm } from './NewPassphraseForm.tsx';
 import { UnlockForm } from './UnlockForm.tsx';
 import { useSyncManager } from './useSync.ts';
+
+const SUCCESS_MESSAGE = 'Cloud sync is on';
 
 function VaultLookup({
   hasFailed,
@@ -48,9 +48,7 @@ function VaultLookup({
 
 /** Asks for a new passphrase, or for the existing one if the account already has cloud data. */
 export function SyncSetupScreen(): ReactNode {
-  const { playHaptic } = useServices();
   const manager = useSyncManager();
-  const closeScreen = useClose();
   const showToast = useShowToast();
   const vaultQuery = useQuery({
     queryKey: createQueryKey({ key: ['hasVault'], tables: [] }),
@@ -58,12 +56,9 @@ export function SyncSetupScreen(): ReactNode {
     gcTime: 0,
   });
 
-  async function finishSetup(result: SetupResult): Promise<SetupResult> {
-    if (result === 'linked') {
-      playHaptic('success');
-      showToast({ message: 'Cloud sync is on' });
-      closeScreen();
-    } else if (result === 'vaultChanged') {
+  async function awaitSetup(setup: Promise<SetupResult>): Promise<SetupResult> {
+    const result = await setup;
+    if (result === 'vaultChanged') {
       showToast({ message: 'Your cloud data was just set up or reset on another device.' });
       await vaultQuery.refetch();
     }
@@ -76,7 +71,8 @@ export function SyncSetupScreen(): ReactNode {
   if (vaultQuery.data) {
     return (
       <UnlockForm
-        onSubmit={(input) => manager.unlockVault(input).then(finishSetup)}
+        successMessage={SUCCESS_MESSAGE}
+        onSubmit={(input) => awaitSetup(manager.unlockVault(input))}
         onCloudDataReset={vaultQuery.refetch}
       />
     );
@@ -86,7 +82,8 @@ export function SyncSetupScreen(): ReactNode {
       title="Choose a passphrase"
       message="It encrypts your journal before anything leaves this device. You enter it once on each device."
       submitLabel="Turn on sync"
-      onSubmit={(input) => manager.createVault(input).then(finishSetup)}
+      successMessage={SUCCESS_MESSAGE}
+      onSubmit={async (input) => (await awaitSetup(manager.createVault(input))) === 'linked'}
     />
   );
 }

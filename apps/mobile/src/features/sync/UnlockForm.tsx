@@ -14,11 +14,16 @@ import { usePassphraseFields } from './usePassphraseFields.tsx';
 import { useResetCloudData } from './useResetCloudData.ts';
 
 interface UnlockFormProps {
+  successMessage: string;
   onSubmit: (input: PassphraseInput) => Promise<SetupResult>;
   onCloudDataReset: () => Promise<unknown>;
 }
 
-export function UnlockForm({ onSubmit, onCloudDataReset }: UnlockFormProps): ReactNode {
+export function UnlockForm({
+  successMessage,
+  onSubmit,
+  onCloudDataReset,
+}: UnlockFormProps): ReactNode {
   const { playHaptic } = useServices();
   const [passphrase, setPassphrase] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -29,10 +34,12 @@ export function UnlockForm({ onSubmit, onCloudDataReset }: UnlockFormProps): Rea
   }
 
   const action = usePassphraseAction(async (input) => {
-    if ((await onSubmit(input)) === 'wrongPassphrase') {
+    const result = await onSubmit(input);
+    if (result === 'wrongPassphrase') {
       showError('That’s not your passphrase. Check capitals and spaces, then try again.');
     }
-  });
+    return result === 'linked';
+  }, successMessage);
   const resetAction = useResetCloudData(onCloudDataReset);
   const { inputProps, visibilityButton } = usePassphraseFields(action.isPending);
 

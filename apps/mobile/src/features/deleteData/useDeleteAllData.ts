@@ -1,4 +1,5 @@
 import { eraseDatabase } from '@poker-journal/storage/database/eraseDatabase';
+import { useRouter } from 'expo-router';
 import { useStore } from '../../data/store.ts';
 import { useServices } from '../../services/services.ts';
 import { useShowToast } from '../../ui/Toast.tsx';
@@ -10,6 +11,7 @@ const FAILURE_MESSAGE = 'Not everything could be deleted. Restart the app and tr
 /** Asks for confirmation, then deletes. The app returns to Welcome, since it has no settings left. */
 export function useDeleteAllData(hasCloudData: boolean): Action<[]> {
   const { confirmAction, playHaptic } = useServices();
+  const router = useRouter();
   const store = useStore();
   const syncManager = useOptionalSyncManager();
   const showToast = useShowToast();
@@ -26,6 +28,7 @@ export function useDeleteAllData(hasCloudData: boolean): Action<[]> {
     await (syncManager ? syncManager.deleteAllData() : eraseDatabase(store));
     playHaptic('success');
     showToast({ message: 'Everything on this device is deleted' });
+    router.dismissAll();
   }
   return useAction(deleteAllData, { failureMessage: FAILURE_MESSAGE });
 }

@@ -21,11 +21,6 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }): ReactNode 
         <Stack.Protected guard={canSignIn}>
           <Stack.Screen name="account" />
           <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
-        </Stack.Protected>
-        <Stack.Protected guard={isOnboarded}>
-          <Stack.Screen name="delete-data" />
-        </Stack.Protected>
-        <Stack.Protected guard={isOnboarded && canSignIn}>
           <Stack.Screen name="sync/index" />
           <Stack.Screen name="sync/setup" />
           <Stack.Screen name="sync/passphrase" />

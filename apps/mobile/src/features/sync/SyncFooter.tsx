@@ -33,6 +33,7 @@ function UploadJournalButton({ label }: { label: string }): ReactNode {
 
 function EraseDeviceButton(): ReactNode {
   const { confirmAction } = useServices();
+  const router = useRouter();
   const manager = useSyncManager();
   const eraseAction = useAction(async () => {
     const isConfirmed = await confirmAction({
@@ -41,7 +42,9 @@ function EraseDeviceButton(): ReactNode {
       confirmLabel: 'Erase',
       isDestructive: true,
     });
-    if (isConfirmed) await manager.eraseLocalData();
+    if (!isConfirmed) return;
+    await manager.eraseLocalData();
+    router.dismissAll();
   });
   return <Button variant="destructive" label="Erase this device" onPress={eraseAction.run} />;
 }

@@ -13,7 +13,7 @@ const OTHER_MEANING_BEFORE = compileSuffix(
 );
 const OTHER_MEANING_AFTER = compilePrefix(
   `(\\S+ ){0,2}${HAND_WORD}`,
-  'or|an hour|per|left|behind|max|cap|minimum|effective|stop|in front|away|back',
+  'COUNT|or|an hour|per|left|behind|max|cap|minimum|effective|stop|in front|away|back',
 );
 
 function isRoundAmount(amount: number): boolean {
@@ -25,6 +25,7 @@ function isPlausiblePurchase({ kind, amount, context }: Statement, bigBlind: num
     kind === 'otherAmount' &&
     amount !== null &&
     isRoundAmount(amount) &&
+    `${context.before}${context.after}` !== '' &&
     amount >= bigBlind * MIN_BUY_IN_BIG_BLINDS &&
     amount <= bigBlind * MAX_BUY_IN_BIG_BLINDS &&
     !OTHER_MEANING_BEFORE.test(context.before) &&

@@ -41,6 +41,8 @@ describe('profit', () => {
     ['in for 800, out for 1240', 440],
     ['stuck two bills', -200],
     ['broke even', 0],
+    ['ended up 190 down', -190],
+    ['in for 200 and lost 130 of it', -130],
     ['in for 500 and got felted', -500],
     ['in for 400, up two buy-ins', 800],
     ['won sixty big blinds', 300],

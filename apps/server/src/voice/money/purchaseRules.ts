@@ -7,7 +7,7 @@ const IN_FOR = `(in|into (it|the game)|in the game)( (total|all))? for`;
 const TOTAL =
   '(in total|total|altogether|all together|all told|in all|all in all|combined|overall)';
 const REBUY_VERB = joinAlternatives(
-  'rebought|rebuy|rebuying|reloaded|reload|reloading|reupped|reentered',
+  'rebought|rebuy|rebuying|reloaded|reload|reloading|reupped|refilled|reentered',
   '(bought|buy|got|went|jumped) back in',
   `(${BUY}|bought|buy) again`,
 );
@@ -19,11 +19,11 @@ const START = joinAlternatives(
   '(came|went|got|jumped|hopped|walked) in',
 );
 const INVEST = joinAlternatives(
-  'bought|buy|purchased|invested|staked|risked|fired( off)?|ponied up',
+  'bought|buy|purchased|invested|staked|risked|fired( off)?|(ponied|put) up',
   `${PUT} down|sat( down)?|loaded up( (with|for))?`,
 );
 const ADD_CHIPS = joinAlternatives(
-  'bought|buy|got|grabbed|fired|loaded( up)?|invested|needed',
+  'bought|buy|got|grabbed|fired|loaded( up)?|invested|needed|chipped up',
   `(${PUT}|dropped|stuck) (in|on|down)|put`,
   '(pulled|took|take|dug) out|pulled|(atm|cage|wallet|pocket|back) (for|with)',
 );
@@ -73,7 +73,7 @@ export const PURCHASE_RULES: readonly StatementRule[] = [
     'in for 500 x 3': `(${BUY}( for)?|${IN_FOR}) (# (x|times) COUNT|COUNT #)`,
     '500 buy-in, twice': `# ${BULLET}( ,)? COUNT(?= [,.]|$)`,
     'bought in twice for 500': `${BUY} COUNT(${PRICE}${FURTHER_PRICES})?`,
-    'in for 500 twice': `(${BUY}( for)?|${IN_FOR}) # COUNT(?! (more|#|${REBUY_NOUN}|${BULLET}|i|the|again))`,
+    'in for 500 twice': `(${BUY}( for)?|${IN_FOR}) #( ,(?= COUNT [,.]))? COUNT(?! (more|#|${REBUY_NOUN}|${BULLET}|i|the|again))`,
   }),
   {
     impliedCount: 3,
@@ -105,9 +105,10 @@ export const PURCHASE_RULES: readonly StatementRule[] = [
     'second bullet was 300': `(COUNT (more|extra)|${ORDINAL}) ${BULLET}(${PRICE})?`,
     'one more 300 bullet': `(COUNT (more|extra)|${ORDINAL}) # ${BULLET}`,
     'second time for 300': `(second|third|fourth)( (one|time))?${PRICE}`,
+    'hit the ATM for 300': '(atm|cash machine|back to the cage) for #',
     'added 100': `(added|add|adding|tacked on)( ${MORE})? #( more)?( COUNT(?! for))?`,
     'put in another 300': `(${BUY}( for| with)?|${IN_FOR}|${ADD_CHIPS}) (${MORE} #|# more|# again)`,
-    'then another 300': `(?<=(^|[,.] |\\b(and|then|so|plus) |# ))(${MORE} #|# more)(?! (than|on|with|when|to|from|in the)\\b)`,
+    'then another 300': `(?<=(^|[,.] |\\b(and|then|so|plus) |# ))(?<!back and )(${MORE} #|# more|# again)(?! (than|on|with|when|to|from|in the)\\b)`,
     'and again for 300': '(?<=(and|then|,) )(again|COUNT) (for|with|at) #',
     'then back in for 300': '(?<=\\bthen )back in for #',
     'in for 500, then 300': `(?<=${AFTER_PURCHASE} (, )?(and )?(then|later) )((a |one )?(last|final) |for )?#( again| more)?(?! (profit|loss|up|down|out(?! (for|with))|cash out(?! #)))`,
@@ -124,9 +125,10 @@ export const PURCHASE_RULES: readonly StatementRule[] = [
     'sat down with 500': `(sat|sit|sitting)( (down|in))?( (short|deep))?${LOCATION} (with|for|on)${STANDARD_SIZE} #`,
     'started the night with 500': `${START}( (off|out|short|deep|the (night|day|session)))?${LOCATION} (with|on|from) #`,
     'spun 500 into 2,000': `(${GROW_STACK})( (my|a))? #(?= (up )?(in)?to #)`,
-    'starting stack 500': `(starting stack|first bullet|initial buy|entry|investment|outlay)${COPULA} #`,
+    'starting stack 500': `(starting stack|first bullet|initial buy|entry|investment|outlay|stake|max buy(?= of))${COPULA} #`,
     'went to River Club with 500': `(?<=VENUE (, )?)with #(?! (profit|left|in the|in my|on the|other))`,
     'originally in for 500': '(originally|initially|first) in for #',
+    'spent 500 on chips': 'spent # on chips',
     'invested 500': `${INVEST} #`,
     'put 500 on the table': `(${PUT}|dropped|stuck|brought|took) # ((on|onto|to) the (table|felt)|down|in play)`,
     'I put in 500':

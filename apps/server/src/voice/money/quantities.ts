@@ -17,7 +17,8 @@ const MONTH =
   'january|february|march|april|may|june|july|august|september|october|november|december';
 
 const FILLERS = compilePhrases(
-  '(about|around|roughly|approximately|like|maybe|probably|right at|some|say)(?= #)',
+  '(like )?(about|around|roughly|approximately|like|maybe|probably|right at|some|say)(?= #)',
+  'to the tune of',
   'only|ever|just(?! (over|under))|exactly|precisely|basically|literally|honestly|promptly|straight|immediately|quickly|somehow|ish',
   '(a )?(cool|whopping|measly|tidy|modest|mere|whole|good|solid|clean|smooth|nice|quick|lousy|full|small|little|sweet|big fat|respectable|painful|healthy|fat|handy|neat|decent|hefty|disappointing|grand total of)(?= #)',
   '(?<=\\b(for|with|of|was|won|lost|made) ),( ,)?(?= #)',

@@ -4,13 +4,13 @@ import { defineRule, type StatementRule } from './statement.ts';
 
 const WIN_SUFFIX = joinAlternatives(
   '(in |of |net |pure )?profit|win|winner|gain|score|in winnings',
-  'up(?! (to|from))|ahead|richer|better off|to the good|in the (black|green|plus)',
-  'more than i (came|started|sat|bought|brought)',
+  'up(?! (to|from))|ahead|in front(?! of)|on top(?! of)|richer|better off|to the good|in the (black|green|plus)',
+  'more than i (came|started|sat|bought|brought)|(?<=with # )more(?= [,.]|$)',
 );
 const LOSS_SUFFIX = joinAlternatives(
-  '(net )?loss|loser|in losses',
+  '(net )?loss|loser|in losses|(?<=took a # )(hit|l|beating)',
   'down(?! (to|from))|(?<=(out|finished|ended|ended up) # )behind',
-  'poorer|lighter|worse off|out of pocket|in the (hole|red)',
+  'poorer|lighter|(?<=im # )light|worse off|out of pocket|in the (hole|red)',
   'less than i (came|started|sat|bought|brought)',
 );
 /** "Left with 300 profit" states no cash-out, but "left with 800 profit 300" does. */
@@ -18,12 +18,12 @@ const CASH_OUT_AMOUNT = `( (my|a|all|last|remaining|final|stack|total|of)){0,4} 
 
 const LEAVE = joinAlternatives(
   'left|leave|leaving|quit|bounced|dipped|bailed|escaped|stopped|called it( a (night|day)| quits)?',
-  '(walked|walk|walking|came|got|went|headed|go|drove)( (out|away|off|home|up))|walked(?! in)',
+  '(walked|walk|walking|limped|crawled|came|got|went|headed|go|drove)( (out|away|off|home|up))|walked(?! in)',
   '(ended|end|ending|finished|finish|finishing|wound|wrapped|closed)( (up|off|out))?( (the|my) (night|day|session|evening))?',
   '(stood|picked|packed|racked|colou?red) up',
 );
 const THEN_LEFT =
-  '( ,)? (and|before|then|when|so)( then| i)? (cashed out|left|quit|racked up|called it|went home)(?! (for|with|#|up|down|at))';
+  '( ,)? (and|before|then|when|so)( then| i)? (cashed out|left|leaving|quit|quitting|racked up|called it|went home)(?! (for|with|#|up|down|at))';
 const TABLE_VERB = joinAlternatives(
   'started|entered|joined|arrived|loaded|reloaded|returned|continued|played|stayed|moved|kicked',
   'opened|called|raised|limped|shoved|jammed|pushed|bluffed|doubled|folded|covered',
@@ -31,14 +31,14 @@ const TABLE_VERB = joinAlternatives(
 const END_TIME =
   '( (at|after))? (NUMBER( (am|pm|oclock|hours?( later)?|in the morning))?|midnight|the (end|door))';
 const CASH_OUT =
-  '(cashed|cash|racked|racking|checked|colou?red)( (me|it))? (out|up)|cashed( in)?|racked';
+  '(cashed|cash|racked|racking|checked|colou?red)( (me|it))? (out|up)|cashed( in)?( my chips)?|racked|bagged up';
 const LOSS_VERB = joinAlternatives(
   'lost|lose|losing|dropped|blew|dumped|donated|torched|burned|burnt|dusted|punted|spewed',
   'donked|bled|leaked|flushed|squandered|wasted|pissed|sank|surrendered|incinerated|coughed',
 );
 const LOSE = `${LOSS_VERB}( (off|through|away|out|up))?`;
 const WIN = joinAlternatives(
-  'won|win|winning|made|make|making|profited|netted|cleared|booked|banked|pocketed|earned',
+  'won|win|winning|made|make|making|profited|netted|netting|took down|cleared|booked|banked|pocketed|earned',
   'gained|scored|shipped|scooped|binked|printed|bagged|snagged|grossed|picked up',
   '(raked|pulled|hauled) in|locked (up|in)',
   '(ground|grinded|eked|squeezed|scraped|squeaked)( out)?',
@@ -50,7 +50,7 @@ const WHOLE_STACK = joinAlternatives(
   '(the|my) (whole|entire) (thing|lot|stack|buy in)|(all )?(my|the) (stack|buy in|chips|money)',
 );
 /** "Won big at the club, 1,800." */
-const DETACHED_AMOUNT = `( (big|again|a bit|a little|a lot))?${LOCATION} [,.] #(?= ([,.]|this time|in total|overall)|$)`;
+const DETACHED_AMOUNT = `( (big|again|money|a bit|a little|a lot))?${LOCATION} [,.] #(?= ([,.]|this time|in total|overall)|$)`;
 const AT_END =
   '(finished|ended|left|walked away|walked out|came out|wound|cashed out|quit|got out|went home)( up)?( the (night|day|session))?';
 
@@ -63,23 +63,24 @@ export const RESULT_RULES: readonly StatementRule[] = [
   defineRule('cashOut', {
     'cashed out for 900': `(${CASH_OUT})${LOCATION}(${END_TIME}(?= (for|with)))?( (for|with|at))?${CASH_OUT_AMOUNT}`,
     'final stack was 900': `(cash out|(final|ending|end|closing) (stack|count|chip count))${COPULA}${CASH_OUT_AMOUNT}`,
-    'walked away with 900': `${LEAVE}${LOCATION}(${END_TIME})? with${CASH_OUT_AMOUNT}`,
-    'finished on 900': `(ended|finished)( up)?( the (night|day|session))? (on|at)${CASH_OUT_AMOUNT}`,
+    'walked away with 900': `${LEAVE}${LOCATION}(${END_TIME})? (with|holding)${CASH_OUT_AMOUNT}`,
+    'finished on 900': `(ended|finished)( up)?( the (night|day|session))? (on|at|sitting on)${CASH_OUT_AMOUNT}`,
     'and skated with 900': `(?<=\\band (then |i )?)(?!${TABLE_VERB})\\w+ed( (out|off|away|home))? with #(?= [,.]|$)`,
     'left for 900': `(left|quit|got up)${LOCATION} for${CASH_OUT_AMOUNT}`,
     'out for 900': `out( the door)? (for|with)${CASH_OUT_AMOUNT}`,
     'in 500, out 900': `(?<=\\bin (for )?# (, |and |\\. )?)out( at)?${CASH_OUT_AMOUNT}`,
     'took 900 off the table':
-      '(took|pulled|carried|brought) # (off the table|to the (cage|cashier))',
-    'took home 900': `(took|brought) (home|back)${CASH_OUT_AMOUNT}`,
+      '(took|pulled|carried|brought) # (off the table(?! in profit)|to the (cage|cashier))',
+    'took home 900': `((took|brought) (home|back)|salvaged)${CASH_OUT_AMOUNT}`,
     'spun 500 into 2,000': `(?<=((${GROW_STACK})( (my|a))? (#|it|that)|[,.] #) )into #`,
     '900 is what I left with':
       '#( ,)? ((which|and that|thats) )?((is|was) what |what |(?<=which ))i (cashed( out)?|left with|walked( away| out)? with)',
     'ran it up to 900 and left': `(?<=\\b(up|back|down|it|that) to )#${THEN_LEFT}`,
     'I had 95 left and went home': `(?<=\\b(i|and) (had|have) )#( left| in front of me| now)?${THEN_LEFT}`,
-    'took my last 95 and left': `(took|picked up|grabbed) (my|the)( last| remaining)? #${THEN_LEFT}`,
+    'took my last 95 and left': `(took|picked up|grabbed)( (my|the)( last| remaining)?)? #${THEN_LEFT}`,
     'put in 500 and took out 900': '(?<=\\bin # (, |and )?)(took|got|pulled) (out|back) #',
-    'when the table broke I had 900': `${SESSION_END}( ,)? (i had|my stack was|i was (at|on|sitting on)|there was) #`,
+    'when the table broke I had 900': `${SESSION_END}( ,)? (i had|i have|my stack (was|is)|i was (at|on|sitting on)|there was) #`,
+    '900 in my rack': '# in (my|the) racks?',
     'handed the cage 900': '(handed|gave) the (cage|cashier) #',
     'the cashier gave me 900': '(cage|cashier) (gave|paid|handed) me #',
     '900 out': '# (cash out|out)(?! (of|((for|with) )?#(?! hours)))',
@@ -98,7 +99,8 @@ export const RESULT_RULES: readonly StatementRule[] = [
     'in for 500 and lost it': `(?<=(#|rebought|reloaded|COUNT) (, |\\. )?(and |then |i ){0,2})${LOSE} (it|that|them)`,
     'both gone':
       '(all|both|everything|every (chip|cent|penny|dollar))( (of it|of them|was|is|were|#|NUMBER)){0,3} (gone|lost|torched|dusted)(?! #)',
-    'nothing left': '(that|which) (went|was gone) (too|as well)|nothing left',
+    'nothing left':
+      '(that|which) (went|was gone) (too|as well)|(it|that|which) was gone|nothing left',
   }),
   defineRule('reversal', {
     'gave it all back':
@@ -111,7 +113,7 @@ export const RESULT_RULES: readonly StatementRule[] = [
     'even for the night':
       '(dead|back to|im) even|even (on|for) the (night|day|session)|even steven|all square',
     'a wash':
-      '(a|total|complete) wash|no (profit|win|gain)( ,)? (no|or) loss|(didnt|neither) (win|won) n?or (lose|lost)',
+      '(a|total|complete) wash|no (profit|win|gain)( ,)? (no|or) loss|(didnt|neither) (win|won)( ,)? (n?or|didnt) (lose|lost)',
     'left with what I came with': `(${LEAVE}|${CASH_OUT}|out)( (with|for|right))? (the (exact )?same|(what|where) i (came|started|bought|sat|put))`,
   }),
   {
@@ -131,14 +133,14 @@ export const RESULT_RULES: readonly StatementRule[] = [
   },
   defineRule('loss', {
     'stuck 200': `(down|stuck|behind|minus|negative|buried|in the (hole|red))( (by|for|a total of|overall))? #`,
-    'lost 200': `${LOSE}( (a total of|the whole|my|the))? #`,
+    'lost 200': `${LOSE}( (a total of|the whole|(my|the)(?! # (buy in|stack|bullet))))? #`,
     'result was minus 200': `(profit|net|result|total)${COPULA} (minus|negative) #`,
     'a loss of 200': `(loss|losses|damage|loser|deficit)${COPULA}( for)? #`,
     'it cost me 200':
       '(cost me|set me back|took me for|got me for|gave away|(im|i am|i was) out) #',
     'got crushed for 200':
-      'got (crushed|smoked|wrecked|destroyed|killed|hammered|smashed|rinsed|clipped|beat up) for #',
-    'lost again, 200': `(lost|loss|loser)${DETACHED_AMOUNT}`,
+      'got (taken|crushed|smoked|wrecked|destroyed|killed|hammered|smashed|rinsed|clipped|beat up) for #',
+    'lost again, 200': `(lost|loss|loser|damage)${DETACHED_AMOUNT}`,
     'gave the regs 200': `gave (them|the (VENUE )?(regs|table|game|locals)|(the )?VENUE) #(?! back)|gave #(?= to (the|VENUE))(?! to the dealer)`,
     'lit 200 on fire': '(lit|set) # on fire',
     '200 down the drain':
@@ -148,15 +150,16 @@ export const RESULT_RULES: readonly StatementRule[] = [
     'down two buy-ins': `(down|stuck|${LOSE}) COUNT (full )?(buy ins?|bullets?)(( ,)?( (of|at))? #( each)?)?`,
   }),
   defineRule('win', {
-    'up 300': `(up|ahead|plus|positive|in the (black|green)|in profit)( (by|a total of|overall))? #(?! (more|rebuy|add on|top up|buy in(?! #)))`,
+    'up 300': `(up|ahead( of the game)?|plus|positive|in the (black|green)( for)?|in (profit|front)|on top)( (by|a total of|overall))? #(?! (more|rebuy|add on|top up|(buy in|${LOSS_SUFFIX})\\b(?! #)))`,
     'won 300': `${WIN}( (a total of|myself))? #(?! (loss|loser))`,
     'profit was 300': `(profit|net|result|win|winnings|gain|surplus)${COPULA} #`,
+    'added 300 to the bankroll': 'added # to (the|my) (bankroll|roll)',
     'beat the game for 300': `(beat|crushed|took|hit|smashed)( (it|them))?${LOCATION} for #`,
     'the game paid me 300': '(game|table|VENUE|STAKES) (paid|gave|made|earned) me #',
     'took 300 off the regs':
       'took # (off|from|out of) (them|the (game|regs|tourists|locals|STAKES)|(the )?VENUE)',
     '300 to the good': `# ${WIN_SUFFIX}(?<!up(?= #))`,
-    'won big, 1,800': `(won|win|winner)${DETACHED_AMOUNT}`,
+    'won big, 1,800': `(won|win|winner|profit)${DETACHED_AMOUNT}`,
     'went home with an extra 300': '(home|with) an extra #',
     'up two buy-ins': '(up|won|made) COUNT (full )?buy ins?',
   }),

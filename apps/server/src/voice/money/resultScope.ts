@@ -10,6 +10,7 @@ const SESSION_NOUN =
   /\b(profit|profited|net|netted|result|loss|booked|winner|loser|damage|broke|wash)\b/;
 
 const SESSION_BEFORE = compileSuffix(
+  '(and|but) (tonight|today)( at( the)? VENUE)?( i| im)?',
   '(cashed out|left with|out for)( for)? #( ,)? (and|so) i was',
   `(finish|finished|finishing|end|ended|ending|wound|left|quit|walked|(came|come) (out|away|home)|went home|cashed out|racked up|closed|booked|called it)${skipWords(3)}`,
   `(overall|total|all told|all in all|altogether|net|${SESSION_END}|final|finally|bottom line|so thats|which is|puts me|leaves me)( ,)?${skipWords(3)}`,
@@ -31,8 +32,10 @@ const PARTIAL_BEFORE = compileSuffix(
 const PARTIAL_AFTER = compilePrefix(
   MOMENT,
   `(with|on|in|to|against|after|when|holding|calling|chasing|running|off)${skipWords(3)} (${HAND_WORD}|ace|king|queen|pair|pocket|draw|gutshot|guy|him|her|tens|nines|eights)`,
-  'bluffing|back|of (it|that)|(at|by|around) (midnight|dinner)|for a (while|bit)|(after|within) (an|the first) hour',
+  'bluffing|back|(at|by|around) (midnight|dinner)|for a (while|bit)|(after|within) (an|the first) hour',
 );
+const PART_OF_AMOUNT_AFTER = compilePrefix('of (it|that)');
+const BUY_IN_BEFORE = compileSuffix('(in|for|with) #( ,| and| i){1,3}');
 const PAST_STATE_BEFORE = compileSuffix('(was|were)( (already|still|even|nearly|almost))?');
 const CONTINUATION = /\b(but|then|before|until|and)\b/;
 
@@ -43,6 +46,7 @@ export function getResultScope({ tokens, context: { before, after } }: Statement
   if (SESSION_BEFORE.test(before)) return 'session';
   if (SESSION_NOUN.test(joinTokens(tokens)) || SESSION_BEFORE.test(joinTokens(tokens)))
     return 'session';
+  if (PART_OF_AMOUNT_AFTER.test(after) && !BUY_IN_BEFORE.test(before)) return 'partial';
   const isSuperseded = PAST_STATE_BEFORE.test(before) && CONTINUATION.test(after);
   return isSuperseded || PARTIAL_BEFORE.test(before) || PARTIAL_AFTER.test(after)
     ? 'partial'

@@ -9,7 +9,7 @@ interface Cardinal {
 }
 
 const SCALE =
-  '(?= (hundred|thousand|million|grand|dimes?|nickel|bills?|hundo|benjamins?|mil|k|g)\\b)';
+  '(?= (hundred|thousand|million|grand(?! total)|dimes?|nickel|bills?|hundo|benjamins?|mil|k|g)\\b)';
 
 /** Words that act as a number only before a scale word. */
 const QUANTIFIERS = [

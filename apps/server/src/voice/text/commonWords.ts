@@ -39,7 +39,7 @@ export const COMMON_WORDS: ReadonlySet<string> = new Set([
     morning afternoon arvo evening weekend week month year hour hours minute minutes time times oclock
     go goes went gone get gets got gotten come came take took make made give gave put keep kept
     play plays sit sat stood buy buys bought rebuy rebuys rebought reload cash win wins won lose
-    loses lost loss leave left quit run ran feel felt think thought know knew say said told saw
+    loses lost loss leave left quit run ran feel felt think thought know knew say said tell told saw text ask meet met
     see drove flew hit broke break stuck blew spent paid brought began start finish end add net
     log note notes record review recap entry update summary remind remember call fold raise bet
     played playing called named cashed ended finished started walked stayed racked booked logging

@@ -1,14 +1,36 @@
 import { CAPITALIZED_WORDS, COMMON_WORDS, FUNCTION_WORDS } from '../text/commonWords.ts';
 import type { TokenRange } from '../text/phrases.ts';
 import { hasMonetaryUnit, type Token } from '../text/tokens.ts';
-import { FINAL_WORDS, LEADING_WORDS, PRIVATE_VENUE_NOUNS, VENUE_NOUNS } from './venueWords.ts';
+import {
+  FINAL_WORDS,
+  INITIAL_WORDS,
+  LEADING_WORDS,
+  PRIVATE_VENUE_NOUNS,
+  VENUE_NOUNS,
+} from './venueWords.ts';
 
 const MAX_NAME_TOKEN_COUNT = 7;
 
 /** Verb and adverb endings, with the exceptions that are frequent in names. */
 const INFLECTED_WORD = /^(?!landing|crossing|gaming|sporting|starling|spring)\w{3,}(ing|ed|ly)$/;
-
 const CONNECTOR = /^(of|and|&|de|del)$/;
+const BEFORE_NAME = /^(at|the)$/;
+const AFTER_NAME = /^([,.]|STAKES|tonight|today|playing)$/;
+const STARTS_NEXT_PHRASE = /^(#|i|bought|in)$/;
+
+/** A token with what its neighbours say about it. */
+interface Word {
+  token: Token;
+  text: string;
+  previousText: string;
+  nextText: string;
+  isProperNoun: boolean;
+  followsCapital: boolean;
+  precedesProperNoun: boolean;
+  /** The texts two tokens away. */
+  secondPreviousText: string;
+  secondNextText: string;
+}
 
 function getText(tokens: readonly Token[], index: number): string {
   return tokens[index]?.text ?? '.';
@@ -22,6 +44,10 @@ function isUncommonWord(text: string): boolean {
   return isWord(text) && !COMMON_WORDS.has(text);
 }
 
+function isPlainNoun(text: string): boolean {
+  return isUncommonWord(text) && !INFLECTED_WORD.test(text) && !LEADING_WORDS.has(text);
+}
+
 /** Returns whether the word at index is capitalized although it starts no sentence. */
 export function isProperNoun(tokens: readonly Token[], index: number): boolean {
   const text = getText(tokens, index);
@@ -29,99 +55,113 @@ export function isProperNoun(tokens: readonly Token[], index: number): boolean {
   return isCapitalized && (isWord(text) || text === '#') && getText(tokens, index - 1) !== '.';
 }
 
-function canStartName(tokens: readonly Token[], index: number): boolean {
-  const text = getText(tokens, index);
-  const nextText = getText(tokens, index + 1);
+function describeWord(token: Token, index: number, tokens: readonly Token[]): Word {
+  return {
+    token,
+    text: token.text,
+    previousText: getText(tokens, index - 1),
+    nextText: getText(tokens, index + 1),
+    isProperNoun: isProperNoun(tokens, index),
+    followsCapital: tokens[index - 1]?.isCapitalized === true,
+    precedesProperNoun: isProperNoun(tokens, index + 1),
+    secondPreviousText: getText(tokens, index - 2),
+    secondNextText: getText(tokens, index + 2),
+  };
+}
+
+function canStartName(word: Word): boolean {
+  const { text, nextText } = word;
+  const isIntroduced = BEFORE_NAME.test(word.previousText);
   if (text === 'the') return false;
-  if (text === '#') {
-    const isIntroduced = /^(at|the)$/.test(getText(tokens, index - 1));
+  if (word.isProperNoun && text !== '#') return true;
+  if (text === '#' || INITIAL_WORDS.has(text)) {
     return isIntroduced
       ? isUncommonWord(nextText)
-      : tokens[index]?.isCapitalized === true && isProperNoun(tokens, index + 1);
+      : word.token.isCapitalized && word.precedesProperNoun;
   }
-  if (isProperNoun(tokens, index)) return true;
   return (
-    isUncommonWord(text) &&
-    (!INFLECTED_WORD.test(text) ||
-      isUncommonWord(nextText) ||
-      /^(at|the)$/.test(getText(tokens, index - 1)))
+    isUncommonWord(text) && (!INFLECTED_WORD.test(text) || isUncommonWord(nextText) || isIntroduced)
   );
 }
 
-function canContinueWithNumber(tokens: readonly Token[], index: number): boolean {
-  const token = tokens[index];
-  if (token === undefined || hasMonetaryUnit(token)) return false;
-  const nextText = getText(tokens, index + 1);
+/** "Pier Nine", "lucky 7 card room", "at Bay 101 playing", "club 88". */
+function canContinueWithNumber({
+  token,
+  previousText,
+  nextText,
+  secondPreviousText,
+}: Word): boolean {
+  if (hasMonetaryUnit(token)) return false;
   if (token.isCapitalized || VENUE_NOUNS.has(nextText)) return true;
-  if (
-    /^(playing|STAKES|tonight|today)$/.test(nextText) &&
-    /^(at|the)$/.test(getText(tokens, index - 2))
-  )
+  if (BEFORE_NAME.test(secondPreviousText) && /^(playing|STAKES|tonight|today)$/.test(nextText))
     return true;
-  const followsNoun = /^(club|room|pier|studio|lucky|route|dock)$/.test(getText(tokens, index - 1));
-  return followsNoun && !isUncommonWord(getText(tokens, index - 2));
+  return (
+    /^(club|room|pier|studio|lucky|route|dock)$/.test(previousText) &&
+    !isUncommonWord(secondPreviousText)
+  );
 }
 
-function canContinueName(tokens: readonly Token[], index: number): boolean {
-  const text = getText(tokens, index);
-  const previousText = getText(tokens, index - 1);
-  const nextText = getText(tokens, index + 1);
-  const followsCapital = tokens[index - 1]?.isCapitalized === true;
+/** "Ace of Spades", "at the fox and hound tonight". */
+function canContinueWithConnector(word: Word): boolean {
+  if (word.followsCapital) return word.precedesProperNoun;
+  const endsAfterNextWord =
+    AFTER_NAME.test(word.secondNextText) || STARTS_NEXT_PHRASE.test(word.secondNextText);
+  const joinsTwoWords = BEFORE_NAME.test(word.secondPreviousText) && endsAfterNextWord;
+  return isPlainNoun(word.nextText) && (word.text !== 'and' || joinsTwoWords);
+}
 
-  const isSecondWord = /^(at|the)$/.test(getText(tokens, index - 2));
+function canContinueWithLowercase({
+  text,
+  previousText,
+  nextText,
+  secondPreviousText,
+  followsCapital,
+}: Word): boolean {
+  const isSecondWord = BEFORE_NAME.test(secondPreviousText);
+  if (PRIVATE_VENUE_NOUNS.has(text) && /(s|^home)$/.test(previousText)) return true;
+  if (VENUE_NOUNS.has(text)) return `${text} ${nextText}` !== 'card dead';
+  if (VENUE_NOUNS.has(nextText)) {
+    return followsCapital
+      ? isUncommonWord(text)
+      : isWord(text) && !FUNCTION_WORDS.has(text) && !INFLECTED_WORD.test(text);
+  }
+  // A recognizer capitalizes only the words that it knows as names: "at Misty harbor".
+  if (followsCapital) return isSecondWord && AFTER_NAME.test(nextText) && isPlainNoun(text);
+  if (FINAL_WORDS.has(text)) return AFTER_NAME.test(nextText) || /^(i|bought|in)$/.test(nextText);
 
-  if (text === '#') return canContinueWithNumber(tokens, index);
-  if (isProperNoun(tokens, index))
-    return followsCapital || previousText === '#' || CONNECTOR.test(previousText) || isSecondWord;
-  if (CONNECTOR.test(text)) {
-    if (followsCapital) return isProperNoun(tokens, index + 1);
-    const joinsWords =
-      isUncommonWord(nextText) && !INFLECTED_WORD.test(nextText) && !LEADING_WORDS.has(nextText);
+  const followsCompleteName = VENUE_NOUNS.has(previousText) && isUncommonWord(secondPreviousText);
+  return isPlainNoun(text) && !followsCompleteName;
+}
+
+function canContinueName(word: Word | undefined): boolean {
+  if (word === undefined) return false;
+  if (word.text === '#') return canContinueWithNumber(word);
+  if (word.isProperNoun) {
+    const { followsCapital, previousText, secondPreviousText } = word;
     return (
-      joinsWords &&
-      (text !== 'and' ||
-        (isSecondWord &&
-          /^([,.#]|STAKES|tonight|today|playing|bought|in)$/.test(getText(tokens, index + 2))))
+      followsCapital ||
+      previousText === '#' ||
+      CONNECTOR.test(previousText) ||
+      BEFORE_NAME.test(secondPreviousText)
     );
   }
-  if (PRIVATE_VENUE_NOUNS.has(text) && /(s|^home)$/.test(previousText)) return true;
-  if (FINAL_WORDS.has(text) && !followsCapital && !/^(of|was|is|good|bad|it|up)$/.test(nextText))
-    return true;
-  if (VENUE_NOUNS.has(text)) return nextText !== 'dead';
-  if (VENUE_NOUNS.has(nextText) && !followsCapital)
-    return isWord(text) && !FUNCTION_WORDS.has(text) && !INFLECTED_WORD.test(text);
-  if (!isUncommonWord(text)) return false;
-  // A recognizer capitalizes only the names that it knows: "at Copper creek casino".
-  const endsName =
-    isSecondWord &&
-    /^([,.]|STAKES|tonight|today|playing)$/.test(nextText) &&
-    !INFLECTED_WORD.test(text) &&
-    !LEADING_WORDS.has(text);
-  if (endsName || VENUE_NOUNS.has(nextText)) return true;
-
-  const followsCompleteName =
-    VENUE_NOUNS.has(previousText) && isUncommonWord(getText(tokens, index - 2));
-  return !(
-    followsCapital ||
-    followsCompleteName ||
-    LEADING_WORDS.has(text) ||
-    INFLECTED_WORD.test(text)
-  );
+  return CONNECTOR.test(word.text)
+    ? canContinueWithConnector(word)
+    : canContinueWithLowercase(word);
 }
 
 /** Returns every token range that could be a name, judged by vocabulary and capitalization. */
 export function findNames(tokens: readonly Token[]): TokenRange[] {
+  const words = tokens.map(describeWord);
   const names: TokenRange[] = [];
-  let startIndex = 0;
-  while (startIndex < tokens.length) {
-    let endIndex = startIndex + 1;
-    if (canStartName(tokens, startIndex)) {
-      while (endIndex - startIndex < MAX_NAME_TOKEN_COUNT && canContinueName(tokens, endIndex)) {
-        endIndex += 1;
-      }
-      names.push({ startIndex, endIndex });
+  let endIndex = 0;
+  for (const [startIndex, word] of words.entries()) {
+    if (startIndex < endIndex || !canStartName(word)) continue;
+    endIndex = startIndex + 1;
+    while (endIndex - startIndex < MAX_NAME_TOKEN_COUNT && canContinueName(words[endIndex])) {
+      endIndex += 1;
     }
-    startIndex = endIndex;
+    names.push({ startIndex, endIndex });
   }
   return names;
 }

@@ -47,7 +47,12 @@ const INTRODUCTIONS = [
       'play|played|hit|tried|left|from|(this|it|that) (is|was)|STAKES( (nl|nlh|nlhe|plo|no limit|holdem))?( ,| in)?',
     ),
   },
-  { score: -1, pattern: compileSuffix('in|(?<!(over|down|out|up|back|off) )to') },
+  {
+    score: -1,
+    pattern: compileSuffix(
+      '(?<!(was|were|am|im|play|played|playing|today|tonight) )in|(?<!(over|down|out|up|back|off) )to',
+    ),
+  },
 ];
 
 const SESSION_DETAIL_AFTER = compilePrefix(

@@ -21,7 +21,12 @@ export const DESCRIPTIVE_WORDS: ReadonlySet<string> = new Set(
 );
 
 /** Common words that can end a lowercase name: "quail run". */
-export const FINAL_WORDS: ReadonlySet<string> = new Set(splitWords('run end place'));
+export const FINAL_WORDS: ReadonlySet<string> = new Set(splitWords('run end place hand pot man'));
+
+/** Common words that can start a name: "Crazy Horse". */
+export const INITIAL_WORDS: ReadonlySet<string> = new Set(
+  splitWords('second third half morning evening crazy loose'),
+);
 
 /** Words that can start a lowercase name, and elsewhere start the next phrase. */
 export const LEADING_WORDS: ReadonlySet<string> = new Set(

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactNode, type Ref } from 'react';
 import {
   ScrollView,
   TextInput,
+  useWindowDimensions,
   View,
   type ScrollViewInstance,
   type TextInputInstance,
@@ -13,6 +14,9 @@ import { TRANSCRIPT_TEXT_STYLE } from '../TranscriptQuote.tsx';
 
 const PLACEHOLDER =
   'Say or type something like “Two-five at the Harbour Room, in for 500, out for 820. Stayed patient.”';
+
+/** Fits between the header and an open keyboard. */
+const WINDOW_HEIGHT_SHARE = 1 / 3;
 
 interface TranscriptFieldProps {
   transcript: string;
@@ -32,6 +36,7 @@ export function TranscriptField({
 }: TranscriptFieldProps): ReactNode {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
   const scrollRef = useRef<ScrollViewInstance>(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -40,6 +45,7 @@ export function TranscriptField({
       <View
         style={[
           styles.panel,
+          { height },
           (isFocused || isRecording) && styles.activePanel,
           error !== undefined && styles.errorPanel,
         ]}
@@ -79,8 +85,6 @@ export function TranscriptField({
 
 const useStyles = createStyles(({ colors }) => ({
   panel: {
-    // Fits between the header and the keyboard on the smallest phone.
-    height: 224,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.surface,

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@poker-journal/journal/time/duration';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createAccountDevice } from '../../support/testAccountDevice.ts';
 import { startTestServer, type TestServer } from '../../support/testServer.ts';
@@ -5,9 +6,10 @@ import { startTestServer, type TestServer } from '../../support/testServer.ts';
 const NETWORK_ERROR = new TypeError('fetch failed');
 
 let server: TestServer;
+let now = Date.now();
 let device;
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({ getNow: () => now });
 });
 beforeEach(() => {
   device = createAccountDevice(server);
@@ -62,6 +64,14 @@ describe('signIn', () => {
 
 describe('a signed-in device', () => {
   beforeEach(() => device.manager.signIn());
+
+  it('stays signed in past the lifetime of its first token while it is in use', async () => {
+    now += 89 * DAY_MS;
+    await device.service.getEntitlements();
+    now += 89 * DAY_MS;
+    await device.service.getEntitlements();
+    expect(device.manager.getAccount()).not.toBeNull();
+  });
 
   it('stays signed out across a restart after signOut', async () => {
     await device.manager.signOut();

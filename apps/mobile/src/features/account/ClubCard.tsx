@@ -11,7 +11,7 @@ export function ClubCard({ club }: { club: ClubMembership }): ReactNode {
   return (
     <Panel accessible>
       <Row gap="md">
-        <IconBadge icon={UsersRound} size={44} />
+        <IconBadge icon={UsersRound} color="info" size={44} />
         <Fill>
           <Text variant="headline">{club.name}</Text>
           <Text variant="caption" color="textSecondary">

@@ -2,7 +2,6 @@ import type { ProEntitlement } from '@poker-journal/api/entitlements';
 import { useRouter } from 'expo-router';
 import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/controls/Button.tsx';
 import { ErrorMessage } from '../../ui/ErrorMessage.tsx';
 import { IconBadge } from '../../ui/Icon.tsx';
@@ -10,7 +9,7 @@ import { Fill, Row } from '../../ui/layout/Row.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { RadialGlow } from '../../ui/RadialGlow.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useTheme } from '../../ui/theme.ts';
+import { applyOpacity, createStyles, useTheme } from '../../ui/theme.ts';
 import { useAction } from '../../ui/useAction.ts';
 import { formatProStatus, PLAN_NAMES, PRO_NAME, PRO_SUMMARY } from './accountText.ts';
 import { useAccountServices, useActivePro } from './useAccount.ts';
@@ -21,6 +20,7 @@ function formatProSummary(pro: ProEntitlement): string {
 }
 
 export function ProPanel(): ReactNode {
+  const styles = useStyles();
   const router = useRouter();
   const { colors } = useTheme();
   const { entitlementService } = useAccountServices();
@@ -31,9 +31,9 @@ export function ProPanel(): ReactNode {
   const isPaymentDue = pro?.subscription?.status === 'grace_period';
 
   return (
-    <Panel style={styles.panel}>
+    <Panel style={[styles.panel, pro && styles.activePanel]}>
       {pro && (
-        <RadialGlow color={colors.accent} centerX={0} centerY={0} extent={1.1} opacity={0.16} />
+        <RadialGlow color={colors.accent} centerX={0} centerY={0} extent={0.7} opacity={0.22} />
       )}
       <Row gap="md">
         <IconBadge icon={Crown} color="accentText" size={44} />
@@ -63,7 +63,8 @@ export function ProPanel(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   panel: { overflow: 'hidden' },
+  activePanel: { borderWidth: 1, borderColor: applyOpacity(colors.accent, 0.5) },
   text: { gap: 2 },
-});
+}));

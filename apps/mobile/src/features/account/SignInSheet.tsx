@@ -22,8 +22,8 @@ export function SignInSheet({ onSignedIn }: SignInSheetProps): ReactNode {
   return (
     <Sheet title="Sign in to continue" footer={<SignInButton onSignedIn={handleSignedIn} />}>
       <Text color="textSecondary">
-        Pro and promo codes belong to your account, so they follow you to every device. Signing in
-        uploads nothing from your journal.
+        Pro and promo codes belong to your account, so they follow you to every device. Your journal
+        syncs only if you turn that on.
       </Text>
     </Sheet>
   );

@@ -11,7 +11,7 @@ export const PURCHASE_NOTICES = {
     icon: Clock,
     color: 'info',
     title: 'Waiting for approval',
-    message: 'Pro starts by itself once the purchase is approved.',
+    message: 'Pro starts as soon as it’s approved.',
   },
   unconfirmed: {
     icon: CloudOff,

@@ -10,16 +10,20 @@ import { useAction } from '../../ui/useAction.ts';
 import { PromoCodeSheet } from '../account/PromoCodeSheet.tsx';
 import { PURCHASE_NOTICES, type PurchaseNoticeName } from '../account/purchaseNotices.ts';
 import { PrivacySheet } from './PrivacySheet.tsx';
-import { usePurchaseFlow } from './usePurchaseFlow.tsx';
+import type { PurchaseFlow } from './usePurchaseFlow.tsx';
 
 /** Apple's standard licence agreement. */
 const TERMS_URL = 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/';
 const LINK_STYLE = { variant: 'caption', color: 'text' } as const;
 
-/** plan is undefined until the prices have loaded. */
-export function PaywallFooter({ plan }: { plan: SubscriptionPlan | undefined }): ReactNode {
+interface PaywallFooterProps {
+  /** Undefined until the prices have loaded. */
+  plan: SubscriptionPlan | undefined;
+  flow: PurchaseFlow;
+}
+
+export function PaywallFooter({ plan, flow }: PaywallFooterProps): ReactNode {
   const openSheet = useOpenSheet();
-  const flow = usePurchaseFlow();
   const termsAction = useAction(() => Linking.openURL(TERMS_URL), {
     failureMessage: 'Couldn’t open your browser. The terms are at apple.com/legal.',
   });

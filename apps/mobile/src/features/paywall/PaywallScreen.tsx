@@ -15,6 +15,7 @@ import { PaywallFooter } from './PaywallFooter.tsx';
 import { PaywallLayout } from './PaywallLayout.tsx';
 import { PlanPicker, PlanPickerSkeleton } from './PlanPicker.tsx';
 import { usePlans } from './usePlans.ts';
+import { usePurchaseFlow } from './usePurchaseFlow.tsx';
 
 /** Shows the success state however Pro arrives: purchase, approval, restore, code or sign-in. */
 export function PaywallScreen(): ReactNode {
@@ -25,6 +26,7 @@ export function PaywallScreen(): ReactNode {
 function ProOffer(): ReactNode {
   const { playHaptic } = useServices();
   const { plans, hasFailed, reloadPlans } = usePlans();
+  const flow = usePurchaseFlow();
   const [selectedPeriod, setSelectedPeriod] = useState<SubscriptionPeriod>();
   const selectedPlan = plans?.find(({ period }) => period === selectedPeriod) ?? plans?.[0];
 
@@ -37,7 +39,8 @@ function ProOffer(): ReactNode {
     <PaywallLayout
       icon={Cloud}
       title={'Your journal on\nevery device'}
-      footer={<PaywallFooter plan={selectedPlan} />}
+      footer={<PaywallFooter plan={selectedPlan} flow={flow} />}
+      hasNotice={flow.noticeName !== null}
     >
       {plans && (
         <PlanPicker plans={plans} selectedPeriod={selectedPlan?.period} onSelect={handleSelect} />

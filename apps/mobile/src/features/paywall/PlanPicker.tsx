@@ -10,7 +10,7 @@ import { Touchable } from '../../ui/controls/Touchable.tsx';
 import { FittedText } from '../../ui/FittedText.tsx';
 import { Row } from '../../ui/layout/Row.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { applyOpacity, createStyles, radius, spacing } from '../../ui/theme.ts';
+import { createStyles, radius, spacing } from '../../ui/theme.ts';
 import { PLAN_NAMES } from '../account/accountText.ts';
 
 interface PlanPickerProps {
@@ -82,16 +82,18 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
     padding: spacing.md,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: colors.surface,
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
-  selectedCard: {
-    borderColor: colors.accentText,
-    backgroundColor: applyOpacity(colors.accent, 0.08),
+  selectedCard: { borderColor: colors.accentText },
+  titleRow: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    minHeight: 26,
   },
-  titleRow: { flexWrap: 'wrap', justifyContent: 'space-between', minHeight: 26 },
   pricePlaceholder: {
     width: 80,
     height: 20,

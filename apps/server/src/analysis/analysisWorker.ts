@@ -2,6 +2,7 @@ import type { AnalysisRequest, AnalysisResponse } from '@poker-journal/api/analy
 import { analyzeHand } from './engine/analyzeHand.ts';
 import type { HandAnalysis } from './engine/handAnalysis.ts';
 import { formatAnalysis } from './format/formatAnalysis.ts';
+import { roundEstimate } from './format/wording.ts';
 
 export interface AnalysisResult {
   analysis: HandAnalysis;
@@ -16,12 +17,13 @@ export default function runAnalysis(request: AnalysisRequest): AnalysisResult {
 
   const decisions = analysis.decisions.map((decision, decisionIndex) => {
     const { assumedRange = null, tagAdvice: tagText } = text.decisions[decisionIndex] ?? {};
+    const { rating, cost } = decision.action;
     const { move, amount, isAllIn } = decision.recommendation;
     return {
       actionIndex: decision.actionIndex,
       street: decision.street,
-      rating: decision.action.rating,
-      cost: decision.action.cost,
+      rating,
+      cost: cost === null ? null : roundEstimate(cost, currency),
       recommendation: { move, amount, isAllIn },
       rangeEquity: decision.facts.equity,
       assumedRange,

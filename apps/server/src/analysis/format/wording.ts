@@ -154,6 +154,6 @@ function formatVerb(view: DecisionView, choice: Choice, verbs: typeof GERUNDS): 
   return isAllIn ? verbs.allIn : `${verb} ${formatMoney(choice.amount, view.currency)}`;
 }
 
-function roundEstimate(amount: number, currency: Currency): number {
+export function roundEstimate(amount: number, currency: Currency): number {
   return Math.abs(amount) < MIN_ROUNDED_ESTIMATE ? amount : roundToMajorUnit(amount, currency);
 }

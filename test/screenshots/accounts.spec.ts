@@ -59,18 +59,22 @@ test('paywall', async ({ page }) => {
   await captureScreen(page, 'paywall-success', 'Welcome to Pro');
 });
 
+test('free account with a long name', async ({ page }) => {
+  await page.goto(SETTINGS_URL);
+  await signIn(page, 'Maximiliana Alexandrovna Featherstonehaugh');
+  await pressButton(page, /^Maximiliana/);
+  await captureScreen(page, 'account-free', 'See plans');
+});
+
 test('account', async ({ page }) => {
   await page.goto(SETTINGS_URL);
   await signIn(page, 'Maya Lin');
-  await pressButton(page, /^Maya Lin/);
-  await captureScreen(page, 'account-free', 'See plans');
   await pressButton(page, 'Redeem a promo code');
   await redeemCode(page, '7K2M-9QXD');
   await captureScreen(page, 'promo-refused', 'A code has 12');
   await redeemCode(page, 'TEAM-ACES-TEST');
   await captureScreen(page, 'promo-redeemed', 'Welcome to River Club');
   await pressButton(page, 'Done');
-  await pressButton(page, 'Go back');
 
   await buyPro(page);
   await captureScreen(page, 'settings-pro', 'Renews');

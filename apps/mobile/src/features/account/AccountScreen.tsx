@@ -45,7 +45,7 @@ function AccountContent({ account }: { account: Account }): ReactNode {
   return (
     <>
       <View style={styles.profile}>
-        <Avatar name={account.name} size="large" />
+        <Avatar name={account.name} />
         <View style={styles.profileText}>
           <Text variant="title" align="center">
             {getAccountName(account)}

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import Crown from 'lucide-react-native/icons/crown';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useServices } from '../../services/services.ts';
 import { ListPanel } from '../../ui/lists/ListPanel.tsx';
@@ -14,7 +15,6 @@ import {
   PRO_NAME,
   PRO_SUMMARY,
 } from './accountText.ts';
-import { Avatar } from './Avatar.tsx';
 import { PromoCodeRow } from './PromoCodeRow.tsx';
 import { SignInButton } from './SignInButton.tsx';
 import { useAccount, useActivePro } from './useAccount.ts';
@@ -33,7 +33,7 @@ export function AccountSection(): ReactNode {
       <ListPanel>
         {account ? (
           <ListRow
-            leading={<Avatar name={account.name} size="small" />}
+            icon={UserRound}
             title={getAccountName(account)}
             subtitle={getAccountSubtitle(account)}
             onPress={() => router.navigate('/account')}

@@ -5,29 +5,20 @@ import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { FELT_THEME, radius, TABLE_GRADIENT, ThemeContext } from '../../ui/theme.ts';
 
-const SIZES = {
-  small: { diameter: 36, variant: 'headline' },
-  large: { diameter: 72, variant: 'largeTitle' },
-} as const;
-
-interface AvatarProps {
-  name: string | null;
-  size: keyof typeof SIZES;
-}
+const DIAMETER = 72;
 
 /** Decorative: the first character of name, or an icon without a name. */
-export function Avatar({ name, size }: AvatarProps): ReactNode {
-  const { diameter, variant } = SIZES[size];
+export function Avatar({ name }: { name: string | null }): ReactNode {
   const [initial] = name ?? '';
   return (
     <ThemeContext value={FELT_THEME}>
-      <View aria-hidden style={[styles.circle, { width: diameter, height: diameter }]}>
+      <View aria-hidden style={styles.circle}>
         {initial ? (
-          <Text variant={variant} allowFontScaling={false}>
+          <Text variant="largeTitle" allowFontScaling={false}>
             {initial.toUpperCase()}
           </Text>
         ) : (
-          <Icon icon={UserRound} size={diameter / 2} />
+          <Icon icon={UserRound} size={DIAMETER / 2} />
         )}
       </View>
     </ThemeContext>
@@ -38,6 +29,8 @@ const styles = StyleSheet.create({
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
+    width: DIAMETER,
+    height: DIAMETER,
     borderRadius: radius.pill,
     backgroundColor: TABLE_GRADIENT.from,
   },

@@ -1,12 +1,12 @@
-import { formatCardName, formatRankSymbol } from '@poker-journal/poker/cardNames';
+import { formatCardName } from '@poker-journal/poker/cardNames';
 import { getRank, getSuit, type Card } from '@poker-journal/poker/cards';
 import { findAssumedPart, type AssumedCard } from '@poker-journal/poker/hand/hand';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 import { Row } from '../layout/Row.tsx';
-import { FONT_FAMILIES } from '../theme.ts';
 import { useSuitColors } from './cardAppearance.ts';
+import { RANK_PATHS } from './rankPaths.ts';
 import { SUIT_PATHS } from './SuitIcon.tsx';
 
 /** Height and corner radius, as multiples of the width. */
@@ -41,17 +41,11 @@ export function PlayingCard({ card, width, assumedPart }: PlayingCardProps): Rea
           strokeOpacity={0.16}
           strokeWidth={100 / width}
         />
-        <SvgText
-          x={50}
-          y={63}
+        <Path
+          d={RANK_PATHS[getRank(card)]}
           fill={inkColor}
           opacity={assumedPart === 'card' ? ASSUMED_OPACITY : 1}
-          fontFamily={FONT_FAMILIES.bold}
-          fontSize={58}
-          textAnchor="middle"
-        >
-          {formatRankSymbol(getRank(card))}
-        </SvgText>
+        />
         <Path
           d={SUIT_PATHS[suit]}
           fill={inkColor}

@@ -1,7 +1,7 @@
 import { openTab, pressButton, typeAmount } from '../support/browser/actions.ts';
 import { pickCards } from '../support/browser/cardActions.ts';
 import { expectAccessible } from '../support/browser/fixtures.ts';
-import { startLiveSession } from '../support/browser/handActions.ts';
+import { recordCallAndFlop, startLiveSession } from '../support/browser/handActions.ts';
 import { captureScreen, test } from '../support/browser/screenshots.ts';
 
 test('recording a hand', async ({ page }) => {
@@ -27,12 +27,7 @@ test('recording a hand', async ({ page }) => {
   await captureScreen(page, 'recorder-keypad', 'which is all-in');
   await typeAmount(page, '0');
   await pressButton(page, 'Done');
-  await pressButton(page, /^CO,/);
-  await pressButton(page, 'Call $35');
-  await pickCards(page, 'Qh9s4s');
-  await pressButton(page, 'Check');
-  await pressButton(page, /^Bet \$55,/);
-  await pressButton(page, 'Call $55');
+  await recordCallAndFlop(page);
   await pressButton(page, 'Don’t remember');
   await pressButton(page, /^Bet \$110,/);
   await captureScreen(page, 'recorder-turn', 'Your action');
@@ -71,14 +66,31 @@ test('a hand with ten seats and long amounts', async ({ page }) => {
   await captureScreen(page, 'recorder-long-preflop', 'Change SB’s action');
 });
 
+test('a hand of just cards and a result', async ({ page }) => {
+  await page.goto('/hands?sample=one');
+  await pressButton(page, 'Record hand');
+  await page.getByRole('radio', { name: /^River Club/ }).click();
+  await pressButton(page, /^BB,/);
+  await pickCards(page, 'KhKd');
+  await pressButton(page, 'Save just cards and a result');
+  await pressButton(page, /^Your result/);
+  await typeAmount(page, '320');
+  await pressButton(page, 'Done');
+  await page.getByRole('textbox', { name: 'Notes' }).fill('All-in preflop, held against queens.');
+  await captureScreen(page, 'recorder-quick', '+$320');
+  await pressButton(page, 'Save hand');
+  await captureScreen(page, 'hand-quick', 'Add the actions');
+});
+
 test('viewing hands', async ({ page }) => {
   await page.goto('/hands?sample=year,live');
   await captureScreen(page, 'hands', 'Any result');
+  await expectAccessible(page);
   await pressButton(page, 'Any position');
   await page.getByRole('radio', { name: 'UTG+3' }).click();
   await captureScreen(page, 'hands-no-match', 'No hands match');
   await pressButton(page, 'Clear filters');
-  await pressButton(page, /Lost \$500 on the button/);
+  await pressButton(page, /^Ace of spades Queen of spades BTN.*−\$500/);
   await captureScreen(page, 'hand', 'Street by street');
   await openTab(page, 'Turn');
   await pressButton(page, 'Next action');

@@ -9,6 +9,16 @@ export async function startLiveSession(page: Page) {
   await pressButton(page, 'Start playing');
 }
 
+/** After hero's raise to $50: CO calls, then check-calls $55 on Qh9s4s. */
+export async function recordCallAndFlop(page: Page) {
+  await pressButton(page, /^CO,/);
+  await pressButton(page, 'Call $35');
+  await pickCards(page, 'Qh9s4s');
+  await pressButton(page, 'Check');
+  await pressButton(page, /^Bet \$55,/);
+  await pressButton(page, 'Call $55');
+}
+
 /** From Live session, records AsQs on the button through all eight steps and saves it. */
 export async function recordFullHand(page: Page) {
   await pressButton(page, 'Record hand');
@@ -21,13 +31,7 @@ export async function recordFullHand(page: Page) {
   await pressButton(page, 'Raise…');
   await typeAmount(page, '50');
   await pressButton(page, 'Done');
-  await pressButton(page, /^CO,/);
-  await pressButton(page, 'Call $35');
-
-  await pickCards(page, 'Qh9s4s');
-  await pressButton(page, 'Check');
-  await pressButton(page, /^Bet \$55,/);
-  await pressButton(page, 'Call $55');
+  await recordCallAndFlop(page);
 
   await pickCards(page, '2d');
   await pressButton(page, /^Bet \$110,/);

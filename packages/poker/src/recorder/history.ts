@@ -1,6 +1,7 @@
 import { BOARD_CARD_COUNTS, STREETS } from '../hand/hand.ts';
 import { getCardEntries, removeLastCard } from './cardEdits.ts';
 import type { HandDraft } from './draft.ts';
+import { getFirstIncompleteStep } from './steps.ts';
 
 export interface DraftHistory {
   draft: HandDraft;
@@ -13,21 +14,19 @@ function removeLastEntry(draft: HandDraft): HandDraft | null {
   const lastAction = draft.actions.at(-1);
   const boardStreet = STREETS.find((street) => BOARD_CARD_COUNTS[street] >= draft.board.length);
   if (boardStreet && boardStreet !== (lastAction?.street ?? 'preflop')) {
-    return { ...removeLastCard(draft, 'board'), step: boardStreet };
+    return removeLastCard(draft, 'board');
   }
-  if (lastAction) {
-    const actions = draft.actions.slice(0, -1);
-    return { ...draft, actions, pickedWinners: [], step: lastAction.street };
-  }
+  if (lastAction) return { ...draft, actions: draft.actions.slice(0, -1), pickedWinners: [] };
   const { heroSeatIndex } = draft.setup;
   if (getCardEntries(draft, heroSeatIndex).length === 0) return null;
-  return { ...removeLastCard(draft, heroSeatIndex), step: 'cards' };
+  return removeLastCard(draft, heroSeatIndex);
 }
 
 /** Derives a history from the order of play, so that Undo also works in a reopened draft. */
 export function restoreHistory(draft: HandDraft): DraftHistory {
   const previous = removeLastEntry(draft);
-  return previous ? pushDraft(restoreHistory(previous), draft) : { draft, previousDrafts: [] };
+  if (!previous) return { draft, previousDrafts: [] };
+  return pushDraft(restoreHistory({ ...previous, step: getFirstIncompleteStep(previous) }), draft);
 }
 
 export function pushDraft(history: DraftHistory, draft: HandDraft): DraftHistory {

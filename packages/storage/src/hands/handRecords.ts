@@ -99,15 +99,20 @@ export async function listHands(
   { id, sessionId, venueId, outcome, position, decisionScore }: HandFilter = {},
   { offset = 0, limit = NO_LIMIT }: { offset?: number; limit?: number } = {},
 ): Promise<HandRecord[]> {
+  // A cross join makes sessions the outer loop, so a page is read in index order and stops early.
   let query = reader.database
-    .selectFrom('hands')
-    .innerJoin('sessions', 'sessions.id', 'hands.session_id')
+    .selectFrom('sessions')
+    .crossJoin('hands')
+    .whereRef('hands.session_id', '=', 'sessions.id')
     .selectAll('hands')
     .select(TAG_IDS_JSON.as('tag_ids_json'))
     .where('hands.deleted', '=', 0)
     .where('sessions.deleted', '=', 0);
-  if (id !== undefined) query = query.where('hands.id', '=', id);
-  if (sessionId !== undefined) query = query.where('session_id', '=', sessionId);
+  if (id !== undefined) {
+    const parentId = reader.database.selectFrom('hands').select('session_id').where('id', '=', id);
+    query = query.where('sessions.id', '=', parentId).where('hands.id', '=', id);
+  }
+  if (sessionId !== undefined) query = query.where('sessions.id', '=', sessionId);
   if (outcome) query = query.where(RESULT, outcome === 'won' ? '>' : '<', 0);
   if (position) query = query.where(buildPositionCondition(position));
   if (decisionScore !== undefined) query = query.where('decision_score', 'is', decisionScore);
@@ -120,6 +125,7 @@ export async function listHands(
   }
   const rows = await query
     .orderBy(LOCAL_START_TIME, 'desc')
+    .orderBy('sessions.id')
     .orderBy('hands.created_at', 'desc')
     .orderBy('hands.id')
     .limit(limit)

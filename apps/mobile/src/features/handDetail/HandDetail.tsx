@@ -42,10 +42,11 @@ function StreetByStreet({ record }: { record: HandRecord }): ReactNode {
         />
       ))}
       <OutcomePanel hand={record.hand} format={format} />
-      <Text variant="caption" color="textSecondary" align="center">
-        Equity is against a random hand for each opponent still in.
-        {play.assumedCards.length > 0 && ' Faded cards and suits are assumed.'}
-      </Text>
+      {play.assumedCards.length > 0 && (
+        <Text variant="caption" color="textSecondary" align="center">
+          Faded cards and suits are assumed.
+        </Text>
+      )}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../../ui/controls/Button.tsx';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl.tsx';
 import { Fill, Row } from '../../ui/layout/Row.tsx';
+import { useIsWideLayout } from '../../ui/layout/SplitView.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { spacing } from '../../ui/theme.ts';
 import { describeResult, describeStep, STREET_NAMES } from '../hands/descriptions.ts';
@@ -36,6 +37,7 @@ function ReplayTable({
   format,
   frame,
 }: HandReplayProps & { frame?: ReplayFrame }): ReactNode {
+  const isWideLayout = useIsWideLayout();
   const { play, outcome } = hand;
   const state = frame?.state ?? replayActions(play).finalState;
   const actorIndexes = frame?.step ? [frame.step.action.seatIndex] : [];
@@ -44,10 +46,11 @@ function ReplayTable({
     <PokerTable
       format={format}
       seats={state.seats}
-      holeCards={listHoleCards(play, frame ? [] : outcome.shownCards)}
+      holeCards={listHoleCards(play, outcome.shownCards)}
+      isShowdown={!frame}
       assumedCards={play.assumedCards}
       highlightedSeatIndexes={frame ? actorIndexes : winnerIndexes}
-      style={styles.table}
+      style={[styles.table, isWideLayout && styles.wideTable]}
     >
       <TableCenter
         potText={format.formatAmount(getPot(state))}
@@ -105,4 +108,5 @@ export function HandReplay({ hand, format }: HandReplayProps): ReactNode {
 const styles = StyleSheet.create({
   // The margin leaves room for cards shown by the seat opposite hero.
   table: { flexGrow: 0, height: 344, marginTop: spacing.xl + spacing.xs },
+  wideTable: { height: 460 },
 });

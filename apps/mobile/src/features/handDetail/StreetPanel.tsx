@@ -1,3 +1,5 @@
+import { formatCount } from '@poker-journal/journal/numberFormat';
+import { listOpponentSeats } from '@poker-journal/poker/betting/state';
 import type { PlayedStreet } from '@poker-journal/poker/hand/frames';
 import type { AssumedCard } from '@poker-journal/poker/hand/hand';
 import type { BettingMetrics } from '@poker-journal/poker/hand/metrics';
@@ -42,19 +44,26 @@ export function StreetPanel({
           </FittedText>
         </Fill>
       </Row>
-      {listActionLines(steps, format).map(({ text, step: { actionIndex } }) => {
-        const decisionMetrics = metrics.find((decision) => decision.actionIndex === actionIndex);
-        return decisionMetrics ? (
-          <View key={actionIndex} style={styles.decision}>
-            <Text weight="semibold">{text}</Text>
-            <DecisionStats metrics={decisionMetrics} />
-          </View>
-        ) : (
-          <Text key={actionIndex} color="textSecondary">
-            {text}
-          </Text>
-        );
-      })}
+      {listActionLines(steps, format).map(
+        ({ text, step: { actionIndex, action, stateBefore } }) => {
+          const decisionMetrics = metrics.find((decision) => decision.actionIndex === actionIndex);
+          const opponentCount = listOpponentSeats(stateBefore, action.seatIndex).length;
+          return decisionMetrics ? (
+            <View key={actionIndex} style={styles.decision}>
+              <Text weight="semibold">{text}</Text>
+              <DecisionStats isNeutral metrics={decisionMetrics} />
+              <Text
+                variant="caption"
+                color="textSecondary"
+              >{`Equity against ${formatCount(opponentCount, 'random hand')}`}</Text>
+            </View>
+          ) : (
+            <Text key={actionIndex} color="textSecondary">
+              {text}
+            </Text>
+          );
+        },
+      )}
     </Panel>
   );
 }

@@ -1,5 +1,4 @@
 import { formatStakes } from '@poker-journal/journal/sessions/game';
-import { formatCardName } from '@poker-journal/poker/cardNames';
 import { getPosition } from '@poker-journal/poker/hand/positions';
 import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
 import type { ReactNode } from 'react';
@@ -11,7 +10,6 @@ import { Fill, Row } from '../../ui/layout/Row.tsx';
 import { RowDivider } from '../../ui/lists/ListPanel.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createStyles, getProfitColor, spacing } from '../../ui/theme.ts';
-import { describeResult } from '../hands/descriptions.ts';
 import { useHandFormat } from '../hands/handFormat.ts';
 import { joinParts } from '../sessions/sessionText.ts';
 
@@ -31,7 +29,7 @@ export function HandListRow({ record, isHighlighted, onPress }: HandListRowProps
 
   return (
     <Touchable
-      label={[...heroCards.map(formatCardName), describeResult(result, format)].join(', ')}
+      label={undefined}
       onPress={() => onPress()}
       style={[styles.row, isHighlighted && styles.highlightedRow]}
     >

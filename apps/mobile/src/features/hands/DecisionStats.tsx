@@ -9,6 +9,8 @@ import { spacing } from '../../ui/theme.ts';
 interface DecisionStatsProps {
   /** equity is absent while it is being calculated. */
   metrics: BettingMetrics & { equity?: number };
+  /** Drops the red and green, which would read as a verdict that random hands cannot support. */
+  isNeutral?: boolean;
 }
 
 function formatShare(share: number | null): string | null {
@@ -16,9 +18,10 @@ function formatShare(share: number | null): string | null {
 }
 
 /** The four metrics of one decision. Facing a bet, a meter compares equity with the pot odds. */
-export function DecisionStats({ metrics }: DecisionStatsProps): ReactNode {
+export function DecisionStats({ metrics, isNeutral = false }: DecisionStatsProps): ReactNode {
   const { equity, potOdds, mdf, spr } = metrics;
   const isBelowPotOdds = equity !== undefined && potOdds !== null && equity < potOdds;
+  const verdictColor = isBelowPotOdds ? 'loss' : 'profit';
   return (
     <View style={styles.stats}>
       <StatGrid
@@ -27,7 +30,7 @@ export function DecisionStats({ metrics }: DecisionStatsProps): ReactNode {
           {
             label: 'Equity',
             value: equity === undefined ? '…' : formatPercent(equity),
-            color: isBelowPotOdds ? 'loss' : 'text',
+            color: isBelowPotOdds && !isNeutral ? 'loss' : 'text',
           },
           { label: 'Pot odds', value: formatShare(potOdds) },
           { label: 'MDF', value: formatShare(mdf) },
@@ -35,7 +38,7 @@ export function DecisionStats({ metrics }: DecisionStatsProps): ReactNode {
         ]}
       />
       {potOdds !== null && (
-        <Meter end={equity ?? 0} marker={potOdds} color={isBelowPotOdds ? 'loss' : 'profit'} />
+        <Meter end={equity ?? 0} marker={potOdds} color={isNeutral ? 'info' : verdictColor} />
       )}
     </View>
   );

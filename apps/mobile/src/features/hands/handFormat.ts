@@ -1,10 +1,12 @@
 import type { Currency } from '@poker-journal/journal/currency';
-import { formatMoney } from '@poker-journal/journal/money';
+import { formatCompactMoney, formatMoney } from '@poker-journal/journal/money';
 import { getSignPrefix, groupDigits } from '@poker-journal/journal/numberFormat';
 import type { Hand, HandSetup } from '@poker-journal/poker/hand/hand';
 import { getPosition } from '@poker-journal/poker/hand/positions';
 import type { DisplaySettings } from '@poker-journal/storage/hands/displaySettings';
 import { useDisplaySettings } from './displaySettings.tsx';
+
+const MAX_SHORT_AMOUNT_LENGTH = 7;
 
 /** How one hand's amounts and seats read under the hand history settings. */
 export interface HandFormat {
@@ -13,6 +15,8 @@ export interface HandFormat {
   settings: DisplaySettings;
   /** Returns "$110" or "22 bb". */
   formatAmount: (amount: number) => string;
+  /** Like formatAmount, but abbreviates a long amount: "₩1.2M". */
+  formatShortAmount: (amount: number) => string;
   /** Like formatAmount, with a sign. */
   formatResult: (amount: number) => string;
   /** Returns "You", "CO", or without positions "Player 2", counted clockwise from hero. */
@@ -31,6 +35,12 @@ export function createHandFormat(
     return `${groupDigits(String(Math.round((amount / bigBlind) * 10) / 10))} bb`;
   }
 
+  function formatShortAmount(amount: number): string {
+    const text = formatAmount(amount);
+    const isTooLong = settings.units === 'money' && text.length > MAX_SHORT_AMOUNT_LENGTH;
+    return isTooLong ? formatCompactMoney(amount, currency) : text;
+  }
+
   function getSeatName(seatIndex: number): string {
     if (seatIndex === heroSeatIndex) return 'You';
     if (settings.arePositionsShown) return getPosition(seatIndex, stacks.length);
@@ -42,6 +52,7 @@ export function createHandFormat(
     currency,
     settings,
     formatAmount,
+    formatShortAmount,
     formatResult: (amount) => getSignPrefix(amount) + formatAmount(Math.abs(amount)),
     getSeatName,
   };

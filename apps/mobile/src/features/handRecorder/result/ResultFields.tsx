@@ -48,7 +48,7 @@ export function ResultFields({ recorder, pots, heroResult }: ResultFieldsProps):
         placeholder={heroResult === null ? 'Type it' : 'Type it instead'}
         onPress={() => openSheet(resultSheet)}
       />
-      {pots.length > 0 && (
+      {(pots.length > 0 || draft.rake > 0) && (
         <AmountField
           isOptional
           label="Rake"

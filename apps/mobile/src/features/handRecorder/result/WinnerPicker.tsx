@@ -2,7 +2,6 @@ import type { SettledPot } from '@poker-journal/poker/hand/settlement';
 import { toggleWinner } from '@poker-journal/poker/recorder/resultEdits';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Chip, ChipGroup } from '../../../ui/controls/Chip.tsx';
 import { Panel } from '../../../ui/Panel.tsx';
 import { Text } from '../../../ui/Text.tsx';
@@ -22,14 +21,9 @@ function PotQuestion({ recorder, pots, pot }: WinnerPickerProps & { pot: Settled
 
   return (
     <>
-      <View>
-        <Text role="heading" variant="headline">
-          {`Who won ${potName} of ${format.formatAmount(pot.amount)}?`}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          Pick more than one for a split.
-        </Text>
-      </View>
+      <Text role="heading" variant="headline">
+        {`Who won ${potName} of ${format.formatAmount(pot.amount)}?`}
+      </Text>
       <ChipGroup>
         {pot.eligibleSeatIndexes.map((seatIndex) => {
           const isWinner = pot.winnerSeatIndexes.includes(seatIndex);
@@ -37,7 +31,7 @@ function PotQuestion({ recorder, pots, pot }: WinnerPickerProps & { pot: Settled
             <Chip
               key={seatIndex}
               role="checkbox"
-              icon={Trophy}
+              icon={isWinner ? Trophy : undefined}
               label={format.getSeatName(seatIndex)}
               accessibilityLabel={`${format.getSeatName(seatIndex)} won ${potName}`}
               isSelected={isWinner}
@@ -59,6 +53,11 @@ export function WinnerPicker({ recorder, pots }: WinnerPickerProps): ReactNode {
       {pots.map((pot, potIndex) => (
         <PotQuestion key={potIndex} recorder={recorder} pots={pots} pot={pot} />
       ))}
+      {pots.some((pot) => !pot.isDetermined) && (
+        <Text variant="caption" color="textSecondary">
+          Pick more than one for a split.
+        </Text>
+      )}
       <ShownCardsRows recorder={recorder} seatIndexes={mainPot.eligibleSeatIndexes} />
     </Panel>
   );

@@ -17,6 +17,8 @@ interface PokerTableProps {
   seats: readonly SeatView[];
   /** By seatIndex. */
   holeCards?: readonly (readonly Card[] | null)[];
+  /** Without it, only hero's holeCards are drawn. */
+  isShowdown?: boolean;
   assumedCards?: readonly AssumedCard[];
   highlightedSeatIndexes?: readonly number[];
   /** Returns undefined for a seat that cannot be pressed. */
@@ -38,11 +40,12 @@ function getSeatStatus({ stack, hasFolded }: SeatView, format: HandFormat): stri
   return stack === 0 ? 'All-in' : format.formatAmount(stack);
 }
 
-/** A table seen from hero's seat, which is at the bottom. */
+/** A table seen from hero's seat, which is at the bottom. It looks the same in both themes. */
 export function PokerTable({
   format,
   seats,
   holeCards = [],
+  isShowdown = false,
   assumedCards = [],
   highlightedSeatIndexes = [],
   getSeatPressHandler,
@@ -59,28 +62,31 @@ export function PokerTable({
             <ThemeContext value={FELT_THEME}>{children}</ThemeContext>
           </View>
         </View>
-        {listSeatPoints(seats.length).map((point, offset) => {
-          const seatIndex = (heroSeatIndex + offset) % seats.length;
-          const seat = seats[seatIndex];
-          return (
-            seat && (
-              <TableSeat
-                key={seatIndex}
-                point={point}
-                name={getSeatTitle(seatIndex, format)}
-                status={getSeatStatus(seat, format)}
-                betText={seat.streetBet > 0 ? format.formatAmount(seat.streetBet) : null}
-                cards={holeCards[seatIndex] ?? []}
-                assumedCards={assumedCards}
-                isHero={seatIndex === heroSeatIndex}
-                isButton={seatIndex === getButtonSeatIndex(seats.length)}
-                isHighlighted={highlightedSeatIndexes.includes(seatIndex)}
-                hasFolded={seat.hasFolded}
-                onPress={getSeatPressHandler?.(seatIndex)}
-              />
-            )
-          );
-        })}
+        <ThemeContext value={THEMES.dark}>
+          {listSeatPoints(seats.length).map((point, offset) => {
+            const seatIndex = (heroSeatIndex + offset) % seats.length;
+            const seat = seats[seatIndex];
+            const isHero = seatIndex === heroSeatIndex;
+            return (
+              seat && (
+                <TableSeat
+                  key={seatIndex}
+                  point={point}
+                  name={getSeatTitle(seatIndex, format)}
+                  status={getSeatStatus(seat, format)}
+                  betText={seat.streetBet > 0 ? format.formatShortAmount(seat.streetBet) : null}
+                  cards={isHero || isShowdown ? (holeCards[seatIndex] ?? []) : []}
+                  assumedCards={assumedCards}
+                  isHero={isHero}
+                  isButton={seatIndex === getButtonSeatIndex(seats.length)}
+                  isHighlighted={highlightedSeatIndexes.includes(seatIndex)}
+                  hasFolded={seat.hasFolded}
+                  onPress={getSeatPressHandler?.(seatIndex)}
+                />
+              )
+            );
+          })}
+        </ThemeContext>
       </View>
     </View>
   );

@@ -110,7 +110,7 @@ export function TableSeat(props: TableSeatProps): ReactNode {
   );
 }
 
-const useStyles = createStyles(({ colors, scheme }) => ({
+const useStyles = createStyles(({ colors }) => ({
   seat: {
     position: 'absolute',
     alignItems: 'center',
@@ -127,12 +127,12 @@ const useStyles = createStyles(({ colors, scheme }) => ({
     height: SEAT_HEIGHT,
     paddingHorizontal: 2,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: applyOpacity(colors.textSecondary, 0.3),
     borderRadius: radius.control,
-    backgroundColor: scheme === 'dark' ? colors.surfaceRaised : colors.surface,
+    backgroundColor: colors.border,
   },
   heroPlate: { width: HERO_SEAT_WIDTH },
-  foldedPlate: { borderColor: colors.surfaceRaised, backgroundColor: colors.background },
+  foldedPlate: { borderColor: colors.border, backgroundColor: colors.surface },
   highlightedPlate: {
     borderColor: colors.accent,
     boxShadow: `0 0 14px 2px ${applyOpacity(colors.accent, 0.45)}`,
@@ -147,7 +147,7 @@ const useStyles = createStyles(({ colors, scheme }) => ({
   foldedCards: { opacity: 0.5 },
   dealerButton: {
     position: 'absolute',
-    bottom: -7,
+    top: -7,
     alignItems: 'center',
     justifyContent: 'center',
     width: 20,

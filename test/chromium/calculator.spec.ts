@@ -1,7 +1,7 @@
 import { pressButton } from '../support/browser/actions.ts';
 import { enterAmount, enterBoard, typeRange } from '../support/browser/calculatorActions.ts';
 import { pickCards } from '../support/browser/cardActions.ts';
-import { expect, test } from '../support/browser/fixtures.ts';
+import { expect, expectAccessible, test } from '../support/browser/fixtures.ts';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/?sample=empty');
@@ -35,9 +35,9 @@ test('acceptance check 6: calling 50 into 100 with 40% has pot odds 33.3% and EV
 
 test('dragging across the range grid selects every hand on the way', async ({ page }) => {
   await pressButton(page, 'Opponent, Random');
-  await page.getByRole('checkbox', { name: 'AK suited' }).hover();
+  await page.getByRole('checkbox', { name: 'AKs, suited' }).hover();
   const { x, y, width, height } = await page
-    .getByRole('checkbox', { name: 'AT suited' })
+    .getByRole('checkbox', { name: 'ATs, suited' })
     .boundingBox();
 
   await page.mouse.down();
@@ -45,4 +45,11 @@ test('dragging across the range grid selects every hand on the way', async ({ pa
   await page.mouse.up();
 
   await expect(page.getByRole('textbox', { name: 'Range' })).toHaveValue('ATs+');
+});
+
+test('the card picker has no accessibility violation while a suit is pending', async ({ page }) => {
+  await pickCards(page, 'Th');
+  await page.getByRole('radio', { name: 'Ace', exact: true }).click();
+
+  await expectAccessible(page);
 });

@@ -26,8 +26,8 @@ test('typed notation selects its hands in the grid', async () => {
 
   await typeText('Range notation', 'A2s-A5s');
 
-  expect(screen.getByLabelText('A3 suited')).toBeChecked();
-  expect(screen.getByLabelText('A3 offsuit')).not.toBeChecked();
+  expect(screen.getByLabelText('A3s, suited')).toBeChecked();
+  expect(screen.getByLabelText('A3o, offsuit')).not.toBeChecked();
 });
 
 test('the slider selects the top percent of hands', async () => {

@@ -34,8 +34,8 @@ test('Save to session lists the live session and recent ones', async () => {
 
   await pressButton('Save to session');
 
-  expect(await screen.findByRole('button', { name: /^River Club.*Live$/ })).toBeVisible();
-  expect(await screen.findByRole('button', { name: /^Harbour Room/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: /· River Club.*Live$/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: /· Harbour Room/ })).toBeVisible();
 });
 
 test('Save to session offers to start a session if there is none', async () => {

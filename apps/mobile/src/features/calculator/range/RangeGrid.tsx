@@ -1,6 +1,6 @@
 import { HAND_CLASS_GRID, type HandClass } from '@poker-journal/poker/ranges/handClasses';
 import { getHandClassWeight, type Range } from '@poker-journal/poker/ranges/range';
-import { memo, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Touchable } from '../../../ui/controls/Touchable.tsx';
@@ -32,7 +32,7 @@ const Cell = memo(function Cell({ handClass, weight, fontSize, onChange }: CellP
     <Touchable
       role="checkbox"
       aria-checked={isPartial ? 'mixed' : isSelected}
-      label={handClass.replace(/s$/, ' suited').replace(/o$/, ' offsuit')}
+      label={handClass.replace(/s$/, 's, suited').replace(/o$/, 'o, offsuit')}
       onPress={() => onChange(handClass, !isSelected)}
       style={styles.target}
     >
@@ -69,6 +69,15 @@ export function RangeGrid({ range, onChange }: RangeGridProps): ReactNode {
   const styles = useStyles();
   const [cellSize, setCellSize] = useState(26);
   const stroke = useRef<{ handClass?: HandClass; isSelecting: boolean }>({ isSelecting: true });
+  const isDragging = useRef(false);
+
+  // The release that ends a drag must not also count as a press of its first cell.
+  const handleCellPress = useCallback<SelectionHandler>(
+    (handClass, isSelected) => {
+      if (!isDragging.current) onChange(handClass, isSelected);
+    },
+    [onChange],
+  );
 
   function getWeight(handClass: HandClass): number {
     return range ? getHandClassWeight(range, handClass) : 0;
@@ -91,11 +100,15 @@ export function RangeGrid({ range, onChange }: RangeGridProps): ReactNode {
       const handClass = findHandClass(event);
       stroke.current = { handClass, isSelecting: !handClass || getWeight(handClass) < 1 };
     },
-    onActivate: () => paintCell(stroke.current.handClass),
+    onActivate: () => {
+      isDragging.current = true;
+      paintCell(stroke.current.handClass);
+    },
     onUpdate: (event) => {
       const handClass = findHandClass(event);
       if (handClass !== stroke.current.handClass) paintCell(handClass);
     },
+    onDeactivate: () => requestAnimationFrame(() => (isDragging.current = false)),
   });
 
   return (
@@ -114,7 +127,7 @@ export function RangeGrid({ range, onChange }: RangeGridProps): ReactNode {
                 handClass={handClass}
                 weight={getWeight(handClass)}
                 fontSize={Math.min(cellSize * 0.38, 13)}
-                onChange={onChange}
+                onChange={handleCellPress}
               />
             ))}
           </View>

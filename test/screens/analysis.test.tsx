@@ -110,7 +110,7 @@ describe('a finished analysis', () => {
     const { reopenHand } = await openHandWithEngine();
     await completeAnalysis();
     await reopenHand();
-    await pressButton(/^Coach · Standard, Done/);
+    await pressButton(/^Coach · Standard,.*Done/);
     expect(await screen.findByText(CANNED_MISTAKE_TEXT)).toBeOnTheScreen();
     expect(screen.queryByText(CANNED_GOOD_TEXT)).toBeNull();
 
@@ -133,7 +133,7 @@ describe('a finished analysis', () => {
     await completeAnalysis();
     await addHand(store, sessionId, { id: handId, hand: buildHand(buildPlay('f f f f 2500 c')) });
     await reopenHand();
-    await pressButton(/Before your edit$/);
+    await pressButton(/Before your edit/);
     expect(await screen.findByText('You’ve edited this hand since')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Preflop, Call \$15/ })).toBeOnTheScreen();
   });
@@ -171,7 +171,7 @@ describe('the queue', () => {
 
     await setOnline(true);
     expect(
-      await screen.findByRole('button', { name: /^Coach · Standard, Done/ }),
+      await screen.findByRole('button', { name: /^Coach · Standard,.*Done/ }),
     ).toBeOnTheScreen();
   });
 

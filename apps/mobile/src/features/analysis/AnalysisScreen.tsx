@@ -2,13 +2,11 @@ import { deleteAnalysis, type Analysis } from '@poker-journal/storage/analyses/a
 import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 import { useStore } from '../../data/store.ts';
 import { useServices } from '../../services/services.ts';
 import { Button, TextButton } from '../../ui/controls/Button.tsx';
-import { Chip, ChipGroup } from '../../ui/controls/Chip.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Header } from '../../ui/layout/Header.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
@@ -23,7 +21,7 @@ import { DecisionScorePicker } from './DecisionScorePicker.tsx';
 import { useAnalysisListQuery } from './queries.ts';
 import { ShareAnalysisButton } from './ShareAnalysisButton.tsx';
 import { StreetList } from './StreetList.tsx';
-import { formatAnalysisName } from './styleNames.ts';
+import { StyleChips } from './StyleChips.tsx';
 import { useOpenStylePicker } from './useOpenStylePicker.tsx';
 
 const TITLE = 'Analysis';
@@ -58,7 +56,6 @@ export function AnalysisScreen(): ReactNode {
   }
   return (
     <AnalysisView
-      key={analysis.id}
       record={record}
       analyses={analyses}
       analysis={analysis}
@@ -104,26 +101,13 @@ function AnalysisView({
       }
     >
       <HandCards play={analysis.snapshot.hand} />
-      <ChipGroup>
-        {analyses.map((other) => (
-          <Chip
-            key={other.id}
-            role="radio"
-            label={formatAnalysisName(other, analyses)}
-            isSelected={other === analysis}
-            onPress={() => onSelect({ analysisId: other.id, isNew: false })}
-          />
-        ))}
-        {openStylePicker && (
-          <Chip
-            label="Style"
-            accessibilityLabel="Run another style"
-            icon={Plus}
-            color="accentText"
-            onPress={openStylePicker}
-          />
-        )}
-      </ChipGroup>
+      <StyleChips
+        key={analyses.length}
+        analyses={analyses}
+        selectedId={analysis.id}
+        onSelect={(analysisId) => onSelect({ analysisId, isNew: false })}
+        onAdd={openStylePicker}
+      />
       {isOutdated && (
         <Notice
           icon={Pencil}
@@ -137,19 +121,16 @@ function AnalysisView({
         </Notice>
       )}
       {(isNew || !isDone) && <AnalysisStatus analysis={analysis} />}
-      <StreetList analysis={analysis} isNew={isNew} />
-      <Text variant="caption" color="textSecondary" align="center">
-        {getFootnote(analysis)}
-      </Text>
+      <StreetList key={analysis.id} analysis={analysis} isNew={isNew} />
+      {isDone && (
+        <Text variant="caption" color="textSecondary" align="center">
+          Equity is against your opponents’ estimated ranges.
+          {analysis.response.engine === 'llm' && ' A third-party AI wrote the text.'}
+        </Text>
+      )}
       <DeleteButton analysis={analysis} isLast={analyses.length === 1} />
     </Screen>
   );
-}
-
-function getFootnote(analysis: Analysis): string {
-  if (analysis.status !== 'done') return 'Until it’s done, equity is against random hands.';
-  const basis = 'Equity is against your opponents’ estimated ranges.';
-  return analysis.response.engine === 'llm' ? `${basis} A third-party AI wrote the text.` : basis;
 }
 
 function DeleteButton({ analysis, isLast }: { analysis: Analysis; isLast: boolean }): ReactNode {

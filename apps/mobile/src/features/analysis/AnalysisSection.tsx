@@ -50,7 +50,7 @@ export function AnalysisSection({ record }: { record: HandRecord }): ReactNode {
               key={analysis.id}
               title={title}
               subtitle={subtitle}
-              label={`${title}, ${badge.label}, ${subtitle}`}
+              label={`${title}, ${subtitle}, ${badge.label}`}
               onPress={() =>
                 router.navigate(`/hand/${record.id}/analysis?analysisId=${analysis.id}`)
               }

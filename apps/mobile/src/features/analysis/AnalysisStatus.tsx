@@ -5,6 +5,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Notice } from '../../ui/Notice.tsx';
+import { Text } from '../../ui/Text.tsx';
 import { RequestStatusNotice } from '../requests/RequestStatusNotice.tsx';
 
 const DONE_TITLE = 'Analysis done';
@@ -29,11 +30,16 @@ export function AnalysisStatus({ analysis }: { analysis: Analysis }): ReactNode 
     return <Notice icon={Sparkles} color="accentText" title={DONE_TITLE} message={message} />;
   }
   return (
-    <RequestStatusNotice
-      request={analysis}
-      runningTitle="Analysing your hand"
-      runningMessage="You can leave. It keeps running."
-      failedTitle="The analysis failed"
-    />
+    <>
+      <RequestStatusNotice
+        request={analysis}
+        runningTitle="Analysing your hand"
+        runningMessage="You can leave. It keeps running."
+        failedTitle="The analysis failed"
+      />
+      <Text variant="caption" color="textSecondary" align="center">
+        Until it’s done, equity is against random hands.
+      </Text>
+    </>
   );
 }

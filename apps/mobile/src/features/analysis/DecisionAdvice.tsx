@@ -14,11 +14,17 @@ import type { ReviewedDecision } from './streetReviews.ts';
 
 interface DecisionAdviceProps {
   decision: ReviewedDecision;
+  /** False if hero made another decision on the same street. */
+  isOnlyDecision: boolean;
   currency: Currency;
 }
 
-/** The better play, the range behind a mistake, and the advice that comes from a tag. */
-export function DecisionAdvice({ decision, currency }: DecisionAdviceProps): ReactNode {
+/** The advice that comes from a tag, the better play, and the range behind a mistake. */
+export function DecisionAdvice({
+  decision,
+  isOnlyDecision,
+  currency,
+}: DecisionAdviceProps): ReactNode {
   const styles = useStyles();
   if (!decision.review) return null;
   const { rating, assumedRange, tagAdvice } = decision.review;
@@ -26,13 +32,22 @@ export function DecisionAdvice({ decision, currency }: DecisionAdviceProps): Rea
   const hasBetterPlay = rating !== 'good' && recommendation !== decision.actionLabel;
   if (!hasBetterPlay && assumedRange === null && tagAdvice === null) return null;
 
+  const comparison = isOnlyDecision ? 'Better play' : `Better than ${decision.actionLabel}`;
   return (
     <View style={styles.callout}>
+      {tagAdvice && (
+        <AdviceLine
+          icon={Tag}
+          color="accentText"
+          text={tagAdvice.text}
+          boldText={getTag(tagAdvice.tagId).label}
+        />
+      )}
       {hasBetterPlay && (
         <AdviceLine
           icon={Lightbulb}
           color="profit"
-          text={`Better play: ${recommendation}`}
+          text={`${comparison}: ${recommendation}`}
           boldText={recommendation}
         />
       )}
@@ -42,14 +57,6 @@ export function DecisionAdvice({ decision, currency }: DecisionAdviceProps): Rea
           color="info"
           text={`Assumed range\n${assumedRange}`}
           boldText="Assumed range"
-        />
-      )}
-      {tagAdvice && (
-        <AdviceLine
-          icon={Tag}
-          color="accentText"
-          text={tagAdvice.text}
-          boldText={getTag(tagAdvice.tagId).label}
         />
       )}
     </View>

@@ -11,6 +11,7 @@ import { Text } from '../../ui/Text.tsx';
 import { createStyles, radius, spacing } from '../../ui/theme.ts';
 import { DecisionStats } from '../hands/DecisionStats.tsx';
 import { STREET_NAMES } from '../hands/descriptions.ts';
+import { AnalysisParagraph } from './AnalysisParagraph.tsx';
 import { DecisionAdvice } from './DecisionAdvice.tsx';
 import { RatingBadge } from './RatingBadge.tsx';
 import { formatRating } from './ratings.ts';
@@ -35,7 +36,7 @@ export function StreetSection(props: StreetSectionProps): ReactNode {
 
 function StreetHeader({ review, currency, isExpanded, onToggle }: StreetSectionProps): ReactNode {
   const styles = useStyles();
-  const { street, actionSummary, reviews } = review;
+  const { street, actionSummary, decisions, reviews } = review;
   const labelParts = [STREET_NAMES[street], actionSummary];
   if (reviews.length > 0) labelParts.push(formatRating(reviews, currency));
   return (
@@ -50,7 +51,9 @@ function StreetHeader({ review, currency, isExpanded, onToggle }: StreetSectionP
         <Text weight="semibold" style={styles.streetName}>
           {STREET_NAMES[street]}
         </Text>
-        <Text color="textSecondary">{actionSummary}</Text>
+        {!(isExpanded && decisions.length > 1) && (
+          <Text color="textSecondary">{actionSummary}</Text>
+        )}
       </View>
       <RatingBadge reviews={reviews} currency={currency} />
       <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={18} />
@@ -81,14 +84,13 @@ function StreetBody({ review, currency, isRunning }: StreetSectionProps): ReactN
         </View>
       )}
       {text?.split('\n\n').map((paragraph, index) => (
-        <Text key={index} selectable style={styles.paragraph}>
-          {paragraph}
-        </Text>
+        <AnalysisParagraph key={index} text={paragraph} />
       ))}
       {decisions.map((decision) => (
         <DecisionAdvice
           key={decision.metrics.actionIndex}
           decision={decision}
+          isOnlyDecision={decisions.length === 1}
           currency={currency}
         />
       ))}
@@ -115,7 +117,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  paragraph: { lineHeight: 22 },
   skeleton: { gap: 10, paddingVertical: spacing.xs },
   skeletonLine: { height: 12, borderRadius: radius.pill, backgroundColor: colors.surfaceRaised },
   lastSkeletonLine: { width: '60%' },

@@ -27,7 +27,7 @@ const FAILURE_MESSAGES: Record<FailureReason, string> = {
   rateLimited: 'That’s a lot of requests in a short time. Wait a while, then retry.',
   serverError: 'The server is having trouble. Retry in a few minutes.',
   rejected: 'The server couldn’t accept this. Update the app, then retry.',
-  invalidResponse: 'The answer couldn’t be read. On public Wi-Fi, sign in to it first, then retry.',
+  invalidResponse: 'The answer couldn’t be read. Check your connection, then retry.',
   unexpected: 'It couldn’t be saved. Check that your phone has free storage, then retry.',
 };
 

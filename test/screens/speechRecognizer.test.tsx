@@ -1,0 +1,63 @@
+import { speechRecognizer } from '@poker-journal/mobile/device/speechRecognizer.ts';
+import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+
+const mockListeners = new Map<string, (event: unknown) => void>();
+
+jest.mock('expo-speech-recognition', () => ({
+  ExpoSpeechRecognitionModule: {
+    supportsOnDeviceRecognition: jest.fn(() => true),
+    requestPermissionsAsync: async () => ({ granted: false }),
+    start: jest.fn(),
+    addListener(eventName: string, listener: (event: unknown) => void) {
+      mockListeners.set(eventName, listener);
+      return { remove: () => mockListeners.delete(eventName) };
+    },
+  },
+}));
+
+function startRecording() {
+  const listener = { onText: jest.fn(), onLevel: jest.fn(), onEnd: jest.fn() };
+  speechRecognizer.startRecording([], listener);
+  return listener;
+}
+
+function emitEvent(eventName: string, event: unknown = null) {
+  mockListeners.get(eventName)?.(event);
+}
+
+test('is unavailable without on-device recognition', async () => {
+  jest.mocked(ExpoSpeechRecognitionModule.supportsOnDeviceRecognition).mockReturnValueOnce(false);
+  expect(await speechRecognizer.requestAccess()).toBe('unavailable');
+});
+
+test('reports a denied permission', async () => {
+  expect(await speechRecognizer.requestAccess()).toBe('permissionDenied');
+});
+
+test('requires on-device recognition', () => {
+  startRecording();
+  expect(ExpoSpeechRecognitionModule.start).toHaveBeenLastCalledWith(
+    expect.objectContaining({ requiresOnDeviceRecognition: true }),
+  );
+});
+
+test('appends to final results and replaces interim ones', () => {
+  const { onText } = startRecording();
+  emitEvent('result', { isFinal: true, results: [{ transcript: 'Played 2/5.' }] });
+  emitEvent('result', { isFinal: false, results: [{ transcript: ' Up three' }] });
+  emitEvent('result', { isFinal: false, results: [{ transcript: ' Up 300' }] });
+  expect(onText).toHaveBeenLastCalledWith('Played 2/5. Up 300');
+});
+
+test('ends with the failure of an error event', () => {
+  const { onEnd } = startRecording();
+  emitEvent('error', { error: 'language-not-supported' });
+  emitEvent('end');
+  expect(onEnd).toHaveBeenCalledWith('unavailable');
+});
+
+test('removes its listeners when the recording ends', () => {
+  startRecording();
+  emitEvent('end');
+  expect(mockListeners.size).toBe(0);
+});

@@ -1,0 +1,232 @@
+import { randomUUID } from 'node:crypto';
+import { DELETE_VAULT, PULL_BATCHES, PUSH_BATCH, UPDATE_VAULT } from '@poker-journal/api/sync';
+import { addPastSession, startSession } from '@poker-journal/storage/sessions/sessions';
+import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
+import { WRITE_DEBOUNCE_MS } from '@poker-journal/storage/sync/syncTriggers';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { createFakeSecureStorage } from '../../dev/fakes/fakeSecureStorage.ts';
+import { createErrorResponse } from '../../dev/fakes/fakeServer.ts';
+import { advanceTime, pressButton, typeText } from '../support/screens/actions.ts';
+import { createTestDevice } from '../support/screens/testDevice.tsx';
+import { createProDevice, createSyncedDevice } from '../support/screens/testVault.ts';
+import { buildEndedSession, buildLiveSession } from '../support/sessionBuilders.ts';
+import { createTestStore } from '../support/testStore.ts';
+import { TEST_PASSPHRASE } from '../support/testSyncCrypto.ts';
+
+async function setSyncToggle(isOn) {
+  await fireEvent(await screen.findByRole('switch', { name: 'Cloud sync' }), 'valueChange', isOn);
+  await advanceTime(1);
+}
+
+async function submitNewPassphrase(submitLabel, confirmation = TEST_PASSPHRASE) {
+  await typeText('New passphrase', TEST_PASSPHRASE);
+  await typeText('Repeat passphrase', confirmation);
+  await pressButton(submitLabel);
+}
+
+async function setUpOtherDevice({ setUpSync }) {
+  await setUpSync({ store: await createTestStore(), secureStorage: createFakeSecureStorage() });
+}
+
+async function openSetup(device) {
+  await device.launchApp('/settings');
+  await setSyncToggle(true);
+}
+
+async function openUnlockForm() {
+  const device = await createProDevice();
+  await setUpOtherDevice(device);
+  await openSetup(device);
+}
+
+describe('the sync toggle', () => {
+  it('acceptance check 11: shows a free user the paywall', async () => {
+    await openSetup(await createTestDevice());
+    expect(await screen.findByRole('button', { name: 'Get Pro' })).toBeOnTheScreen();
+  });
+
+  it('turns sync on with a new passphrase', async () => {
+    await openSetup(await createProDevice());
+    await submitNewPassphrase('Turn on sync');
+    expect(await screen.findByRole('button', { name: 'Up to date' })).toBeOnTheScreen();
+  });
+
+  it('turns sync off and on again without a passphrase', async () => {
+    await (await createSyncedDevice()).launchApp('/settings');
+    await setSyncToggle(false);
+    await screen.findByText('Sync is off');
+    await setSyncToggle(true);
+    expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+  });
+
+  it('offers a retry if set-up starts offline', async () => {
+    const device = await createProDevice();
+    device.network.setOnline(false);
+    await openSetup(device);
+    await screen.findByText('Can’t connect');
+    await act(() => device.network.setOnline(true));
+    await pressButton('Try again');
+    expect(await screen.findByText('Choose a passphrase')).toBeOnTheScreen();
+  });
+});
+
+describe('the passphrase', () => {
+  it('must be repeated exactly', async () => {
+    await openSetup(await createProDevice());
+    await submitNewPassphrase('Turn on sync', 'something else');
+    expect(screen.getByText('The two passphrases don’t match.')).toBeOnTheScreen();
+  });
+
+  it('is asked for if another device sets one first', async () => {
+    const device = await createProDevice();
+    await openSetup(device);
+    await screen.findByText('Choose a passphrase');
+    await setUpOtherDevice(device);
+    await submitNewPassphrase('Turn on sync');
+    expect(await screen.findByText('Unlock your journal')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [TEST_PASSPHRASE, 'Up to date'],
+    ['a wrong passphrase', /^That’s not your passphrase/],
+    ['', 'Enter your passphrase.'],
+  ])('"%s" on a second device shows %s', async (passphrase, expectedText) => {
+    await openUnlockForm();
+    await typeText('Passphrase', passphrase);
+    await pressButton('Unlock');
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('can be chosen again after a reset, if it is forgotten', async () => {
+    await openUnlockForm();
+    await pressButton('Reset cloud data');
+    await pressButton('Reset');
+    expect(await screen.findByText('Choose a passphrase')).toBeOnTheScreen();
+  });
+
+  it('can be changed', async () => {
+    const { launchApp, server } = await createSyncedDevice();
+    await launchApp('/sync');
+    await pressButton(/^Change passphrase/);
+    await submitNewPassphrase('Save passphrase');
+    expect(await screen.findByRole('button', { name: 'Sync now' })).toBeOnTheScreen();
+    expect(server.countRequests(UPDATE_VAULT)).toBe(1);
+  });
+});
+
+describe('sync triggers', () => {
+  it('uploads after a write', async () => {
+    const { launchApp, server, store } = await createSyncedDevice();
+    await launchApp(`/session/${await startSession(store, buildLiveSession())}`);
+    await pressButton('Quick note');
+    await typeText('Note', 'Seat 4 never bluffs');
+    await advanceTime(WRITE_DEBOUNCE_MS);
+    await pressButton('Save note');
+    await advanceTime(WRITE_DEBOUNCE_MS);
+    expect(server.countRequests(PUSH_BATCH)).toBe(2);
+  });
+
+  it('shows Waiting with the pending count until the network returns', async () => {
+    const { launchApp, network, store } = await createSyncedDevice();
+    await addPastSession(store, buildEndedSession());
+    network.setOnline(false);
+    await launchApp();
+    await screen.findByText('Waiting · 2');
+    await act(() => network.setOnline(true));
+    expect(await screen.findByText('Synced')).toBeOnTheScreen();
+  });
+
+  it.each(['/', '/sessions'])('downloads on pull to refresh at %s', async (url) => {
+    const { launchApp, server, store } = await createSyncedDevice();
+    await addPastSession(store, buildEndedSession());
+    await launchApp(url);
+    await screen.findByText('River Club');
+    const [scrollView] = screen.container.queryAll(({ props }) => props.refreshControl);
+    await act(() => scrollView.props.refreshControl.props.onRefresh());
+    await advanceTime(1);
+    expect(server.countRequests(PULL_BATCHES)).toBe(2);
+  });
+});
+
+describe('a stopped sync', () => {
+  async function launchWithRefusal(status, code) {
+    const device = await createSyncedDevice();
+    await addPastSession(device.store, buildEndedSession());
+    device.server.setResponder(PULL_BATCHES, async () => createErrorResponse(status, code));
+    await device.launchApp('/sync');
+    return device;
+  }
+
+  it.each([
+    [403, 'pro_required', 'Pro has ended'],
+    [401, 'unauthorized', 'You’re signed out'],
+    [413, 'vault_full', 'Cloud storage is full'],
+    [400, 'invalid_request', 'Sync failed'],
+  ])('explains %i %s as "%s"', async (status, code, expectedTitle) => {
+    await launchWithRefusal(status, code);
+    expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('leads from the Locked badge to the passphrase', async () => {
+    const { launchApp, services } = await createSyncedDevice();
+    await services.secureStorage.deleteItem('sync_data_key');
+    await launchApp();
+    await pressButton('Cloud sync, Locked');
+    await pressButton('Enter passphrase');
+    expect(await screen.findByText('Unlock your journal')).toBeOnTheScreen();
+  });
+
+  it('asks before uploading to a different account', async () => {
+    const { launchApp, server, setUpSync, store } = await createProDevice();
+    await addPastSession(store, buildEndedSession());
+    await setUpSync({ getAccount: () => ({ userId: randomUUID(), isPro: true }) });
+    await launchApp('/sync');
+    expect(await screen.findByRole('button', { name: 'Upload to this account' })).toBeOnTheScreen();
+    expect(server.countRequests(PUSH_BATCH)).toBe(0);
+  });
+
+  it('offers to upload the journal after a reset on another device', async () => {
+    await launchWithRefusal(409, 'generation_mismatch');
+    await pressButton('Upload this journal');
+    expect(await screen.findByText('Unlock your journal')).toBeOnTheScreen();
+  });
+
+  it('offers to erase the device after a reset on another device', async () => {
+    const { store } = await launchWithRefusal(409, 'generation_mismatch');
+    await pressButton('Erase this device');
+    await pressButton('Erase');
+    await screen.findByText('Know why you win.');
+    expect(await listSessions(store)).toEqual([]);
+  });
+});
+
+describe('Delete all data', () => {
+  async function requestDeletion(device, alertButtonLabel) {
+    await addPastSession(device.store, buildEndedSession());
+    await device.launchApp('/settings');
+    await pressButton('Delete all data');
+    await screen.findByText('1 session');
+    await pressButton('Delete everything');
+    await pressButton(alertButtonLabel);
+    return device;
+  }
+
+  it.each([
+    ['with accounts', {}],
+    ['without accounts', { account: null }],
+  ])('returns to Welcome with an empty journal on a platform %s', async (_platform, services) => {
+    const { store } = await requestDeletion(await createTestDevice({ services }), 'Delete');
+    await screen.findByText('Know why you win.');
+    expect(await listSessions(store)).toEqual([]);
+  });
+
+  it('deletes nothing if the player cancels', async () => {
+    const { store } = await requestDeletion(await createTestDevice(), 'Cancel');
+    expect(await listSessions(store)).toHaveLength(1);
+  });
+
+  it('deletes the cloud data of a synced journal', async () => {
+    const { server } = await requestDeletion(await createSyncedDevice(), 'Delete');
+    expect(server.countRequests(DELETE_VAULT)).toBe(1);
+  });
+});

@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { buyPro } from '../support/browser/accountActions.ts';
+import { openTab, pressButton } from '../support/browser/actions.ts';
+import { captureScreen, test } from '../support/browser/screenshots.ts';
+import {
+  openSignedInSettings,
+  pressSyncToggle,
+  returnToForeground,
+  submitNewPassphrase,
+  submitPassphrase,
+  waitUntilSynced,
+} from '../support/browser/syncActions.ts';
+
+const PULL_URL = '**/v1/sync/pull';
+const VAULT_URL = '**/v1/sync/vault*';
+
+/** Returns a page that may log the failed requests which these tests cause. */
+async function openProSettings(browser, appleAccount = randomUUID().slice(0, 8)) {
+  const page = await browser.newPage();
+  await openSignedInSettings(page, appleAccount, 'year,live');
+  await buyPro(page);
+  return page;
+}
+
+/** Holds the request at requestIndex, and returns the function that lets it continue. */
+async function holdRequest(page, url, requestIndex = 0) {
+  const { promise, resolve } = Promise.withResolvers();
+  let requestCount = 0;
+  await page.route(url, async (route) => {
+    if (requestCount++ === requestIndex) await promise;
+    await route.fallback();
+  });
+  return resolve;
+}
+
+async function refusePulls(page, status, code) {
+  await page.route(PULL_URL, (route) =>
+    route.fulfill({ status, json: { error: { code, message: code } } }),
+  );
+  await returnToForeground(page);
+}
+
+test('turning sync on', async ({ browser }) => {
+  const page = await openProSettings(browser);
+  await page.route(VAULT_URL, (route) => route.abort(), { times: 1 });
+  await pressSyncToggle(page);
+  await captureScreen(page, 'sync-setup-offline', 'Can’t connect');
+  await pressButton(page, 'Try again');
+  await captureScreen(page, 'sync-setup', 'Choose a passphrase');
+  await page.getByLabel('New passphrase').fill('aces');
+  await pressButton(page, 'Turn on sync');
+  await captureScreen(page, 'sync-setup-invalid', 'Use at least 12 characters.');
+  const releaseCreation = await holdRequest(page, VAULT_URL, 1);
+  const releaseUpload = await holdRequest(page, '**/v1/sync/push', 2);
+  await submitNewPassphrase(page);
+  await captureScreen(page, 'sync-setup-progress', /^Preparing your key/);
+  releaseCreation();
+  await pressButton(page, /^Syncing, Uploading/);
+  await captureScreen(page, 'sync-uploading', /^Uploading/);
+  releaseUpload();
+  await captureScreen(page, 'sync-synced', /^To add a device/);
+  await pressButton(page, /^Change passphrase/);
+  await captureScreen(page, 'sync-change-passphrase', 'Save passphrase');
+  await pressButton(page, 'Go back');
+  await pressButton(page, 'Go back');
+  await captureScreen(page, 'sync-settings', 'Up to date');
+  await pressButton(page, 'Delete all data');
+  await captureScreen(page, 'delete-data', 'Cloud data');
+  await page.close();
+});
+
+test('interrupted sync', async ({ browser }) => {
+  const page = await openProSettings(browser);
+  await pressSyncToggle(page);
+  await submitNewPassphrase(page);
+  await waitUntilSynced(page);
+  await openTab(page, 'Home');
+  await captureScreen(page, 'sync-home', 'Synced');
+
+  await page.route(PULL_URL, (route) => route.abort());
+  await pressButton(page, /^Live session/);
+  await pressButton(page, 'Quick note');
+  await page.getByRole('textbox').fill('No signal down here');
+  await pressButton(page, 'Save note');
+  await page.goto('/');
+  await captureScreen(page, 'sync-home-waiting', /^Waiting/);
+  await pressButton(page, /^Cloud sync, Waiting/);
+  await captureScreen(page, 'sync-waiting', 'Waiting to connect');
+  await refusePulls(page, 403, 'pro_required');
+  await captureScreen(page, 'sync-lapsed', 'Pro has ended');
+  await refusePulls(page, 409, 'generation_mismatch');
+  await captureScreen(page, 'sync-cloud-reset', 'Cloud data was reset');
+  await refusePulls(page, 400, 'invalid_request');
+  await captureScreen(page, 'sync-failed', 'Sync failed');
+
+  await page.evaluate(() => localStorage.removeItem('sync_data_key'));
+  await returnToForeground(page);
+  await captureScreen(page, 'sync-locked', 'Sync is locked');
+  await pressButton(page, 'Enter passphrase');
+  await submitPassphrase(page, 'not my passphrase');
+  await captureScreen(page, 'sync-unlock-invalid', /^That’s not your passphrase/);
+  await page.close();
+});

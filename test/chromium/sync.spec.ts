@@ -28,7 +28,8 @@ test('a live session started on the phone continues on the tablet', async ({
   await submitNewPassphrase(phone);
   await waitUntilSynced(phone);
 
-  const tablet = await browser.newPage({ viewport: { width: 1024, height: 1366 } });
+  const tabletContext = await browser.newContext({ viewport: { width: 1024, height: 1366 } });
+  const tablet = await tabletContext.newPage();
   const tabletErrors = collectErrors(tablet);
   await openSignedInSettings(tablet, appleAccount, 'empty');
   await pressSyncToggle(tablet);
@@ -44,7 +45,7 @@ test('a live session started on the phone continues on the tablet', async ({
   const upload = tablet.waitForResponse('**/v1/sync/push');
   await pressButton(tablet, 'Save rebuy');
   await upload;
-  await tablet.close();
+  await tabletContext.close();
 
   await openTab(phone, 'Home');
   await returnToForeground(phone);

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DELETE_VAULT, PULL_BATCHES, PUSH_BATCH, UPDATE_VAULT } from '@poker-journal/api/sync';
+import { listAllRecords } from '@poker-journal/storage/records/journalRecord';
+import { mergeRecords } from '@poker-journal/storage/records/merge';
 import { addPastSession, startSession } from '@poker-journal/storage/sessions/sessions';
 import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
 import { WRITE_DEBOUNCE_MS } from '@poker-journal/storage/sync/syncTriggers';
@@ -145,6 +147,19 @@ describe('sync triggers', () => {
     await act(() => scrollView.props.refreshControl.props.onRefresh());
     await advanceTime(1);
     expect(server.countRequests(PULL_BATCHES)).toBe(2);
+  });
+});
+
+describe('a merged journal', () => {
+  it('asks the player to end one of two live sessions', async () => {
+    const { launchApp, store } = await createTestDevice();
+    const tabletStore = await createTestStore({ deviceId: 'tablet' });
+    await startSession(store, buildLiveSession());
+    await startSession(tabletStore, buildLiveSession());
+    const tabletRecords = await listAllRecords(tabletStore);
+    await store.write((writer) => mergeRecords(writer, tabletRecords));
+    await launchApp();
+    expect(await screen.findByText('More than one session is live')).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { buyPro } from '../support/browser/accountActions.ts';
 import { openTab, pressButton } from '../support/browser/actions.ts';
 import { captureScreen, test } from '../support/browser/screenshots.ts';
@@ -15,7 +14,7 @@ const PULL_URL = '**/v1/sync/pull';
 const VAULT_URL = '**/v1/sync/vault*';
 
 /** Returns a page that may log the failed requests which these tests cause. */
-async function openProSettings(browser, appleAccount = randomUUID().slice(0, 8)) {
+async function openProSettings(browser, appleAccount) {
   const page = await browser.newPage();
   await openSignedInSettings(page, appleAccount, 'year,live');
   await buyPro(page);
@@ -41,7 +40,7 @@ async function refusePulls(page, status, code) {
 }
 
 test('turning sync on', async ({ browser }) => {
-  const page = await openProSettings(browser);
+  const page = await openProSettings(browser, 'Sam Rivera');
   await page.route(VAULT_URL, (route) => route.abort(), { times: 1 });
   await pressSyncToggle(page);
   await captureScreen(page, 'sync-setup-offline', 'Can’t connect');
@@ -70,7 +69,7 @@ test('turning sync on', async ({ browser }) => {
 });
 
 test('interrupted sync', async ({ browser }) => {
-  const page = await openProSettings(browser);
+  const page = await openProSettings(browser, 'Kim Novak');
   await pressSyncToggle(page);
   await submitNewPassphrase(page);
   await waitUntilSynced(page);
@@ -82,8 +81,8 @@ test('interrupted sync', async ({ browser }) => {
   await pressButton(page, 'Quick note');
   await page.getByRole('textbox').fill('No signal down here');
   await pressButton(page, 'Save note');
-  await page.goto('/');
-  await captureScreen(page, 'sync-home-waiting', /^Waiting/);
+  await pressButton(page, 'Go back');
+  await captureScreen(page, 'sync-home-waiting', 'Waiting · 2');
   await pressButton(page, /^Cloud sync, Waiting/);
   await captureScreen(page, 'sync-waiting', 'Waiting to connect');
   await refusePulls(page, 403, 'pro_required');

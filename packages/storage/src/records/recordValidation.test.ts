@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { insertSampleData } from '../../../../dev/sampleData/datasets.ts';
 import { buildEndedSession } from '../../../../test/support/sessionBuilders.ts';
 import { createTestStore } from '../../../../test/support/testStore.ts';
 import { addPastSession } from '../sessions/sessions.ts';
@@ -23,6 +24,14 @@ function replaceVersions(versions) {
 }
 
 describe('isJournalRecord', () => {
+  it('accepts every record of the sample journal', async () => {
+    const store = await createTestStore();
+    await insertSampleData(store, ['year', 'long']);
+    const records = await listAllRecords(store);
+    expect(records.length).toBeGreaterThan(140);
+    expect(records.filter((record) => !isJournalRecord(record))).toEqual([]);
+  });
+
   it('accepts notes of the maximum length with trailing white space', async () => {
     const record = await createSessionRecord({ notes: `${'a'.repeat(10_000)}\n` });
     expect(isJournalRecord(record)).toBe(true);

@@ -1,12 +1,11 @@
 import { formatCount } from '@poker-journal/journal/numberFormat';
-import { countJournalContents } from '@poker-journal/storage/journalCounts';
 import Cloud from 'lucide-react-native/icons/cloud';
 import List from 'lucide-react-native/icons/list';
 import Settings from 'lucide-react-native/icons/settings';
 import Spade from 'lucide-react-native/icons/spade';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useStoreQuery } from '../../data/queries.ts';
+import { useJournalCounts } from '../../data/journalCounts.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Header } from '../../ui/layout/Header.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
@@ -19,7 +18,7 @@ import { useVaultOwnership } from '../sync/useVaultOwnership.ts';
 import { useDeleteAllData } from './useDeleteAllData.ts';
 
 const CLOUD_DATA_SUBTITLES = {
-  signedIn: 'As soon as you’re online. Your other devices then ask whether to erase their copy.',
+  signedIn: 'Once you’re online. Other devices then ask whether to erase their copy.',
   signedOut: 'Once you sign in again to the account that synced it.',
 };
 
@@ -28,11 +27,7 @@ export function DeleteDataScreen(): ReactNode {
   const ownership = useVaultOwnership();
   const hasCloudData = ownership !== 'unlinked';
   const deleteAction = useDeleteAllData(hasCloudData);
-  const counts = useStoreQuery({
-    key: ['journalCounts'],
-    tables: ['sessions', 'hands'],
-    readData: countJournalContents,
-  });
+  const counts = useJournalCounts();
 
   return (
     <Screen
@@ -57,7 +52,7 @@ export function DeleteDataScreen(): ReactNode {
           <ListRow
             icon={List}
             title={formatCount(counts.sessionCount, 'session')}
-            subtitle="With rebuys, notes, tags and voice reviews"
+            subtitle="With rebuys, notes, tags and reviews"
           />
           <ListRow
             icon={Spade}

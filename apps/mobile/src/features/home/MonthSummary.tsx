@@ -72,7 +72,6 @@ export function MonthSummary({
             {formatMonth(localNow)} profit
           </Text>
         </Fill>
-        <SyncBadge />
         <IconButton
           icon={areAmountsHidden ? EyeOff : Eye}
           label={areAmountsHidden ? 'Show amounts' : 'Hide amounts'}
@@ -106,15 +105,22 @@ export function MonthSummary({
           />
         )}
       </Row>
-      <Text variant="caption" color="textSecondary">
-        {joinParts(
-          sessionCount === 0 ? 'No results yet this month' : formatCount(sessionCount, 'session'),
-          durationMs > 0 && formatDuration(durationMs),
-          hourlyRate !== null &&
-            !areAmountsHidden &&
-            `${formatRoundedSignedMoney(hourlyRate, currency)}/h`,
-        )}
-      </Text>
+      <Row>
+        <Fill>
+          <Text variant="caption" color="textSecondary">
+            {joinParts(
+              sessionCount === 0
+                ? 'No results yet this month'
+                : formatCount(sessionCount, 'session'),
+              durationMs > 0 && formatDuration(durationMs),
+              hourlyRate !== null &&
+                !areAmountsHidden &&
+                `${formatRoundedSignedMoney(hourlyRate, currency)}/h`,
+            )}
+          </Text>
+        </Fill>
+        <SyncBadge />
+      </Row>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../ui/Badge.tsx';
 import { Touchable } from '../../ui/controls/Touchable.tsx';
-import { MIN_TOUCH_SIZE } from '../../ui/theme.ts';
+import { MIN_TOUCH_SIZE, spacing } from '../../ui/theme.ts';
 import { formatBadgeLabel, STATE_DESCRIPTIONS } from './syncText.ts';
 import { useSyncSummary } from './useSync.ts';
 
@@ -27,5 +27,10 @@ export function SyncBadge(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { alignSelf: 'flex-end', justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  touchTarget: {
+    alignSelf: 'flex-end',
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -spacing.sm,
+  },
 });

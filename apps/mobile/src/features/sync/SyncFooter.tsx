@@ -12,7 +12,13 @@ import { useSyncToggle } from './useSyncToggle.ts';
 function SyncNowButton({ isSyncing }: { isSyncing: boolean }): ReactNode {
   const syncAction = useAction(useSyncManager().syncJournal);
   const isLoading = isSyncing || syncAction.isPending;
-  return <Button label="Sync now" isLoading={isLoading} onPress={syncAction.run} />;
+  return (
+    <Button
+      label={isLoading ? 'Syncing' : 'Sync now'}
+      isLoading={isLoading}
+      onPress={syncAction.run}
+    />
+  );
 }
 
 /** Confirms that the journal moves to the signed-in account's cloud data. */

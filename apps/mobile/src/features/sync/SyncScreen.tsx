@@ -18,7 +18,7 @@ export function SyncScreen(): ReactNode {
       header={<Header title="Cloud sync" />}
       footer={<SyncFooter state={summary.state} />}
       background={
-        <RadialGlow color={glowColor} centerX={0.5} centerY={0.2} extent={0.55} opacity={0.18} />
+        <RadialGlow color={glowColor} centerX={0.5} centerY={0.33} extent={0.55} opacity={0.18} />
       }
     >
       <SyncStatusHero summary={summary} />

@@ -1,7 +1,9 @@
+import { formatCount } from '@poker-journal/journal/numberFormat';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Tablet from 'lucide-react-native/icons/tablet';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useJournalCounts } from '../../data/journalCounts.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { IconBadge } from '../../ui/Icon.tsx';
 import { Row } from '../../ui/layout/Row.tsx';
@@ -18,6 +20,17 @@ function DottedLine({ color }: { color: ColorName }): ReactNode {
   return DOT_OPACITIES.map((opacity, index) => (
     <View key={index} style={[styles.dot, { backgroundColor, opacity }]} />
   ));
+}
+
+function JournalCountBadges(): ReactNode {
+  const counts = useJournalCounts();
+  if (!counts) return null;
+  return (
+    <>
+      <Badge label={formatCount(counts.sessionCount, 'session')} color="text" />
+      <Badge label={formatCount(counts.handCount, 'hand')} color="text" />
+    </>
+  );
 }
 
 export function SyncStatusHero({ summary }: { summary: SyncSummary }): ReactNode {
@@ -43,7 +56,9 @@ export function SyncStatusHero({ summary }: { summary: SyncSummary }): ReactNode
           <ProgressBar label="Sync progress" fraction={summary.progress.fraction} />
         </View>
       )}
-      {detail !== undefined && <Badge label={detail} color="text" />}
+      <Row style={styles.badges}>
+        {detail === undefined ? <JournalCountBadges /> : <Badge label={detail} color="text" />}
+      </Row>
     </View>
   );
 }
@@ -57,6 +72,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.lg,
   },
   diagram: { marginBottom: spacing.md },
+  badges: { minHeight: spacing.xxl },
   dot: { width: 5, height: 5, borderRadius: radius.pill },
   column: { width: '100%', maxWidth: 320 },
 });

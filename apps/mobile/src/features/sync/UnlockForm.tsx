@@ -57,7 +57,7 @@ export function UnlockForm({
     <PassphraseLayout
       icon={Lock}
       title="Unlock your journal"
-      message="Enter the passphrase you chose when you first turned on sync. Sessions already on this device are kept."
+      message="Enter your sync passphrase. Any sessions already on this device are kept and synced."
       submitLabel="Unlock"
       action={action}
       visibilityButton={visibilityButton}

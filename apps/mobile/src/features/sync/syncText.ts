@@ -85,7 +85,7 @@ export const STATE_DESCRIPTIONS: Record<SyncState, StateDescription> = {
     ...PAUSED,
     title: 'Cloud data was reset',
     message:
-      'It was deleted from another device. This one still has its journal: upload it again, or erase it too.',
+      'Another device deleted it. This one still has your journal, which you can upload or erase.',
   },
   updateRequired: {
     icon: CloudAlert,
@@ -109,7 +109,7 @@ export const STATE_DESCRIPTIONS: Record<SyncState, StateDescription> = {
   failed: {
     ...FAILED,
     title: 'Sync failed',
-    message: 'Nothing is lost. Check that this device has free storage, then try again.',
+    message: 'Nothing is lost. Try again in a moment, and check that this device has free storage.',
   },
 };
 

@@ -6,6 +6,10 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+// The shared values of Reanimated's mock lack the listeners that gestures register.
+jest.requireMock('react-native-reanimated').useSharedValue =
+  jest.requireActual('react-native-reanimated').useSharedValue;
+
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 400, height: 900 };
   return {

@@ -74,7 +74,8 @@ async function restoreParentSessions(writer: Writer, rows: readonly ColumnValues
   }
 }
 
-export async function insertRecords<Table extends JournalTableName>(
+/** Stamps no parent session: for records whose session is inserted in the same transaction. */
+export async function insertVersionedRows<Table extends JournalTableName>(
   writer: Writer,
   table: Table,
   records: readonly NewRecord<Table>[],
@@ -95,6 +96,14 @@ export async function insertRecords<Table extends JournalTableName>(
     writer,
     records.map(({ id }) => ({ table, id })),
   );
+}
+
+export async function insertRecords<Table extends JournalTableName>(
+  writer: Writer,
+  table: Table,
+  records: readonly NewRecord<Table>[],
+): Promise<void> {
+  await insertVersionedRows(writer, table, records);
   await restoreParentSessions(writer, records);
 }
 

@@ -1,0 +1,18 @@
+/** Includes leading apostrophes, so that escaping can be reversed for every text. */
+const FORMULA_PATTERN = /^['\s]*[=+\-@＝＋－＠\t\r]/;
+const BLANK_PATTERN = /^([-–—?]*|n\/?a|none|null|nil|unknown)$/i;
+
+/** Prefixes an apostrophe to text that a spreadsheet would evaluate. */
+export function escapeFormula(text: string): string {
+  return FORMULA_PATTERN.test(text) ? `'${text}` : text;
+}
+
+export function unescapeFormula(text: string): string {
+  return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
+}
+
+/** Returns cell trimmed and in NFKC, or an empty string for a placeholder such as "n/a". */
+export function normalizeCell(cell: string): string {
+  const text = cell.normalize('NFKC').trim();
+  return BLANK_PATTERN.test(text) ? '' : text;
+}

@@ -1,0 +1,62 @@
+import { RuleError } from '../ruleError.ts';
+import type { CsvTable } from './csvTable.ts';
+import { detectFileFormat, type ImportQuestion, type ImportSettings } from './fileFormat.ts';
+import type { ColumnMapping, ImportField } from './importFields.ts';
+import { readSession, type ImportedSession } from './rows/rowSession.ts';
+
+export interface RowIssue {
+  lineNumber: number;
+  /** In the player's words. */
+  reason: string;
+}
+
+export interface ParsedSessions {
+  status: 'parsed';
+  sessions: ImportedSession[];
+  skippedRows: RowIssue[];
+  /** Rows that became a session without one of their values. */
+  incompleteRows: RowIssue[];
+}
+
+export type CsvImport =
+  | ParsedSessions
+  | { status: 'missingColumn'; field: 'date' | 'profit' }
+  | { status: 'ambiguous'; question: ImportQuestion };
+
+function findMissingField(mapping: ColumnMapping): 'date' | 'profit' | null {
+  function hasAnyField(...fields: ImportField[]): boolean {
+    return fields.some((field) => mapping.includes(field));
+  }
+  if (!hasAnyField('date', 'start')) return 'date';
+  const hasAmounts = hasAnyField('buyIn', 'totalBuyIn') && hasAnyField('cashOut');
+  return hasAmounts || hasAnyField('profit') ? null : 'profit';
+}
+
+/** Every row of table becomes either a session or a skipped row. */
+export function parseSessions(table: CsvTable, settings: ImportSettings): CsvImport {
+  const missingField = findMissingField(settings.mapping);
+  if (missingField) return { status: 'missingColumn', field: missingField };
+  const format = detectFileFormat(table, settings);
+  if ('setting' in format) return { status: 'ambiguous', question: format };
+
+  const sessions: ImportedSession[] = [];
+  const skippedRows: RowIssue[] = [];
+  const incompleteRows: RowIssue[] = [];
+  for (const { lineNumber, cells } of table.rows) {
+    try {
+      const session = readSession(cells, format);
+      sessions.push(session);
+      const reason = session.warnings.join(' ');
+      if (reason !== '') incompleteRows.push({ lineNumber, reason });
+    } catch (error) {
+      if (!(error instanceof RuleError)) throw error;
+      skippedRows.push({ lineNumber, reason: error.userMessage });
+    }
+  }
+  return { status: 'parsed', sessions, skippedRows, incompleteRows };
+}
+
+/** Returns whether the file's profit differs from the one that its amounts give. */
+export function hasProfitMismatch({ buyIn, cashOut, importedProfit }: ImportedSession): boolean {
+  return importedProfit !== null && buyIn !== null && cashOut !== null;
+}

@@ -1,0 +1,88 @@
+import type { ImportedSession } from '@poker-journal/journal/csv/rows/rowSession';
+import { normalizeVenueName, type Venue } from '@poker-journal/journal/venue';
+import { splitIntoChunks } from '../database/chunks.ts';
+import { insertVersionedRows, type Writer } from '../records/writer.ts';
+import { toSessionColumns } from '../sessions/sessionColumns.ts';
+import { readVenuesById } from '../sessions/venues.ts';
+import type { Store } from '../store.ts';
+import { formatImportedId, selectNewSessions, type NewSession } from './duplicates.ts';
+
+/** Inserts the venues that the journal lacks, and returns every venue's ID by normalized name. */
+async function resolveVenueIds(
+  writer: Writer,
+  sessions: readonly NewSession[],
+): Promise<Map<string, string>> {
+  const storedVenues = [...(await readVenuesById(writer)).values()];
+  const venueIds = new Map(storedVenues.map(({ id, name }) => [normalizeVenueName(name), id]));
+  const newVenues: Venue[] = [];
+  for (const name of new Set(sessions.map(({ venueName }) => venueName))) {
+    if (name === '' || venueIds.has(normalizeVenueName(name))) continue;
+    const id = writer.createId();
+    venueIds.set(normalizeVenueName(name), id);
+    newVenues.push({ id, name });
+  }
+  await insertVersionedRows(writer, 'venues', newVenues);
+  return venueIds;
+}
+
+async function insertSessions(
+  writer: Writer,
+  sessions: readonly NewSession[],
+  venueIds: ReadonlyMap<string, string>,
+): Promise<void> {
+  const records = sessions.map((session) => {
+    const id = formatImportedId(session, writer.createId());
+    const venueId = venueIds.get(normalizeVenueName(session.venueName)) ?? null;
+    const entry = { session_id: id, at: null };
+    return {
+      session: { ...toSessionColumns(session, venueId), id, source: 'import' as const },
+      rebuys: session.rebuyAmounts.map((amount) => ({
+        ...entry,
+        id: writer.createId(),
+        amount,
+        stack_after: null,
+        currency: session.currency,
+      })),
+      tags: session.tagIds.map((tagId) => ({
+        ...entry,
+        id: writer.createId(),
+        tag_id: tagId,
+        hand_id: null,
+      })),
+    };
+  });
+  // Sessions enter the outbox last, so that no device shows one before its rebuys.
+  await insertVersionedRows(
+    writer,
+    'rebuys',
+    records.flatMap(({ rebuys }) => rebuys),
+  );
+  await insertVersionedRows(
+    writer,
+    'tag_events',
+    records.flatMap(({ tags }) => tags),
+  );
+  await insertVersionedRows(
+    writer,
+    'sessions',
+    records.map(({ session }) => session),
+  );
+}
+
+/** Adds the sessions that the journal lacks in one transaction, and returns how many those were. */
+export function importSessions(
+  store: Store,
+  sessions: readonly ImportedSession[],
+  onProgress?: (fraction: number) => void,
+): Promise<number> {
+  return store.write(async (writer) => {
+    const newSessions = await selectNewSessions(writer, sessions);
+    const venueIds = await resolveVenueIds(writer, newSessions);
+    const chunks = splitIntoChunks(newSessions);
+    for (const [index, chunk] of chunks.entries()) {
+      await insertSessions(writer, chunk, venueIds);
+      onProgress?.((index + 1) / chunks.length);
+    }
+    return newSessions.length;
+  });
+}

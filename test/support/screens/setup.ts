@@ -6,9 +6,11 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
-// The shared values of Reanimated's mock lack the listeners that gestures register.
-jest.requireMock('react-native-reanimated').useSharedValue =
-  jest.requireActual('react-native-reanimated').useSharedValue;
+// The shared values of Reanimated's mock lack the listeners that gestures register. The mock's
+// hooks read shared values during render, which strict mode would report.
+const { useSharedValue, configureReanimatedLogger } = jest.requireActual('react-native-reanimated');
+jest.requireMock('react-native-reanimated').useSharedValue = useSharedValue;
+configureReanimatedLogger({ strict: false });
 
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const viewport = { x: 0, y: 0, width: 400, height: 900 };

@@ -183,7 +183,7 @@ describe('the Sessions list', () => {
     const { store } = await launchWithSessions([RIVER_SESSION], '/sessions');
 
     await fireEvent.press(
-      await screen.findByLabelText('Delete session at River Club', { hidden: true }),
+      await screen.findByLabelText('Delete session at River Club', { includeHiddenElements: true }),
     );
     await pressButton(answer);
 

@@ -82,3 +82,46 @@ test('long content', async ({ page }) => {
   await pressButton(page, 'Edit');
   await captureScreen(page, 'session-edit-long', 'Save changes');
 });
+
+test('past and deleted sessions', async ({ page }) => {
+  await page.goto('/?sample=losing');
+  await captureScreen(page, 'home-losing', 'Recent sessions');
+  await pressButton(page, 'Hide amounts');
+  await captureScreen(page, 'home-hidden', '••••');
+  await pressButton(page, 'Past session');
+  await captureScreen(page, 'past', 'Save session');
+  await pressButton(page, /^Cash-out/);
+  await typeAmount(page, '350');
+  await captureScreen(page, 'past-amount', '$350');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save session');
+  await captureScreen(page, 'session-detail-untimed', 'Hourly');
+  await pressButton(page, 'Delete session');
+  await pressButton(page, 'Delete');
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Recently deleted');
+  await captureScreen(page, 'recently-deleted', 'Recover');
+});
+
+test('thousands of sessions, and a filter without a match', async ({ page }) => {
+  await page.goto('/sessions?sample=many');
+  await page.getByText('January 2027').waitFor({ timeout: 180_000 });
+  await captureScreen(page, 'sessions-many', 'January 2027');
+  await pressButton(page, 'Any currency');
+  await page.getByRole('radio', { name: /TWD/ }).click();
+  await pressButton(page, 'Any venue');
+  await page.getByRole('radio', { name: /^River Club/ }).click();
+  await captureScreen(page, 'sessions-no-match', 'No sessions match');
+});
+
+test('a session left running', async ({ page }) => {
+  await page.goto('/?sample=live');
+  await page.getByText('In for').waitFor();
+  await page.clock.fastForward('09:00:00');
+  await captureScreen(page, 'home-still-playing', 'Still playing?');
+});
+
+test('a database from a newer version', async ({ page }) => {
+  await page.goto('/?sample=newerSchema');
+  await captureScreen(page, 'recovery', 'Update Poker Journal');
+});

@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -26,6 +27,7 @@ export function SwipeToDelete({
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
+  const isOpen = openItemId === itemId;
 
   useEffect(() => swipeable.current?.reset(), [itemId]);
 
@@ -38,12 +40,12 @@ export function SwipeToDelete({
     <ReanimatedSwipeable
       ref={swipeable}
       overshootRight={false}
-      onSwipeableWillOpen={() => setOpenItemId(itemId)}
+      onSwipeableOpenStartDrag={() => setOpenItemId(itemId)}
       onSwipeableWillClose={() => setOpenItemId(null)}
       renderRightActions={() => (
         <Touchable
           label={label}
-          aria-hidden={openItemId !== itemId}
+          aria-hidden={!isOpen}
           tabIndex={-1}
           onPress={handlePress}
           style={styles.action}
@@ -52,12 +54,13 @@ export function SwipeToDelete({
         </Touchable>
       )}
     >
-      {children}
+      <View style={isOpen && styles.openRow}>{children}</View>
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  openRow: { pointerEvents: 'box-only' },
   action: {
     alignItems: 'center',
     justifyContent: 'center',

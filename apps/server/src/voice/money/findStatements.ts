@@ -16,8 +16,9 @@ const RULES: readonly StatementRule[] = [
 
 /** Adjacent words only: in "no rebuys cashed out 500", the cash-out did happen. */
 const UNREALIZED_BEFORE = compileSuffix(
+  `(should|could)(ve|a| have)${skipWords(3)} (when|while) i was`,
   '(no|not|never|without|zero|didnt|dont|wasnt|havent|couldnt|wouldnt|wont|refused|resisted|instead of|against)( (even|have|had|need|needed|want|to|a|any|single|going|do|get|fire|for|the|urge|quite)){0,4}',
-  '((should|could|would|might)(ve|a|nt)?|id|ill)( (have|be|been))( (been|left|quit|stopped|finished|walked away|when i was|while i was))?',
+  '((should|could|would|might)(ve|a|nt)?|id|ill)( (have|be|been))( (been|left|quit|stopped|finished|walked away))?',
   '(should|could|would)(ve|a)?|almost|nearly|considered|(thought|thinking|felt like|feels like)( (about|of|id|i|had|was)){0,2}',
   '(if|wish) (i|id)( had)?|(usually|normally|typically)( i)?',
   '(want|wanted|planned|planning|plan was|goal was|goal is|going|meant|hoping|hoped|tempted|trying|tried|supposed) to( (be|get|finish|leave))?|gonna',

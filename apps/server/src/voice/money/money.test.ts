@@ -41,6 +41,7 @@ describe('profit', () => {
     ['in for 800, out for 1240', 440],
     ['stuck two bills', -200],
     ['broke even', 0],
+    ['should have quit when I was up 600, in for 500, out for 320', -180],
     ['ended up 190 down', -190],
     ['in for 200 and lost 130 of it', -130],
     ['in for 500 and got felted', -500],

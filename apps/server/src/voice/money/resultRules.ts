@@ -17,7 +17,7 @@ const LOSS_SUFFIX = joinAlternatives(
 const CASH_OUT_AMOUNT = `( (my|a|all|last|remaining|final|stack|total|of)){0,4} #(?! (${WIN_SUFFIX}|${LOSS_SUFFIX})\\b(?!( (was|is|of))? #))`;
 
 const LEAVE = joinAlternatives(
-  'left|leave|leaving|quit|bounced|dipped|bailed|escaped|stopped|called it( a (night|day)| quits)?',
+  'left|leave|leaving|quit|bounced|dipped|bailed|exit|exited|escaped|stopped|called it( a (night|day)| quits)?',
   '(walked|walk|walking|limped|crawled|came|got|went|headed|go|drove)( (out|away|off|home|up))|walked(?! in)',
   '(ended|end|ending|finished|finish|finishing|wound|wrapped|closed)( (up|off|out))?( (the|my) (night|day|session|evening))?',
   '(stood|picked|packed|racked|colou?red) up',

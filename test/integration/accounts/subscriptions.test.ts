@@ -83,9 +83,17 @@ describe('a submitted purchase', () => {
     expect((await getProOnDay(29)).subscription.status).toBe('cancelled');
   });
 
+  it('is cancelled if renewal is turned off after an early renewal payment', async () => {
+    const earlyRenewal = { ...buildRenewal(30), signedDate: getTimeOnDay(29.5) };
+    await sendNotification(server, 'DID_CHANGE_RENEWAL_STATUS', earlyRenewal, {
+      autoRenewStatus: 0,
+    });
+    expect((await getProOnDay(31)).subscription.status).toBe('cancelled');
+  });
+
   it('renews again after a new purchase follows its expiry', async () => {
     await sendNotification(server, 'EXPIRED', purchase, { autoRenewStatus: 0 });
-    await submitTransaction(server, user, buildRenewal(40));
+    await sendNotification(server, 'SUBSCRIBED', buildRenewal(40));
     expect((await getProOnDay(40)).subscription.status).toBe('renewing');
   });
 

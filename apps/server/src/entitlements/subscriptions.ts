@@ -129,9 +129,7 @@ export async function findActiveSubscription(
       if (now >= purchase.expires_at) {
         return { period, status: 'grace_period', expiresAt: purchase.grace_period_expires_at ?? 0 };
       }
-      // Subscribing again turns renewal back on before its notification arrives.
-      const willRenew = purchase.will_renew || purchase.purchased_at > purchase.renewal_signed_at;
-      const status = willRenew ? 'renewing' : 'cancelled';
+      const status = purchase.will_renew ? 'renewing' : 'cancelled';
       return { period, status, expiresAt: purchase.expires_at };
     })
     .filter(({ expiresAt }) => now < expiresAt);

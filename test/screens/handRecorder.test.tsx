@@ -2,7 +2,14 @@ import { listDrafts } from '@poker-journal/storage/hands/drafts';
 import { listHands } from '@poker-journal/storage/hands/handRecords';
 import { addPastSession, updateSession } from '@poker-journal/storage/sessions/sessions';
 import { screen } from 'expo-router/testing-library';
-import { buildDraft, buildSetup, FULL_SCRIPT, PREFLOP_SCRIPT } from '../support/handBuilders.ts';
+import {
+  buildDraft,
+  buildHand,
+  buildPlay,
+  buildSetup,
+  FULL_SCRIPT,
+  PREFLOP_SCRIPT,
+} from '../support/handBuilders.ts';
 import { pressButton, pressControl, typeAmount, typeText } from '../support/screens/actions.ts';
 import { pickCards } from '../support/screens/cardActions.ts';
 import {
@@ -78,6 +85,15 @@ describe('actions', () => {
     await typeAmount('501');
 
     expect(screen.getByText('Enter an amount from $10 to $500.')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+  });
+
+  test('a raise below the minimum cannot be submitted', async () => {
+    await openDraft(buildDraft());
+
+    await pressButton('Raise…');
+    await typeAmount('9');
+
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
   });
 
@@ -161,6 +177,18 @@ describe('result', () => {
     expect(screen.getByText('+$3')).toBeVisible();
   });
 
+  test('a typed result can give way to the derived one', async () => {
+    const { store } = await openDraft({
+      ...SHOWDOWN_DRAFT,
+      pickedWinners: [[6]],
+      typedResult: 100,
+    });
+
+    await pressButton('Use −$500, as the actions give');
+
+    expect((await saveAndReadHand(store)).hand.outcome.result).toBe(-50_000);
+  });
+
   test('a hand cannot be saved without a result', async () => {
     await openDraft(SHOWDOWN_DRAFT);
 
@@ -213,6 +241,14 @@ test('cards, a result and a note are enough for a hand added to an ended session
     hand: { play: { heroCards: ['Kh', 'Kd'], actions: [] }, outcome: { result: 32_000 } },
     notes: 'Held against queens',
   });
+});
+
+test('adding actions to a hand without any starts at its stacks', async () => {
+  await openHand({ hand: buildHand(buildPlay('', { board: [] }), { isResultTyped: true }) });
+
+  await pressButton('Add the actions');
+
+  expect(await screen.findByText('Step 3 of 8')).toBeVisible();
 });
 
 test('an edit of a saved hand shows in Hand detail', async () => {

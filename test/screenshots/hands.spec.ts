@@ -42,7 +42,7 @@ test('recording a hand', async ({ page }) => {
   await pickCards(page, 'Kh');
   await captureScreen(page, 'recorder-shown-cards', 'Pick a rank');
   await pickCards(page, 'Qd');
-  await captureScreen(page, 'recorder-result-shown', 'CO wins the pot');
+  await captureScreen(page, 'recorder-result-shown', '−$500');
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await captureScreen(page, 'recorder-street-complete', 'Tap an action');

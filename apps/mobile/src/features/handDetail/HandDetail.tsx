@@ -1,8 +1,11 @@
+import { getLocalStartTime } from '@poker-journal/journal/sessions/session';
+import { formatDate } from '@poker-journal/journal/time/format';
 import { listPlayedStreets } from '@poker-journal/poker/hand/frames';
 import { listBettingMetrics } from '@poker-journal/poker/hand/metrics';
 import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { Button, IconButton } from '../../ui/controls/Button.tsx';
 import { Header } from '../../ui/layout/Header.tsx';
@@ -11,11 +14,12 @@ import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { AnalysisSection } from '../analysis/AnalysisSection.tsx';
 import { AnalyzeButton } from '../analysis/AnalyzeButton.tsx';
-import { describeOpponents, describeSession, describeTable } from '../hands/descriptions.ts';
+import { describeOpponents, describeTable } from '../hands/descriptions.ts';
 import { DraftList } from '../hands/DraftList.tsx';
 import { useHandFormat } from '../hands/handFormat.ts';
 import { useDraftsQuery, useHandMetricsQuery } from '../hands/queries.ts';
 import { ResultCard } from '../hands/ResultCard.tsx';
+import { joinParts } from '../sessions/sessionText.ts';
 import { HandReplay } from './HandReplay.tsx';
 import { NotesPanel } from './NotesPanel.tsx';
 import { OutcomePanel } from './OutcomePanel.tsx';
@@ -54,7 +58,7 @@ function StreetByStreet({ record }: { record: HandRecord }): ReactNode {
 export function HandDetail({ record }: { record: HandRecord }): ReactNode {
   const format = useHandFormat(record);
   const drafts = useDraftsQuery({ id: record.id }) ?? [];
-  const { editHand, shareHand, confirmDelete } = useHandActions(record);
+  const { editHand, addActions, shareHand, confirmDelete } = useHandActions(record);
   const { play, outcome } = record.hand;
   const hasActions = play.actions.length > 0;
 
@@ -62,8 +66,8 @@ export function HandDetail({ record }: { record: HandRecord }): ReactNode {
     <Screen
       header={
         <Header
-          title="Hand"
-          subtitle={describeSession(record.session)}
+          title={record.session.venue?.name ?? 'Hand'}
+          subtitle={formatDate(getLocalStartTime(record.session))}
           trailing={
             <>
               <IconButton icon={Pencil} label="Edit hand" onPress={editHand} />
@@ -81,7 +85,7 @@ export function HandDetail({ record }: { record: HandRecord }): ReactNode {
         <ResultCard
           play={play}
           result={outcome.result}
-          caption={describeTable(format)}
+          caption={joinParts(format.heroPosition, describeTable(format))}
           format={format}
         />
       )}
@@ -90,9 +94,9 @@ export function HandDetail({ record }: { record: HandRecord }): ReactNode {
       {hasActions ? (
         <StreetByStreet record={record} />
       ) : (
-        <Button variant="secondary" label="Add the actions" onPress={editHand} />
+        <Button variant="secondary" label="Add the actions" onPress={addActions} />
       )}
-      <Button variant="destructive" label="Delete hand" onPress={confirmDelete} />
+      <Button variant="destructive" icon={Trash} label="Delete hand" onPress={confirmDelete} />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { formatHandText } from './handText.ts';
 
 interface HandActions {
   editHand: () => void;
+  addActions: () => void;
   shareHand: () => void;
   confirmDelete: () => void;
 }
@@ -45,6 +46,7 @@ export function useHandActions(record: HandRecord): HandActions {
 
   return {
     editHand: () => router.navigate(`/hand/${record.id}/edit`),
+    addActions: () => router.navigate(`/hand/${record.id}/edit?step=stacks`),
     shareHand: shareAction.run,
     confirmDelete: deleteAction.run,
   };

@@ -1,5 +1,4 @@
 import { formatStakes } from '@poker-journal/journal/sessions/game';
-import { getPosition } from '@poker-journal/poker/hand/positions';
 import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -22,7 +21,7 @@ interface HandListRowProps {
 export function HandListRow({ record, isHighlighted, onPress }: HandListRowProps): ReactNode {
   const styles = useStyles();
   const format = useHandFormat(record);
-  const { arePositionsShown, areNotesShown } = format.settings;
+  const { areNotesShown } = format.settings;
   const { hand, currency, notes, decisionScore } = record;
   const { setup, heroCards, board, assumedCards } = hand.play;
   const { result } = hand.outcome;
@@ -38,10 +37,7 @@ export function HandListRow({ record, isHighlighted, onPress }: HandListRowProps
         <CardRow cards={heroCards} assumedCards={assumedCards} width={34} />
         <View style={styles.summary}>
           <Text variant="caption" color="textSecondary">
-            {joinParts(
-              arePositionsShown && getPosition(setup.heroSeatIndex, setup.stacks.length),
-              formatStakes({ ...setup, currency }),
-            )}
+            {joinParts(format.heroPosition, formatStakes({ ...setup, currency }))}
           </Text>
           <CardRow cards={board} assumedCards={assumedCards} width={19} />
         </View>

@@ -1,3 +1,4 @@
+import { listReachableSteps } from '@poker-journal/poker/recorder/steps';
 import {
   createDraftRecord,
   openDraftRecord,
@@ -26,8 +27,16 @@ export function NewHandScreen(): ReactNode {
   return <RecorderLoader readRecord={(store) => createDraftRecord(store, sessionId)} />;
 }
 
-/** Opens a draft, or a saved hand for editing. */
+/** Opens a draft, or a saved hand for editing, at the step parameter if that step is reachable. */
 export function EditHandScreen(): ReactNode {
-  const { handId } = useLocalSearchParams<{ handId: string }>();
-  return <RecorderLoader readRecord={(store) => openDraftRecord(store, handId)} />;
+  const parameters = useLocalSearchParams<{ handId: string; step?: string }>();
+
+  async function readRecord(store: Store): Promise<DraftRecord | null> {
+    const record = await openDraftRecord(store, parameters.handId);
+    const step =
+      record && listReachableSteps(record.draft).find((name) => name === parameters.step);
+    return step ? { ...record, draft: { ...record.draft, step } } : record;
+  }
+
+  return <RecorderLoader readRecord={readRecord} />;
 }

@@ -2,7 +2,7 @@ import type { Currency } from '@poker-journal/journal/currency';
 import { formatCompactMoney, formatMoney } from '@poker-journal/journal/money';
 import { getSignPrefix, groupDigits } from '@poker-journal/journal/numberFormat';
 import type { Hand, HandSetup } from '@poker-journal/poker/hand/hand';
-import { getPosition } from '@poker-journal/poker/hand/positions';
+import { getPosition, type Position } from '@poker-journal/poker/hand/positions';
 import type { DisplaySettings } from '@poker-journal/storage/hands/displaySettings';
 import { useDisplaySettings } from './displaySettings.tsx';
 
@@ -13,6 +13,8 @@ export interface HandFormat {
   setup: HandSetup;
   currency: Currency;
   settings: DisplaySettings;
+  /** Null if positions are hidden. */
+  heroPosition: Position | null;
   /** Returns "$110" or "22 bb". */
   formatAmount: (amount: number) => string;
   /** Like formatAmount, but abbreviates a long amount: "₩1.2M". */
@@ -51,6 +53,7 @@ export function createHandFormat(
     setup,
     currency,
     settings,
+    heroPosition: settings.arePositionsShown ? getPosition(heroSeatIndex, stacks.length) : null,
     formatAmount,
     formatShortAmount,
     formatResult: (amount) => getSignPrefix(amount) + formatAmount(Math.abs(amount)),

@@ -45,6 +45,8 @@ interface AmountSheetProps {
   /** Adds a Won/Lost switch, for a result that can be negative. */
   isSigned?: boolean;
   submitLabel?: string;
+  /** A lower amount blocks submitting but is no error, since more digits may follow. */
+  minAmount?: number;
   /** Returns the message for an invalid amount, which blocks submitting. */
   findError?: (amount: number) => string | undefined;
   /** The sheet closes once the result resolves. A rejection shows its error and keeps the input. */
@@ -61,6 +63,7 @@ export function AmountSheet({
   presets,
   isSigned = false,
   submitLabel = 'Done',
+  minAmount = -Infinity,
   findError,
   onSubmit,
   onClear,
@@ -94,7 +97,7 @@ export function AmountSheet({
       footer={
         <Button
           label={submitLabel}
-          isDisabled={entry.amount === null || error !== undefined}
+          isDisabled={entry.amount === null || amount < minAmount || error !== undefined}
           onPress={submitAction.run}
         />
       }

@@ -16,7 +16,7 @@ import { useShowToast } from '../../../ui/Toast.tsx';
 import { useAction } from '../../../ui/useAction.ts';
 import { SessionRow } from '../../sessions/SessionRow.tsx';
 import { formatSessionTitle } from '../../sessions/sessionText.ts';
-import { useSaveTargetsQuery } from '../queries.ts';
+import { useRecentSessionsQuery } from '../../sessions/queries.ts';
 
 const TITLE = 'Save to session';
 
@@ -54,7 +54,7 @@ export function SaveToSessionSheet({
   const { playHaptic } = useServices();
   const showToast = useShowToast();
   const closeSheet = useClose();
-  const targets = useSaveTargetsQuery();
+  const targets = useRecentSessionsQuery();
 
   const saveAction = useAction(async (session: SessionSummary) => {
     await saveCalculation(store, { sessionId: session.id, calculation, currency });

@@ -31,18 +31,25 @@ function StepLinks({ recorder: { draft, openStep } }: StepProps): ReactNode {
 }
 
 export function ResultStep({ recorder, isEdit }: StepProps & { isEdit: boolean }): ReactNode {
-  const { draft, format, openStep, setNotes } = recorder;
+  const { draft, format, changeDraft, openStep, setNotes } = recorder;
   const { pots, heroResult } = settleDraft(draft);
+  const result = draft.typedResult ?? heroResult;
   const incompleteStep = getFirstIncompleteStep(draft);
   return (
     <>
       {isEdit && <StepLinks recorder={recorder} />}
       <ResultCard
         play={resolveDraft(draft).play}
-        result={draft.typedResult ?? heroResult}
+        result={result}
         caption={describeTable(format)}
         format={format}
       />
+      {heroResult !== null && result !== heroResult && (
+        <TextButton
+          label={`Use ${format.formatResult(heroResult)}, as the actions give`}
+          onPress={() => changeDraft({ ...draft, typedResult: null })}
+        />
+      )}
       <WinnerPicker recorder={recorder} pots={pots} />
       <ResultFields recorder={recorder} pots={pots} heroResult={heroResult} />
       {incompleteStep !== 'result' && draft.actions.length > 0 && (

@@ -32,7 +32,7 @@ function PotQuestion({ recorder, pots, pot }: WinnerPickerProps & { pot: Settled
               key={seatIndex}
               role="checkbox"
               icon={isWinner ? Trophy : undefined}
-              label={format.getSeatName(seatIndex)}
+              label={`${format.getSeatName(seatIndex)} won`}
               accessibilityLabel={`${format.getSeatName(seatIndex)} won ${potName}`}
               isSelected={isWinner}
               onPress={() => changeDraft(toggleWinner(draft, potIndex, seatIndex))}

@@ -60,9 +60,8 @@ export function ActionPanel({ state, format, isEditing, onAction }: ActionPanelP
         subtitle={`From ${rangeText}, which is all-in`}
         currency={currency}
         initialAmount={null}
-        findError={(amount) =>
-          amount < min || amount > max ? `Enter an amount from ${rangeText}.` : undefined
-        }
+        minAmount={min}
+        findError={(amount) => (amount > max ? `Enter an amount from ${rangeText}.` : undefined)}
         onSubmit={(amount) => onAction(createBetOrRaise(state, amount))}
       />,
     );

@@ -1,11 +1,12 @@
 import type { SeatState } from '@poker-journal/poker/betting/state';
 import type { Card } from '@poker-journal/poker/cards';
 import type { AssumedCard } from '@poker-journal/poker/hand/hand';
-import { getButtonSeatIndex, getPosition } from '@poker-journal/poker/hand/positions';
+import { getButtonSeatIndex } from '@poker-journal/poker/hand/positions';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { RadialGlow } from '../../../ui/RadialGlow.tsx';
 import { FELT_THEME, radius, TABLE_GRADIENT, ThemeContext, THEMES } from '../../../ui/theme.ts';
+import { joinParts } from '../../sessions/sessionText.ts';
 import type { HandFormat } from '../handFormat.ts';
 import { listSeatPoints } from './seatLayout.ts';
 import { SEAT_HEIGHT, SEAT_WIDTH, TableSeat } from './TableSeat.tsx';
@@ -27,12 +28,6 @@ interface PokerTableProps {
   children?: ReactNode;
   /** For the height; by default the table fills its parent. */
   style?: StyleProp<ViewStyle>;
-}
-
-function getSeatTitle(seatIndex: number, { setup, settings, getSeatName }: HandFormat): string {
-  const name = getSeatName(seatIndex);
-  const hasPosition = seatIndex === setup.heroSeatIndex && settings.arePositionsShown;
-  return hasPosition ? `${name} · ${getPosition(seatIndex, setup.stacks.length)}` : name;
 }
 
 function getSeatStatus({ stack, hasFolded }: SeatView, format: HandFormat): string {
@@ -72,7 +67,7 @@ export function PokerTable({
                 <TableSeat
                   key={seatIndex}
                   point={point}
-                  name={getSeatTitle(seatIndex, format)}
+                  name={joinParts(format.getSeatName(seatIndex), isHero && format.heroPosition)}
                   status={getSeatStatus(seat, format)}
                   betText={seat.streetBet > 0 ? format.formatShortAmount(seat.streetBet) : null}
                   cards={isHero || isShowdown ? (holeCards[seatIndex] ?? []) : []}

@@ -40,5 +40,6 @@ export function getBetOffset({ x, y }: SeatPoint): { left: number; top: number }
   const inwardSign = Math.sign(50 - x);
   if (y === BOTTOM.y) return { left: 0, top: -78 };
   if (y > 70) return { left: inwardSign * 44, top: -34 };
-  return { left: x === 0 ? 0 : inwardSign * 30, top: 32 };
+  const isBesideBoard = x === 0 || x === 100;
+  return { left: isBesideBoard ? 0 : inwardSign * 30, top: 32 };
 }

@@ -33,6 +33,17 @@ it('sends snake_case keys', async () => {
   expect(Object.keys(response.json())).toEqual(['installation_token']);
 });
 
+it('refuses a request with 503 while 100 queries wait for a connection', async () => {
+  const { pool } = server.dependencies.connection;
+  const clients = await Promise.all(Array.from({ length: pool.options.max }, () => pool.connect()));
+  const waitingQueries = Array.from({ length: 100 }, () => pool.query('select 1'));
+
+  const response = await postInstallation('{}');
+  for (const client of clients) client.release();
+  await Promise.all(waitingQueries);
+  expect([response.statusCode, response.json().error.code]).toEqual([503, 'overloaded']);
+});
+
 describe('error format', () => {
   it.each([
     ['an unknown route', 404, 'not_found', () => server.app.inject('/v1/unknown')],

@@ -1,12 +1,11 @@
 import type { AnalysisRequest, AnalysisResponse } from '@poker-journal/api/analysis';
 import { Piscina } from 'piscina';
-import { HttpError } from '../http/httpError.ts';
+import { createOverloadError } from '../http/httpError.ts';
 import type { AnalysisEngine } from './analysisEngine.ts';
 import type { AnalysisResult } from './analysisWorker.ts';
 
 /** Running and waiting analyses. The bound limits memory and waiting time under overload. */
-export const MAX_PENDING_COUNT_PER_THREAD = 32;
-const OVERLOAD_RETRY_AFTER_SECONDS = 3;
+const MAX_PENDING_COUNT_PER_THREAD = 32;
 /** Includes the wait for a thread. With the language model's timeout it is under the app's 60 s. */
 const ANALYSIS_TIMEOUT_MS = 25_000;
 const MAX_THREAD_HEAP_MB = 256;
@@ -56,8 +55,4 @@ export class RangeAnalysisEngine implements AnalysisEngine {
       this.#pendingCount--;
     }
   }
-}
-
-function createOverloadError(message: string): HttpError {
-  return new HttpError(503, 'overloaded', message, OVERLOAD_RETRY_AFTER_SECONDS);
 }

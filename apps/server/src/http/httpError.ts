@@ -1,3 +1,5 @@
+const OVERLOAD_RETRY_AFTER_SECONDS = 3;
+
 /** A refusal that is sent to the client as an ErrorBody. */
 export class HttpError extends Error {
   override name = 'HttpError';
@@ -11,4 +13,8 @@ export class HttpError extends Error {
     this.code = code;
     this.retryAfterSeconds = retryAfterSeconds;
   }
+}
+
+export function createOverloadError(message: string): HttpError {
+  return new HttpError(503, 'overloaded', message, OVERLOAD_RETRY_AFTER_SECONDS);
 }

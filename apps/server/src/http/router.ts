@@ -3,7 +3,7 @@ import { convertKeysToCamelCase, convertKeysToSnakeCase } from '@poker-journal/a
 import type { FastifyBaseLogger, FastifyInstance, FastifyRequest } from 'fastify';
 import type pg from 'pg';
 import { getAddressKey } from './addressKey.ts';
-import { HttpError } from './httpError.ts';
+import { createOverloadError, HttpError } from './httpError.ts';
 import {
   createRateLimiter,
   MINUTE_SECONDS,
@@ -20,6 +20,8 @@ declare module 'fastify' {
 // Players on a card room's Wi-Fi share one address.
 const DEFAULT_ADDRESS_LIMIT: RateLimit = { requestCount: 600, windowSeconds: MINUTE_SECONDS };
 const DEFAULT_TOKEN_LIMIT: RateLimit = { requestCount: 120, windowSeconds: MINUTE_SECONDS };
+/** Bounds memory, and the time that the health check waits for a database connection. */
+const MAX_WAITING_QUERY_COUNT = 100;
 
 /** Returns the subject of a bearer token, or throws a 401 HttpError. */
 export type Authenticator = (token: string) => Promise<string>;
@@ -73,6 +75,9 @@ export function createRouter(app: FastifyInstance, options: RouterOptions): Rout
         url: path,
         bodyLimit: route.maxBodyBytes,
         async onRequest(request) {
+          if (pool.waitingCount >= MAX_WAITING_QUERY_COUNT) {
+            throw createOverloadError(`${pool.waitingCount} queries are waiting for a connection`);
+          }
           await addressLimiter.countRequest(getAddressKey(request.ip));
           if (tokenKind === null) return;
           request.subject = await authenticators[tokenKind](getBearerToken(request));

@@ -7,12 +7,12 @@ import type {
 } from '@poker-journal/api/analysis';
 import { formatChoice } from '@poker-journal/api/choice';
 import type { Currency } from '@poker-journal/journal/currency';
-import { formatMoney } from '@poker-journal/journal/money';
 import { formatPercent } from '@poker-journal/journal/numberFormat';
 import { getTag } from '@poker-journal/journal/tags/catalogue';
 import { getVisibleBoard, STREETS, type Street } from '@poker-journal/poker/hand/hand';
 import type { AnalysisResult } from '../analysisWorker.ts';
 import type { DecisionAnalysis } from '../engine/handAnalysis.ts';
+import { formatEstimate } from '../format/wording.ts';
 
 const PERSPECTIVE_INSTRUCTIONS: Record<Perspective, string> = {
   coach: 'Write as a coach: say what to do and why.',
@@ -87,7 +87,7 @@ function getDecisionFacts(decision: DecisionAnalysis, currency: Currency): Decis
   return {
     action: formatChoice(action, currency),
     rating: action.rating,
-    cost: action.cost === null ? null : formatMoney(action.cost, currency),
+    cost: action.cost === null ? null : formatEstimate(action.cost, currency),
     recommendation: formatChoice(decision.recommendation, currency),
     equityAgainstRanges: formatPercent(decision.facts.equity, 0),
     potOdds: potOdds === null ? null : formatPercent(potOdds, 1),

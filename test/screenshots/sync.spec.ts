@@ -40,7 +40,7 @@ async function refusePulls(page, status, code) {
 }
 
 test('turning sync on', async ({ browser }) => {
-  const page = await openProSettings(browser, 'Sam Rivera');
+  const page = await openProSettings(browser, 'Noor Haddad');
   await page.route(VAULT_URL, (route) => route.abort(), { times: 1 });
   await pressSyncToggle(page);
   await captureScreen(page, 'sync-setup-offline', 'Can’t connect');

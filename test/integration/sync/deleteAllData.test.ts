@@ -76,6 +76,21 @@ describe('Delete all data', () => {
     expect(await listStoredBatches(server, user)).toEqual([]);
   });
 
+  it('deletes the vault even if the app crashes as soon as the journal is erased', async ({
+    server,
+    user,
+    phone,
+  }) => {
+    // The loop ends at the first crash after which the journal is gone.
+    for (let stepCount = 0; (await listGames(phone)).length > 0; stepCount++) {
+      await phone.manager.unlinkVault();
+      await phone.enableSync();
+      await phone.crashDuring(() => phone.manager.deleteAllData(), stepCount);
+    }
+    await phone.syncJournal();
+    expect(await listStoredBatches(server, user)).toEqual([]);
+  });
+
   it('aborts a request that would delay it', async ({ phone }) => {
     const { promise: requestStarted, resolve: onRequestStart } = Promise.withResolvers();
     phone.fetch = async (request) => {

@@ -23,7 +23,7 @@ export function VaultActions({ state }: { state: SyncState }): ReactNode {
     if (isPro) router.replace('/sync/setup');
     else closeScreen();
   });
-  if (ownership !== 'signedIn' || state === 'cloudReset') return null;
+  if (ownership !== 'signedIn') return null;
 
   return (
     <ListPanel>

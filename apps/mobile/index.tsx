@@ -11,11 +11,12 @@ import { createDeviceApi } from './src/device/api.ts';
 import { setColorScheme } from './src/device/appearance.ts';
 import { openDatabase } from './src/device/database.ts';
 import { DateTimePicker } from './src/device/DateTimePicker.tsx';
+import { pickFile } from './src/device/filePicker.ts';
 import { playHaptic } from './src/device/haptics.ts';
 import { createDeviceNetwork } from './src/device/network.ts';
 import { createId, getRandomBytes } from './src/device/random.ts';
 import { secureStorage } from './src/device/secureStorage.ts';
-import { shareText } from './src/device/sharing.ts';
+import { deleteSharedFiles, shareFile, shareText } from './src/device/sharing.ts';
 import { sheetPresenter } from './src/device/sheetPresenter.tsx';
 import { speechRecognizer } from './src/device/speechRecognizer.ts';
 import { runWorklet } from './src/device/worklets.ts';
@@ -40,6 +41,8 @@ const services: Services = {
   confirmAction,
   setColorScheme,
   shareText,
+  shareFile,
+  pickFile,
   hideSplashScreen: SplashScreen.hide,
   DateTimePicker,
   sheetPresenter,
@@ -55,4 +58,5 @@ function DeviceApp(): ReactNode {
 }
 
 void SplashScreen.preventAutoHideAsync();
+deleteSharedFiles();
 registerRootComponent(DeviceApp);

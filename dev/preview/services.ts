@@ -6,6 +6,7 @@ import { deriveScryptKey } from '@poker-journal/storage/sync/keyRecord';
 import type { FakeAlerts } from '../fakes/fakeAlerts.tsx';
 import { runWorkletOnMainThread } from '../fakes/fakeWorkletRunner.ts';
 import { createPreviewAccountServices } from './apple/previewAccountServices.ts';
+import { downloadFile, pickBrowserFile } from './browserFiles.ts';
 import { browserSecureStorage } from './browserSecureStorage.ts';
 import { openPreviewDatabase } from './database.ts';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker.tsx';
@@ -36,6 +37,8 @@ export function createPreviewServices(
     confirmAction,
     setColorScheme: () => undefined,
     shareText: createPreviewTextSharer(confirmAction),
+    shareFile: downloadFile,
+    pickFile: pickBrowserFile,
     hideSplashScreen: () => undefined,
     DateTimePicker: PreviewDateTimePicker,
     sheetPresenter: previewSheetPresenter,

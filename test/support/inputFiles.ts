@@ -1,4 +1,4 @@
-import { detectColumnMapping } from '@poker-journal/journal/csv/columnDetection';
+import { detectImportSettings } from '@poker-journal/journal/csv/columnDetection';
 import {
   parseSessions,
   type CsvImport,
@@ -16,11 +16,7 @@ export function createInputFile(content: string | Uint8Array, name = 'sessions.c
 /** Parses text with the detected mapping and USD as the default currency. */
 export function parseCsv(text: string, settings: Partial<ImportSettings> = {}): CsvImport {
   const table = parseCsvTable(text);
-  return parseSessions(table, {
-    mapping: detectColumnMapping(table),
-    currency: 'USD',
-    ...settings,
-  });
+  return parseSessions(table, { ...detectImportSettings(table, 'USD'), ...settings });
 }
 
 /** Like parseCsv, but throws if the importer needs an answer from the player. */

@@ -23,6 +23,8 @@ export function createTestServices(
     runWorklet: runWorkletOnMainThread,
     setColorScheme: jest.fn(),
     shareText: jest.fn(),
+    shareFile: jest.fn(),
+    pickFile: jest.fn(),
     DateTimePicker: FakeDateTimePicker,
     sheetPresenter,
     speechRecognizer: new FakeSpeechRecognizer(),

@@ -1,4 +1,5 @@
 import type { ApiClient } from '@poker-journal/api/client';
+import type { InputFile, OutputFile } from '@poker-journal/journal/textFile';
 import type { WorkletRunner } from '@poker-journal/poker/equity/equity';
 import type { SqliteConnection } from '@poker-journal/storage/database/dialect';
 import type { SecureStorage } from '@poker-journal/storage/secureStorage';
@@ -48,6 +49,10 @@ export interface Services {
   setColorScheme: (scheme: 'system' | 'dark' | 'light') => void;
   /** Opens the platform's share sheet. Resolves when it closes, shared or not. */
   shareText: (text: string) => Promise<void>;
+  /** Like shareText, for a file. */
+  shareFile: (file: OutputFile) => Promise<void>;
+  /** Opens the platform's file picker. Resolves with null if the player cancels. */
+  pickFile: () => Promise<InputFile | null>;
   hideSplashScreen: () => void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   sheetPresenter: SheetPresenter;

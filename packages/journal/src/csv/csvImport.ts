@@ -1,7 +1,7 @@
 import { RuleError } from '../ruleError.ts';
 import type { CsvTable } from './csvTable.ts';
 import { detectFileFormat, type ImportQuestion, type ImportSettings } from './fileFormat.ts';
-import type { ColumnMapping, ImportField } from './importFields.ts';
+import { canDeriveProfit, hasAnyField, type ColumnMapping } from './importFields.ts';
 import { readSession, type ImportedSession } from './rows/rowSession.ts';
 
 export interface RowIssue {
@@ -24,12 +24,8 @@ export type CsvImport =
   | { status: 'ambiguous'; question: ImportQuestion };
 
 function findMissingField(mapping: ColumnMapping): 'date' | 'profit' | null {
-  function hasAnyField(...fields: ImportField[]): boolean {
-    return fields.some((field) => mapping.includes(field));
-  }
-  if (!hasAnyField('date', 'start')) return 'date';
-  const hasAmounts = hasAnyField('buyIn', 'totalBuyIn') && hasAnyField('cashOut');
-  return hasAmounts || hasAnyField('profit') ? null : 'profit';
+  if (!hasAnyField(mapping, 'date', 'start')) return 'date';
+  return hasAnyField(mapping, 'profit', 'loss') || canDeriveProfit(mapping) ? null : 'profit';
 }
 
 /** Every row of table becomes either a session or a skipped row. */

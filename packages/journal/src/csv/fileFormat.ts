@@ -27,7 +27,8 @@ export interface ImportQuestion {
 /** What is decided once for the whole file, so that every row is read alike. */
 export interface FileFormat extends Required<ImportSettings> {
   columnIndexes: Partial<Record<ImportField, number[]>>;
-  headerCurrencyCodes: string[];
+  /** By column index. */
+  headerCurrencyCodes: (string | undefined)[];
   durationUnitMs: number;
   breakUnitMs: number;
 }
@@ -80,9 +81,7 @@ export function detectFileFormat(
     dateOrder,
     decimalSeparator,
     columnIndexes,
-    headerCurrencyCodes: listHeaders(RESULT_FIELDS).flatMap(
-      (name) => findHeaderCurrency(name) ?? [],
-    ),
+    headerCurrencyCodes: table.headers.map(findHeaderCurrency),
     durationUnitMs: detectUnit('duration', MAX_MEDIAN_DURATION_MS),
     breakUnitMs: detectUnit('breaks', MAX_MEDIAN_BREAK_MS),
   };

@@ -9,6 +9,7 @@ const BRACKETS_PATTERN = /[([][^)\]]*[)\]]/g;
 const DERIVED_PATTERN = /%|\/ ?(h|hr|hour)\b|\bper\b|[([].*\b(bbs?|big blinds|cum\w*|running)\b/i;
 /** In a header these are English words, not currencies. */
 const NON_CURRENCY_WORDS = ['all', 'top', 'won', 'p'];
+const FILLER_WORDS = ['session', 'poker', 'amount', 'amt', 'my', 'of', 'the', 'local'];
 const MAX_HEADER_LENGTH = 80;
 
 export function listSynonyms(field: ImportField): string[] {
@@ -49,7 +50,8 @@ export function normalizeHeader(header: string): string {
     splitWords(text.replace(BRACKETS_PATTERN, '')),
     // "Profit in EUR", and "Duration in minutes".
     words.at(-1) === 'in' ? words.slice(0, -1) : [],
-    isTimeSpan ? wordsWithoutUnit : [],
+    words.filter((word) => !FILLER_WORDS.includes(word)),
+    isTimeSpan ? wordsWithoutUnit.filter((word) => !FILLER_WORDS.includes(word)) : [],
   ];
   return candidates.map((parts) => parts.join('')).find((name) => KNOWN_NAMES.has(name)) ?? '';
 }

@@ -18,9 +18,11 @@ export const FIELD_LABELS = {
   currency: 'Currency',
   buyIn: 'Buy-in',
   rebuyCount: 'Number of rebuys',
+  buyInCount: 'Number of buy-ins',
   rebuyTotal: 'Rebuy amount',
   totalBuyIn: 'Total buy-in',
   cashOut: 'Cash-out',
+  prize: 'Prize',
   profit: 'Profit',
   loss: 'Amount lost',
   outcome: 'Won or lost',
@@ -42,12 +44,21 @@ export const RESULT_FIELDS: readonly ImportField[] = [
   'rebuyTotal',
   'totalBuyIn',
   'cashOut',
+  'prize',
   'profit',
   'loss',
 ];
 
 /** The field of each column, by column index. Null leaves the column out. */
 export type ColumnMapping = readonly (ImportField | null)[];
+
+export function hasAnyField(mapping: ColumnMapping, ...fields: ImportField[]): boolean {
+  return fields.some((field) => mapping.includes(field));
+}
+
+export function canDeriveProfit(mapping: ColumnMapping): boolean {
+  return hasAnyField(mapping, 'buyIn', 'totalBuyIn') && hasAnyField(mapping, 'cashOut', 'prize');
+}
 
 /** Returns mapping with field at columnIndex, and at no other index unless it is repeatable. */
 export function assignField(

@@ -15,6 +15,7 @@ import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useAccount } from '../account/useAccount.ts';
 import { useVaultOwnership } from '../sync/useVaultOwnership.ts';
+import { BackupButton } from '../transfer/BackupButton.tsx';
 import { useDeleteAllData } from './useDeleteAllData.ts';
 
 const CLOUD_DATA_SUBTITLES = {
@@ -33,12 +34,15 @@ export function DeleteDataScreen(): ReactNode {
     <Screen
       header={<Header />}
       footer={
-        <Button
-          variant="destructive"
-          label="Delete everything"
-          isLoading={deleteAction.isPending}
-          onPress={deleteAction.run}
-        />
+        <>
+          {Boolean(counts?.sessionCount) && <BackupButton label="Export a backup first" />}
+          <Button
+            variant="destructive"
+            label="Delete everything"
+            isLoading={deleteAction.isPending}
+            onPress={deleteAction.run}
+          />
+        </>
       }
     >
       <ScreenIntroduction

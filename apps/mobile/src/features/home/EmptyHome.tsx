@@ -1,6 +1,8 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CardFan } from '../../ui/cards/CardFan.tsx';
+import { TextButton } from '../../ui/controls/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
 import { createStyles, radius } from '../../ui/theme.ts';
@@ -11,6 +13,7 @@ import { HomeActions, StartSessionButton } from './HomeActions.tsx';
 
 export function EmptyHome(): ReactNode {
   const styles = useStyles();
+  const router = useRouter();
   const refreshControl = useSyncRefreshControl();
   return (
     <Screen
@@ -32,7 +35,12 @@ export function EmptyHome(): ReactNode {
         }
         title="No sessions yet"
         message="Start one when you sit down. The clock runs while your phone is locked."
-      />
+      >
+        <TextButton
+          label="Import from another tracker"
+          onPress={() => router.navigate('/import')}
+        />
+      </EmptyState>
     </Screen>
   );
 }

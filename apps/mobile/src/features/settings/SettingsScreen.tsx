@@ -4,6 +4,7 @@ import { Screen } from '../../ui/layout/Screen.tsx';
 import { AccountSection } from '../account/AccountSection.tsx';
 import { DeleteDataRow } from '../deleteData/DeleteDataRow.tsx';
 import { SyncSection } from '../sync/SyncSection.tsx';
+import { TransferSection } from '../transfer/TransferSection.tsx';
 import { JournalSection } from './JournalSection.tsx';
 import { PreferencesSection } from './PreferencesSection.tsx';
 
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactNode {
       <SyncSection />
       <PreferencesSection />
       <JournalSection />
+      <TransferSection />
       <DeleteDataRow />
     </Screen>
   );

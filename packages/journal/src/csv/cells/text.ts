@@ -1,6 +1,7 @@
 /** Includes leading apostrophes, so that escaping can be reversed for every text. */
 const FORMULA_PATTERN = /^['\s]*[=+\-@＝＋－＠\t\r]/;
 const BLANK_PATTERN = /^([-–—?]*|n\/?a|none|null|nil|unknown)$/i;
+const MAX_DISPLAY_LENGTH = 40;
 
 /** Prefixes an apostrophe to text that a spreadsheet would evaluate. */
 export function escapeFormula(text: string): string {
@@ -15,4 +16,10 @@ export function unescapeFormula(text: string): string {
 export function normalizeCell(cell: string): string {
   const text = cell.normalize('NFKC').trim();
   return BLANK_PATTERN.test(text) ? '' : text;
+}
+
+/** Returns the start of cell on one line, for display. */
+export function truncateCell(cell: string): string {
+  const text = cell.slice(0, MAX_DISPLAY_LENGTH).replace(/\s+/g, ' ');
+  return cell.length > MAX_DISPLAY_LENGTH ? `${text}…` : text;
 }

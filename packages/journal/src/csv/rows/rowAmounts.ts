@@ -4,9 +4,9 @@ import { formatMoney } from '../../money.ts';
 import { RuleError } from '../../ruleError.ts';
 import { calculateProfit } from '../../sessions/profit.ts';
 import type { SessionValues } from '../../sessions/session.ts';
-import { LOSS_PATTERN } from '../cells/keywords.ts';
+import { FALSE_PATTERN, LOSS_PATTERN } from '../cells/keywords.ts';
 import { parseNumber } from '../cells/numbers.ts';
-import type { ImportField } from '../importFields.ts';
+import { hasAnyField, type ImportField } from '../importFields.ts';
 import { createCellError, type RowReader } from './rowReader.ts';
 
 export interface RowAmounts extends Pick<SessionValues, 'buyIn' | 'cashOut' | 'importedProfit'> {
@@ -43,7 +43,8 @@ function assertAmountInRange(amount: number, currency: Currency): void {
   );
 }
 
-function parseRebuyCount(cell: string): number | null {
+function parseCount(cell: string): number | null {
+  if (FALSE_PATTERN.test(cell)) return 0;
   const count = parseNumber(cell)?.value ?? NaN;
   return Number.isInteger(count) && count >= 0 && count <= MAX_REBUY_COUNT ? count : null;
 }
@@ -80,12 +81,14 @@ function readStatedAmounts(row: RowReader, currency: Currency): StatedAmounts {
     if (amount === null) throw createCellError('rebuyTotal', cell);
     return total + amount;
   }, 0);
+  const buyInCount = readOperand('buyInCount', parseCount) || 1;
+  const cashOut = readOperand('cashOut', parseCashOut);
   return {
     buyIn: readOperand('buyIn', parseCost),
     totalBuyIn: readOperand('totalBuyIn', parseCost),
-    rebuyCount: readOperand('rebuyCount', parseRebuyCount) ?? 0,
+    rebuyCount: readOperand('rebuyCount', parseCount) ?? buyInCount - 1,
     rebuyTotal,
-    cashOut: readOperand('cashOut', parseCashOut),
+    cashOut: cashOut || (readOperand('prize', parseCashOut) ?? cashOut),
     profit,
   };
 }
@@ -124,7 +127,7 @@ export function readAmounts(row: RowReader, currency: Currency, isTournament: bo
   const { buyIn, rebuyTotal } = resolveInvestment(stated, isTournament);
   assertAmountInRange(rebuyTotal, currency);
   // A tournament log leaves the prize blank when there was none.
-  const hasPrizeColumn = isTournament && row.format.mapping.includes('cashOut');
+  const hasPrizeColumn = isTournament && hasAnyField(row.format.mapping, 'cashOut', 'prize');
   const cashOut = stated.cashOut ?? (hasPrizeColumn && stated.profit === null ? 0 : null);
   const derivedProfit = calculateProfit({ buyIn, cashOut, importedProfit: null }, rebuyTotal);
   const profit = stated.profit ?? derivedProfit;

@@ -16,17 +16,22 @@ function isDollar(currency: Currency): boolean {
   return CURRENCY_DEFINITIONS[currency].symbol.endsWith('$');
 }
 
-/** The row's own amounts and currency column take precedence over the headers, then the stakes. */
+/** The stakes count only if neither the currency column nor an amount names a currency. */
 function listCurrencyCodes(row: RowReader, stakes: Stakes | null): string[] {
-  const rowCodes = new Set([row.readValue('currency', (cell) => findCurrencyCode(cell) ?? null)]);
+  const { columnIndexes, headerCurrencyCodes } = row.format;
+  const codes: (string | null | undefined)[] = [
+    row.readValue('currency', (cell) => findCurrencyCode(cell) ?? null),
+  ];
   for (const field of RESULT_FIELDS) {
-    for (const cell of row.listCells(field)) rowCodes.add(parseNumber(cell)?.currencyCode ?? null);
+    for (const index of columnIndexes[field] ?? []) {
+      const cell = row.cells[index];
+      if (cell) codes.push(parseNumber(cell)?.currencyCode, headerCurrencyCodes[index]);
+    }
   }
-  const stakesCode = stakes?.bigBlind.currencyCode ?? stakes?.smallBlind?.currencyCode;
-  const sources = [[...rowCodes], row.format.headerCurrencyCodes, [stakesCode]].map((codes) =>
-    codes.filter((code) => typeof code === 'string'),
-  );
-  return sources.find((codes) => codes.some((code) => code !== ANY_DOLLAR)) ?? sources.flat();
+  if (codes.every((code) => !code || code === ANY_DOLLAR)) {
+    codes.push(stakes?.smallBlind?.currencyCode, stakes?.bigBlind.currencyCode);
+  }
+  return codes.filter((code) => typeof code === 'string');
 }
 
 export function readCurrency(row: RowReader, stakes: Stakes | null): RowCurrency {

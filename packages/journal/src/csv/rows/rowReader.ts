@@ -1,15 +1,12 @@
 import { RuleError } from '../../ruleError.ts';
-import { normalizeCell, unescapeFormula } from '../cells/text.ts';
+import { normalizeCell, truncateCell, unescapeFormula } from '../cells/text.ts';
 import type { FileFormat } from '../fileFormat.ts';
 import { FIELD_LABELS, type ImportField } from '../importFields.ts';
 
 type CellParser<Value> = (cell: string) => Value | null;
 
-const MAX_QUOTED_LENGTH = 40;
-
 function describeCell(field: ImportField, cell: string): string {
-  const text = cell.length > MAX_QUOTED_LENGTH ? `${cell.slice(0, MAX_QUOTED_LENGTH)}…` : cell;
-  return `${FIELD_LABELS[field]} “${text}”`;
+  return `${FIELD_LABELS[field]} “${truncateCell(cell)}”`;
 }
 
 export function createCellError(field: ImportField, cell: string): RuleError {
@@ -21,7 +18,8 @@ export class RowReader {
   readonly warnings: string[] = [];
   readonly format: FileFormat;
   private readonly rawCells: readonly string[];
-  private readonly cells: readonly string[];
+  /** Normalized, by column index. */
+  readonly cells: readonly string[];
 
   constructor(rawCells: readonly string[], format: FileFormat) {
     this.format = format;

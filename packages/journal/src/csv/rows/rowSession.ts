@@ -17,7 +17,7 @@ import {
 } from '../cells/keywords.ts';
 import { parseBlind, parseStakes, type Stakes } from '../cells/stakes.ts';
 import type { FileFormat } from '../fileFormat.ts';
-import { FIELD_LABELS, type ImportField } from '../importFields.ts';
+import { FIELD_LABELS, hasAnyField, type ImportField } from '../importFields.ts';
 import { readAmounts, toMinorUnits } from './rowAmounts.ts';
 import { readCurrency } from './rowCurrency.ts';
 import { RowReader } from './rowReader.ts';
@@ -35,10 +35,16 @@ export interface ImportedSession extends SessionInput {
   warnings: string[];
 }
 
-function assertSessionRow(cells: readonly string[], { mapping }: FileFormat): void {
-  const firstCell = cells.find((cell) => cell.trim() !== '') ?? '';
-  const dateCell = cells[mapping.indexOf('date')] ?? cells[mapping.indexOf('start')] ?? '';
-  if (TOTALS_PATTERN.test(firstCell.trim()) && (dateCell === firstCell || !/\d/.test(dateCell))) {
+function isTotalsRow(cells: readonly string[], row: RowReader): boolean {
+  const dateCell = row.getCell('date') || row.getCell('start');
+  if (!/\d/.test(dateCell)) return cells.some((cell) => TOTALS_PATTERN.test(cell.trim()));
+  const isDatedTotal = /^(sub)?totals?:?$/i.test(row.getCell('venue')) && !row.getCell('type');
+  return isDatedTotal || TOTALS_PATTERN.test(dateCell);
+}
+
+function assertSessionRow(cells: readonly string[], row: RowReader): void {
+  const { mapping } = row.format;
+  if (isTotalsRow(cells, row)) {
     throw new RuleError('row is a totals row', 'It’s a totals row, not a session.');
   }
   if (cells.slice(mapping.length).some((cell) => cell.trim() !== '')) {
@@ -73,9 +79,11 @@ function readStakes(row: RowReader): Stakes | null {
 
 /** A file without a column for the blinds can have them in the game: "1/2 NLH". */
 function readGame(row: RowReader): { game: string; stakes: Stakes | null } {
-  const game = row.getText('game').trim();
+  const game = `${row.getCell('limit')} ${row.getText('game').trim()}`.trim();
   const stakes = readStakes(row);
-  if (stakes) return { game: game || stakes.game, stakes };
+  if (hasAnyField(row.format.mapping, 'stakes', 'bigBlind')) {
+    return { game: game || (stakes?.game ?? ''), stakes };
+  }
   const gameStakes = parseStakes(row.getCell('game'));
   return gameStakes?.smallBlind ? { game: gameStakes.game, stakes: gameStakes } : { game, stakes };
 }
@@ -110,8 +118,8 @@ function assertLength(field: ImportField, text: string, maxLength: number): void
 
 /** Throws a RuleError with the reason if the row cannot become a session. */
 export function readSession(cells: readonly string[], format: FileFormat): ImportedSession {
-  assertSessionRow(cells, format);
   const row = new RowReader(cells, format);
+  assertSessionRow(cells, row);
   const isTournament = isTournamentRow(row);
   const start = readStart(row);
   const times = { ...start, ...readPlayTime(row, start) };

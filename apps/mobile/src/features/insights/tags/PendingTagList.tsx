@@ -4,7 +4,7 @@ import { formatCount } from '@poker-journal/journal/numberFormat';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
 import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
-import { PagedListPanel } from './PagedListPanel.tsx';
+import { PagedListPanel } from '../../../ui/lists/PagedListPanel.tsx';
 
 function formatMissingSessions({ missingWithCount, missingWithoutCount }: PendingTag): string {
   if (missingWithCount === 0) {

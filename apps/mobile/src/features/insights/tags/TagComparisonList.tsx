@@ -8,7 +8,7 @@ import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
 import { Meter } from '../../../ui/Meter.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { getProfitColor, spacing } from '../../../ui/theme.ts';
-import { PagedListPanel } from './PagedListPanel.tsx';
+import { PagedListPanel } from '../../../ui/lists/PagedListPanel.tsx';
 
 function TagComparisonRow({ tag, withTag, withoutTag, difference }: TagComparison): ReactNode {
   const color = getProfitColor(difference);

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { TextButton } from '../../../ui/controls/Button.tsx';
-import { useIsWideLayout } from '../../../ui/layout/SplitView.tsx';
-import { ListPanel, RowDivider } from '../../../ui/lists/ListPanel.tsx';
+import { TextButton } from '../controls/Button.tsx';
+import { useIsWideLayout } from '../layout/SplitView.tsx';
+import { ListPanel, RowDivider } from './ListPanel.tsx';
 
 const PAGE_SIZE = 10;
 /** Keeps the next section within one swipe on a phone. */

@@ -106,7 +106,8 @@ describe('importSessions', () => {
       '0.33333',
     );
     const row = fc.tuple(timeCell, timeCell, ...Array(10).fill(numberCell));
-    const rows = fc.sample(row, { seed: 9, numRuns: 2000 }).map((cells) => `2026-03-14,${cells}`);
+    const samples = await fc.sample(row, { seed: 9, numRuns: 2000 });
+    const rows = samples.map((cells) => `2026-03-14,${cells}`);
     const header =
       'Date,Start,End,Hours,Break,SB,BB,Buy-in,Rebuy count,Rebuy total,Total buy-in,Cash-out,Profit';
     const addedCount = await importSessions(

@@ -6,8 +6,6 @@ import type { AnalysisResult } from './analysisWorker.ts';
 
 /** Running and waiting analyses. The bound limits memory and waiting time under overload. */
 const MAX_PENDING_COUNT_PER_THREAD = 32;
-/** Includes the wait for a thread. With the language model's timeout it is under the app's 60 s. */
-const ANALYSIS_TIMEOUT_MS = 25_000;
 const MAX_THREAD_HEAP_MB = 256;
 
 export interface ThreadCounts {
@@ -30,6 +28,7 @@ export class RangeAnalysisEngine implements AnalysisEngine {
       ...threadCounts,
       filename: new URL('./analysisWorker.ts', import.meta.url).href,
       idleTimeout: Infinity,
+      stricterFIFO: true,
       resourceLimits: { maxOldGenerationSizeMb: MAX_THREAD_HEAP_MB },
     });
   }
@@ -44,13 +43,10 @@ export class RangeAnalysisEngine implements AnalysisEngine {
     if (this.#pendingCount >= this.#maxPendingCount) {
       throw createOverloadError(`${this.#pendingCount} analyses are pending`);
     }
-    const signal = AbortSignal.timeout(ANALYSIS_TIMEOUT_MS);
     this.#pendingCount++;
     try {
-      return await this.#threadPool.run(request, { signal });
-    } catch (error) {
-      if (!signal.aborted) throw error;
-      throw createOverloadError(`The analysis did not finish in ${ANALYSIS_TIMEOUT_MS} ms`);
+      // No timeout: the action limit bounds a task, and aborting one would restart its thread.
+      return await this.#threadPool.run(request);
     } finally {
       this.#pendingCount--;
     }

@@ -3,7 +3,7 @@
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- Hot loops whose indexes are in bounds by construction. */
 
 import { mergeCardSets, type CardSet } from '../evaluator/cardSet.ts';
-import { evaluateMasks } from '../evaluator/strength.ts';
+import { evaluateFlush, evaluateMasks } from '../evaluator/strength.ts';
 import { createRandomGenerator } from '../random.ts';
 import { listCandidates } from './assignments.ts';
 import { createRangeDealer } from './rangeDealer.ts';
@@ -29,83 +29,75 @@ export function sampleDeals(scenario: Scenario, dealCount: number, seed: number)
   const { singleCardSets, comboCardSets, hashOffsets, hashIndexes, strengthCache } =
     getEquityTables();
   const getRandom = createRandomGenerator(seed);
-  const candidateLists = listCandidates(ranges, mergeCardSets(hero, board));
-  const dealRanges = createRangeDealer(candidateLists, getRandom);
+  const knownCards = mergeCardSets(hero, board);
+  const dealRanges = createRangeDealer(listCandidates(ranges, knownCards), getRandom);
 
   const rangeCount = ranges.length;
+  const hasRanges = rangeCount > 0;
   const opponentCount = rangeCount + randomOpponentCount;
   const { weightSums, squaredWeightSums } = createTally(opponentCount + 1);
   // An unsigned 32-bit state times one of these scales is an index in the matching table.
   const singleScale = singleCardSets.length / 2 ** 32;
   const comboScale = comboCardSets.length / 2 ** 32;
   let state = getRandom() * 2 ** 32;
-  // The hole cards that are dealt before the board: hero's and those of rangeHands.
-  let { lowMask: holeLowMask, highMask: holeHighMask } = hero;
+  // The cards that no draw may repeat: knownCards and those of rangeHands.
+  let { lowMask: deadLowMask, highMask: deadHighMask } = knownCards;
   let rangeHands: CardSet[] = [];
   let weight = 1;
 
   for (let dealIndex = 0; dealIndex < dealCount; dealIndex++) {
-    if (rangeCount > 0) {
+    if (hasRanges) {
       const assignment = dealRanges();
       if (assignment === null) return null;
-      holeLowMask = hero.lowMask | assignment.lowMask;
-      holeHighMask = hero.highMask | assignment.highMask;
+      deadLowMask = knownCards.lowMask + assignment.lowMask;
+      deadHighMask = knownCards.highMask + assignment.highMask;
       rangeHands = assignment.hands;
       weight = assignment.weight;
     }
 
     // Complete the board, two cards per draw while possible.
-    let usedLowMask = holeLowMask + board.lowMask;
-    let usedHighMask = holeHighMask + board.highMask;
+    let usedLowMask = deadLowMask;
+    let usedHighMask = deadHighMask;
     let counts = board.counts;
     let rankKey = board.rankKey;
-    for (let missingCount = missingBoardCardCount; missingCount > 0;) {
-      state = (state * LCG_MULTIPLIER + LCG_INCREMENT) >>> 0;
-      const cards =
-        missingCount > 1
-          ? comboCardSets[(state * comboScale) | 0]!
-          : singleCardSets[(state * singleScale) | 0]!;
-      if (cards.lowMask & usedLowMask || cards.highMask & usedHighMask) continue;
+    for (let missingCount = missingBoardCardCount; missingCount > 0; missingCount -= 2) {
+      let cards: CardSet;
+      do {
+        state = (state * LCG_MULTIPLIER + LCG_INCREMENT) >>> 0;
+        cards =
+          missingCount > 1
+            ? comboCardSets[(state * comboScale) | 0]!
+            : singleCardSets[(state * singleScale) | 0]!;
+      } while ((cards.lowMask & usedLowMask) | (cards.highMask & usedHighMask));
       usedLowMask += cards.lowMask;
       usedHighMask += cards.highMask;
       counts += cards.counts;
       rankKey += cards.rankKey;
-      missingCount -= 2;
     }
-    const lowMask = usedLowMask - holeLowMask;
-    const highMask = usedHighMask - holeHighMask;
+    const drawnLowMask = usedLowMask - deadLowMask;
+    const drawnHighMask = usedHighMask - deadHighMask;
 
-    // Evaluate hero (index -1), then each opponent until one beats hero.
+    // Evaluate hero (playerIndex 0), then deal and evaluate each opponent until one beats hero.
     let heroStrength = 0;
     let winnerCount = 1;
     let hand = hero;
-    for (let opponentIndex = -1; opponentIndex < opponentCount; opponentIndex++) {
-      if (opponentIndex >= rangeCount) {
-        do {
-          state = (state * LCG_MULTIPLIER + LCG_INCREMENT) >>> 0;
-          hand = comboCardSets[(state * comboScale) | 0]!;
-        } while (hand.lowMask & usedLowMask || hand.highMask & usedHighMask);
-        usedLowMask += hand.lowMask;
-        usedHighMask += hand.highMask;
-      } else if (opponentIndex >= 0) {
-        hand = rangeHands[opponentIndex]!;
-      }
-
+    for (let playerIndex = 0; ; playerIndex++) {
       // Without five cards of one suit, the strength depends only on the ranks.
       const isFlush = (counts + hand.counts + 0x3333) & 0x8888;
       const key = rankKey + hand.rankKey;
       const hash = hashOffsets[key & 0x1ffff]! + hashIndexes[key >> 17]!;
       let strength = isFlush ? 0 : strengthCache[hash]!;
       if (strength === 0) {
-        strength = evaluateMasks(
-          lowMask + hand.lowMask,
-          highMask + hand.highMask,
+        const evaluateHand = isFlush ? evaluateFlush : evaluateMasks;
+        strength = evaluateHand(
+          board.lowMask + drawnLowMask + hand.lowMask,
+          board.highMask + drawnHighMask + hand.highMask,
           counts + hand.counts,
         );
         if (!isFlush) strengthCache[hash] = strength;
       }
 
-      if (opponentIndex < 0) {
+      if (playerIndex === 0) {
         heroStrength = strength;
       } else if (strength > heroStrength) {
         winnerCount = 0;
@@ -113,9 +105,22 @@ export function sampleDeals(scenario: Scenario, dealCount: number, seed: number)
       } else if (strength === heroStrength) {
         winnerCount++;
       }
+      if (playerIndex >= opponentCount) break;
+
+      if (playerIndex < rangeCount) {
+        hand = rangeHands[playerIndex]!;
+      } else {
+        do {
+          state = (state * LCG_MULTIPLIER + LCG_INCREMENT) >>> 0;
+          hand = comboCardSets[(state * comboScale) | 0]!;
+        } while ((hand.lowMask & usedLowMask) | (hand.highMask & usedHighMask));
+        usedLowMask += hand.lowMask;
+        usedHighMask += hand.highMask;
+      }
     }
     weightSums[winnerCount]! += weight;
-    squaredWeightSums[winnerCount]! += weight * weight;
+    if (hasRanges) squaredWeightSums[winnerCount]! += weight * weight;
   }
-  return { dealCount, weightSums, squaredWeightSums };
+  // Without ranges every weight is 1, and so equals its square.
+  return { dealCount, weightSums, squaredWeightSums: hasRanges ? squaredWeightSums : weightSums };
 }

@@ -2,14 +2,13 @@ import { act, screen } from 'expo-router/testing-library';
 import { runWorkletOnMainThread } from '../../dev/fakes/fakeWorkletRunner.ts';
 import { advanceTime, pressButton, pressControl } from '../support/screens/actions.ts';
 import {
+  ACES_EQUITY,
   enterAmount,
   enterBoard,
   enterRange,
   openCalculator,
 } from '../support/screens/calculatorActions.ts';
 import { pickCards } from '../support/screens/cardActions.ts';
-
-const ACES_EQUITY = /^8[45]\.\d%$/;
 
 /** Returns a runner that suspends its call number callIndex until resumeCall. */
 function createSuspendingRunner(callIndex: number) {
@@ -23,26 +22,6 @@ function createSuspendingRunner(callIndex: number) {
 }
 
 describe('results', () => {
-  test('acceptance check 5: aces have about 85% against a random hand in 20,000 deals', async () => {
-    await openCalculator('AhAs');
-
-    expect(await screen.findByText('20,000 deals · ±0.5%')).toBeVisible();
-    expect(screen.getByText(ACES_EQUITY)).toBeVisible();
-  });
-
-  test('acceptance check 6: calling 50 into 100 with 40% has pot odds 33.3% and EV +10', async () => {
-    await openCalculator('KhKs');
-    await enterBoard('9d7c4h', '3s', '2d');
-    await enterRange('AA, AQs');
-
-    await enterAmount(/^Pot/, '100');
-    await enterAmount(/^To call/, '50');
-
-    expect(await screen.findByText('40.0%')).toBeVisible();
-    expect(screen.getByText('Pot odds 33.3%')).toBeVisible();
-    expect(screen.getByText('+$10')).toBeVisible();
-  });
-
   test('EV before the river states that it assumes no more betting', async () => {
     await openCalculator('AhAs');
 

@@ -86,6 +86,28 @@ test('an opponent can hold exact cards', async () => {
   expect(await screen.findByText(/^4[56]\.\d%$/)).toBeVisible();
 });
 
+test('exact cards are labelled with their full names', async () => {
+  await openRangeEditor();
+
+  await pressControl('tab', 'Exact cards');
+  await pickCards('AsQd');
+  await pressButton('Done');
+
+  expect(
+    await screen.findByRole('button', { name: 'Opponent, Ace of spades and Queen of diamonds' }),
+  ).toBeVisible();
+});
+
+test('closing with picked cards asks before discarding them', async () => {
+  await openRangeEditor();
+  await pressControl('tab', 'Exact cards');
+  await pickCards('QsQd');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeVisible();
+});
+
 test('a range applies only to the edited opponent', async () => {
   await openCalculator('AhKh');
   await pressButton('More players');

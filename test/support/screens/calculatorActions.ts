@@ -2,6 +2,9 @@ import { pressButton, pressControl, typeAmount, typeText } from './actions.ts';
 import { pickCards } from './cardActions.ts';
 import { createTestDevice } from './testDevice.tsx';
 
+/** AhAs against one random hand: 85% ± 1%. */
+export const ACES_EQUITY = /^8[45]\.\d%$/;
+
 /** Opens the calculator from Home on a new device, and picks heroCards. */
 export async function openCalculator(
   heroCards: string,

@@ -21,8 +21,8 @@ const LCG_INCREMENT = 1013904223;
  * Ranges are dealt first. Whatever they hold, the board and the random hands have the same number
  * of completions, so drawing those from the remaining cards adds no bias.
  *
- * Hermes interprets bytecode, where a call costs as much as a table lookup of a hand. The loop
- * therefore keeps card sets in local variables and inlines its random generator.
+ * Hermes interprets a worklet as unoptimized bytecode, where a call costs as much as a table lookup
+ * of a hand. The loop therefore keeps card sets in local variables and inlines its random generator.
  */
 export function sampleDeals(scenario: Scenario, dealCount: number, seed: number): Tally | null {
   const { hero, board, missingBoardCardCount, ranges, randomOpponentCount } = scenario;
@@ -68,7 +68,7 @@ export function sampleDeals(scenario: Scenario, dealCount: number, seed: number)
           missingCount > 1
             ? comboCardSets[(state * comboScale) | 0]!
             : singleCardSets[(state * singleScale) | 0]!;
-      } while ((cards.lowMask & usedLowMask) | (cards.highMask & usedHighMask));
+      } while (cards.lowMask & usedLowMask || cards.highMask & usedHighMask);
       usedLowMask += cards.lowMask;
       usedHighMask += cards.highMask;
       counts += cards.counts;
@@ -113,7 +113,7 @@ export function sampleDeals(scenario: Scenario, dealCount: number, seed: number)
         do {
           state = (state * LCG_MULTIPLIER + LCG_INCREMENT) >>> 0;
           hand = comboCardSets[(state * comboScale) | 0]!;
-        } while ((hand.lowMask & usedLowMask) | (hand.highMask & usedHighMask));
+        } while (hand.lowMask & usedLowMask || hand.highMask & usedHighMask);
         usedLowMask += hand.lowMask;
         usedHighMask += hand.highMask;
       }

@@ -7,11 +7,14 @@ import EqualApproximately from 'lucide-react-native/icons/equal-approximately';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FittedText } from '../../ui/FittedText.tsx';
 import { IconBadge } from '../../ui/Icon.tsx';
+import { Fill, Row } from '../../ui/layout/Row.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { applyOpacity, spacing, useTheme, type ColorName } from '../../ui/theme.ts';
+import { applyOpacity, useTheme, type ColorName } from '../../ui/theme.ts';
 import { formatEv } from './calculatorText.ts';
+import { usePanelPadding } from './usePanelPadding.ts';
 
 export const VERDICT_APPEARANCES: Record<
   CallVerdict,
@@ -40,29 +43,38 @@ export function CallVerdictPanel({
   const { title, icon, color: verdictColor } = VERDICT_APPEARANCES[assessment.verdict];
   const color = isStale ? 'textSecondary' : verdictColor;
   const backgroundColor = applyOpacity(useTheme().colors[color], 0.1);
+  const panelPadding = usePanelPadding();
   return (
-    <Panel accessible aria-busy={isStale} style={[styles.panel, { backgroundColor }]}>
+    <Panel accessible aria-busy={isStale} style={[styles.panel, panelPadding, { backgroundColor }]}>
       <IconBadge icon={icon} color={color} />
-      <View style={styles.text}>
-        <Text weight="semibold">{isStale ? 'Updating…' : title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {isRiver ? 'Compared with folding' : 'If there is no more betting'}
-        </Text>
-      </View>
-      <View style={styles.ev}>
-        <Text variant="caption" color="textSecondary">
-          EV
-        </Text>
-        <Text variant="title" color={color} maxFontSizeMultiplier={1.2}>
-          {formatEv(assessment.ev, currency)}
-        </Text>
-      </View>
+      <Fill>
+        <Row>
+          <Text weight="semibold" style={styles.title}>
+            {isStale ? 'Updating…' : title}
+          </Text>
+          <View style={styles.ev}>
+            <FittedText variant="title" color={color} align="right">
+              {formatEv(assessment.ev, currency)}
+            </FittedText>
+          </View>
+        </Row>
+        <Row>
+          <Fill>
+            <Text variant="caption" color="textSecondary">
+              {isRiver ? 'Compared with folding' : 'If there is no more betting'}
+            </Text>
+          </Fill>
+          <Text variant="caption" color="textSecondary">
+            EV
+          </Text>
+        </Row>
+      </Fill>
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: spacing.xs },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140, gap: 2 },
-  ev: { alignItems: 'flex-end', marginLeft: 'auto' },
+  panel: { flexDirection: 'row', alignItems: 'center' },
+  title: { flexShrink: 1 },
+  ev: { flex: 1, minWidth: 96 },
 });

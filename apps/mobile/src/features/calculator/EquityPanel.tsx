@@ -10,6 +10,7 @@ import { spacing } from '../../ui/theme.ts';
 import { formatOpposition, formatPrecision, formatShare } from './calculatorText.ts';
 import { VERDICT_APPEARANCES } from './CallVerdictPanel.tsx';
 import type { EquityState } from './useEquity.ts';
+import { usePanelPadding } from './usePanelPadding.ts';
 
 interface EquityPanelProps {
   draft: CalculationDraft;
@@ -41,8 +42,9 @@ function PotOddsLabel({ potOdds }: { potOdds: number }): ReactNode {
 
 export function EquityPanel(props: EquityPanelProps): ReactNode {
   const { draft, equity, assessment } = props;
+  const panelPadding = usePanelPadding();
   return (
-    <Panel style={styles.panel}>
+    <Panel style={[styles.panel, panelPadding]}>
       <View accessible aria-live="polite">
         <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {`Your equity ${formatOpposition(draft.opponentNotations)}`}

@@ -33,7 +33,8 @@ export function OpponentSheet({ draft, opponentIndex, onSubmit }: OpponentSheetP
   const { opponentNotations } = draft;
   const initialNotation = opponentNotations[opponentIndex] ?? RANDOM_RANGE_NOTATION;
   const closeSheet = useClose();
-  const [cards, setCards] = useState<readonly Card[]>(() => findExactCards(initialNotation) ?? []);
+  const initialCards = findExactCards(initialNotation) ?? [];
+  const [cards, setCards] = useState<readonly Card[]>(initialCards);
   const [isExact, setIsExact] = useState(cards.length > 0);
   const [rangeInput, setRangeInput] = useState(() => createRangeInput(initialNotation));
 
@@ -41,7 +42,9 @@ export function OpponentSheet({ draft, opponentIndex, onSubmit }: OpponentSheetP
   const rangeError = findRangeError(rangeInput, knownCards);
   const isValid = isExact ? cards.length === 2 : rangeError === undefined;
   const [initialText] = useState(rangeInput.text);
-  const releaseGuard = useDiscardGuard(rangeInput.text !== initialText);
+  const releaseGuard = useDiscardGuard(
+    rangeInput.text !== initialText || formatCards(cards) !== formatCards(initialCards),
+  );
 
   function submitNotation({ isForAll }: { isForAll: boolean }): void {
     const notation = isExact ? formatCards(cards) : getNotation(rangeInput);

@@ -13,7 +13,9 @@ import { ListPanel, RowDivider } from '../../ui/lists/ListPanel.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createStyles, radius, spacing } from '../../ui/theme.ts';
-import { formatOpponentName, formatRangeName } from './calculatorText.ts';
+import { formatOpponentLabel, formatOpponentName, formatRangeName } from './calculatorText.ts';
+
+const CARD_WIDTH = 24;
 
 interface OpponentProps {
   name: string;
@@ -26,11 +28,11 @@ function OpponentRow({ name, notation, onPress }: OpponentProps): ReactNode {
   return (
     <ListRow
       title={name}
-      label={`${name}, ${formatRangeName(notation)}`}
+      label={formatOpponentLabel(name, notation)}
       value={cards ? undefined : formatRangeName(notation)}
       trailing={
         <>
-          {cards && <CardRow cards={cards} width={24} />}
+          {cards && <CardRow cards={cards} width={CARD_WIDTH} />}
           <Icon icon={ChevronRight} color="textSecondary" size={18} />
         </>
       }
@@ -41,15 +43,18 @@ function OpponentRow({ name, notation, onPress }: OpponentProps): ReactNode {
 
 function OpponentTile({ name, notation, onPress }: OpponentProps): ReactNode {
   const styles = useStyles();
-  const rangeName = formatRangeName(notation);
+  const cards = findExactCards(notation);
   return (
-    <Touchable label={`${name}, ${rangeName}`} onPress={() => onPress()} style={styles.tile}>
-      <Text variant="micro" color="textSecondary">
-        {name}
-      </Text>
-      <Text weight="semibold" numberOfLines={1}>
-        {rangeName}
-      </Text>
+    <Touchable label={formatOpponentLabel(name, notation)} onPress={onPress} style={styles.tile}>
+      <View style={styles.tileText}>
+        <Text variant="micro" color="textSecondary">
+          {name}
+        </Text>
+        <Text weight="semibold" numberOfLines={1}>
+          {cards ? 'Holds' : formatRangeName(notation)}
+        </Text>
+      </View>
+      {cards && <CardRow cards={cards} width={CARD_WIDTH} />}
     </Touchable>
   );
 }
@@ -108,8 +113,12 @@ export function OpponentsPanel({
 
 const useStyles = createStyles(({ colors }) => ({
   stepper: { marginVertical: -spacing.xs },
-  tiles: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  tiles: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  tileText: { flexShrink: 1 },
   tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
     maxWidth: 180,
     paddingHorizontal: spacing.md,
     paddingVertical: 6,

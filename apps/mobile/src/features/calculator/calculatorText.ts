@@ -1,6 +1,7 @@
 import { getMinorUnitScale, type Currency } from '@poker-journal/journal/currency';
 import { formatRoundedSignedMoney, formatSignedMoney } from '@poker-journal/journal/money';
 import { formatCount, formatPercent } from '@poker-journal/journal/numberFormat';
+import { formatCardName } from '@poker-journal/poker/cardNames';
 import { calculateMarginOfError, type EquityResult } from '@poker-journal/poker/equity/result';
 import { findExactCards, RANDOM_RANGE_NOTATION } from '@poker-journal/poker/ranges/notation';
 import { RANGE_PRESETS } from './range/rangePresets.ts';
@@ -39,11 +40,19 @@ export function formatRangeName(notation: string): string {
   return RANGE_PRESETS.find((preset) => preset.notation === notation)?.label ?? notation;
 }
 
+/** Returns the accessibility label of an opponent, with exact cards by their full names. */
+export function formatOpponentLabel(opponentName: string, notation: string): string {
+  const cardNames = findExactCards(notation)?.map(formatCardName).join(' and ');
+  return `${opponentName}, ${cardNames ?? formatRangeName(notation)}`;
+}
+
 /** Returns what an equity is against: "vs Top 20%" or "vs 1 range, 2 random hands". */
 export function formatOpposition(notations: readonly string[]): string {
   const randomCount = notations.filter((notation) => notation === RANDOM_RANGE_NOTATION).length;
-  if (notations.length === 1 && randomCount === 0)
-    return `vs ${notations.map(formatRangeName).join()}`;
+  const [firstNotation] = notations;
+  if (firstNotation && notations.length === 1 && randomCount === 0) {
+    return `vs ${formatRangeName(firstNotation)}`;
+  }
 
   const exactCount = notations.filter(findExactCards).length;
   const countsByNoun = {

@@ -2,12 +2,13 @@ import { getDecimalCount } from '@poker-journal/journal/currency';
 import { formatMoney } from '@poker-journal/journal/money';
 import Delete from 'lucide-react-native/icons/delete';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/services.ts';
 import { Chip, ChipScroller } from '../controls/Chip.tsx';
 import { Touchable } from '../controls/Touchable.tsx';
 import { Icon } from '../Icon.tsx';
 import { Row } from '../layout/Row.tsx';
+import { useIsShortWindow } from '../layout/useIsShortWindow.ts';
 import { Text } from '../Text.tsx';
 import { spacing } from '../theme.ts';
 import { KEYPAD_ROWS, type KeypadKey } from './keypadInput.ts';
@@ -18,8 +19,6 @@ const KEY_LABELS: Partial<Record<KeypadKey, string>> = {
   delete: 'Backspace',
 };
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 interface KeypadProps {
   entry: AmountEntry;
   /** Amounts offered as chips above the keys, in minor units. */
@@ -28,7 +27,7 @@ interface KeypadProps {
 
 export function Keypad({ entry, presets = [] }: KeypadProps): ReactNode {
   const { playHaptic } = useServices();
-  const keyHeight = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 46 : 54;
+  const keyHeight = useIsShortWindow() ? 46 : 54;
   const rows: (readonly KeypadKey[])[] = [
     ...KEYPAD_ROWS,
     [getDecimalCount(entry.currency) > 0 ? '.' : '000', '0', 'delete'],

@@ -7,6 +7,7 @@ import { Fill, Row } from '../../../ui/layout/Row.tsx';
 import { FeltPanel } from '../../../ui/Panel.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing, useTheme } from '../../../ui/theme.ts';
+import { usePanelPadding } from '../usePanelPadding.ts';
 import {
   CardEntryPicker,
   CardEntrySlots,
@@ -53,8 +54,9 @@ function CardGroup({ title, entry, labels }: CardGroupProps): ReactNode {
 }
 
 export function TableCardsPanel({ tableCards }: { tableCards: TableCards }): ReactNode {
+  const panelPadding = usePanelPadding();
   return (
-    <FeltPanel style={styles.panel}>
+    <FeltPanel style={[styles.panel, panelPadding]}>
       <CardGroup title="Your cards" entry={tableCards.heroCards} labels={HERO_LABELS} />
       <CardGroup title="Board" entry={tableCards.board} labels={BOARD_LABELS} />
     </FeltPanel>

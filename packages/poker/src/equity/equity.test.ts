@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 import { parseMatchup } from '../../../../bench/equity/parseMatchup.ts';
-import { DECK } from '../cards.ts';
+import { DECK, SUITS } from '../cards.ts';
 import { parseRange } from '../ranges/notation.ts';
 import { enumerateDeals } from './enumeration.ts';
 import { calculateEquity, calculateEquityInBatches } from './equity.ts';
@@ -119,6 +119,13 @@ describe('sampling against enumeration', () => {
     ['a range and a random hand', 'Ah9s', '9d7h4h3s', ['random', 'QQ+, AKs']],
   ])('has no bias for %s', (_, hero, board, opponents) => {
     const scenario = createScenario(buildMatchup(hero, board, opponents));
+
+    expectSampleToMatch(scenario, enumerateDeals(scenario, Infinity));
+  });
+
+  it.each(SUITS)('ranks flushes and straight flushes of suit %s', (suit) => {
+    const matchup = buildMatchup(`J${suit}2${suit}`, `9${suit}8${suit}7${suit}`, ['A3s, 65s, 43s']);
+    const scenario = createScenario(matchup);
 
     expectSampleToMatch(scenario, enumerateDeals(scenario, Infinity));
   });

@@ -3,7 +3,7 @@
 /* eslint-disable @typescript-eslint/no-non-null-assertion -- Hot loops whose indexes are in bounds by construction. */
 
 import { mergeCardSets, type CardSet } from '../evaluator/cardSet.ts';
-import { evaluateFlush, evaluateMasks } from '../evaluator/strength.ts';
+import { evaluateMasks } from '../evaluator/strength.ts';
 import { createRandomGenerator } from '../random.ts';
 import { listCandidates } from './assignments.ts';
 import { createRangeDealer } from './rangeDealer.ts';
@@ -40,8 +40,9 @@ export function sampleDeals(scenario: Scenario, dealCount: number, seed: number)
   const singleScale = singleCardSets.length / 2 ** 32;
   const comboScale = comboCardSets.length / 2 ** 32;
   let state = getRandom() * 2 ** 32;
-  // The cards that no draw may repeat: knownCards and those of rangeHands.
-  let { lowMask: deadLowMask, highMask: deadHighMask } = knownCards;
+  const { lowMask: boardLowMask, highMask: boardHighMask } = board;
+  // The hole cards that are dealt before the board: hero's and those of rangeHands.
+  let { lowMask: holeLowMask, highMask: holeHighMask } = hero;
   let rangeHands: CardSet[] = [];
   let weight = 1;
 
@@ -49,15 +50,15 @@ export function sampleDeals(scenario: Scenario, dealCount: number, seed: number)
     if (hasRanges) {
       const assignment = dealRanges();
       if (assignment === null) return null;
-      deadLowMask = knownCards.lowMask + assignment.lowMask;
-      deadHighMask = knownCards.highMask + assignment.highMask;
+      holeLowMask = hero.lowMask + assignment.lowMask;
+      holeHighMask = hero.highMask + assignment.highMask;
       rangeHands = assignment.hands;
       weight = assignment.weight;
     }
 
     // Complete the board, two cards per draw while possible.
-    let usedLowMask = deadLowMask;
-    let usedHighMask = deadHighMask;
+    let usedLowMask = holeLowMask + boardLowMask;
+    let usedHighMask = holeHighMask + boardHighMask;
     let counts = board.counts;
     let rankKey = board.rankKey;
     for (let missingCount = missingBoardCardCount; missingCount > 0; missingCount -= 2) {
@@ -74,28 +75,29 @@ export function sampleDeals(scenario: Scenario, dealCount: number, seed: number)
       counts += cards.counts;
       rankKey += cards.rankKey;
     }
-    const drawnLowMask = usedLowMask - deadLowMask;
-    const drawnHighMask = usedHighMask - deadHighMask;
+    const lowMask = usedLowMask - holeLowMask;
+    const highMask = usedHighMask - holeHighMask;
 
     // Evaluate hero (playerIndex 0), then deal and evaluate each opponent until one beats hero.
     let heroStrength = 0;
     let winnerCount = 1;
     let hand = hero;
     for (let playerIndex = 0; ; playerIndex++) {
-      // Without five cards of one suit, the strength depends only on the ranks.
-      const isFlush = (counts + hand.counts + 0x3333) & 0x8888;
-      const key = rankKey + hand.rankKey;
-      const hash = hashOffsets[key & 0x1ffff]! + hashIndexes[key >> 17]!;
-      let strength = isFlush ? 0 : strengthCache[hash]!;
-      if (strength === 0) {
-        const evaluateHand = isFlush ? evaluateFlush : evaluateMasks;
-        strength = evaluateHand(
-          board.lowMask + drawnLowMask + hand.lowMask,
-          board.highMask + drawnHighMask + hand.highMask,
-          counts + hand.counts,
-        );
-        if (!isFlush) strengthCache[hash] = strength;
+      // Adding 3 carries a suit count of 5 or more into its top bit: 0x8 for clubs, up to 0x8000.
+      const flushBit = (counts + hand.counts + 0x3333) & 0x8888;
+      let hash: number;
+      if (flushBit) {
+        const mask = flushBit & 0x0088 ? lowMask + hand.lowMask : highMask + hand.highMask;
+        hash = flushBit & 0x0808 ? mask & 0x1fff : mask >> 13;
+      } else {
+        const key = rankKey + hand.rankKey;
+        hash = hashOffsets[key & 0x1ffff]! + hashIndexes[key >> 17]!;
       }
+      const strength = (strengthCache[hash] ||= evaluateMasks(
+        lowMask + hand.lowMask,
+        highMask + hand.highMask,
+        counts + hand.counts,
+      ));
 
       if (playerIndex === 0) {
         heroStrength = strength;

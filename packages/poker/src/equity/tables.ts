@@ -19,18 +19,20 @@ export interface EquityTables {
   /** By Combo.index. */
   combos: ComboCards[];
   /**
-   * A minimal perfect hash of a seven-card CardSet.rankKey is
-   * `hashOffsets[rankKey & 0x1ffff] + hashIndexes[rankKey >> 17]`.
+   * A perfect hash of seven cards with a flush is the 13-bit rank mask of its suit. Without one, it
+   * is `hashOffsets[rankKey & 0x1ffff] + hashIndexes[rankKey >> 17]`, which is above every mask.
    */
   hashOffsets: Uint16Array;
   hashIndexes: Uint16Array;
-  /** The HandStrength of seven cards without a flush, by hash; 0 until first evaluated. */
+  /** The HandStrength of seven cards, by hash; 0 until first evaluated. */
   strengthCache: Int32Array;
 }
 
 declare global {
   var pokerEquityTables: EquityTables | undefined;
 }
+
+const FLUSH_SLOT_COUNT = 2 ** 13;
 
 /** Returns the base-5 keys of rankCount ranks, grouped by their card count from 0 to 7. */
 function listRankKeysByCardCount(rankCount: number): number[][] {
@@ -52,7 +54,7 @@ function createHashTables(): Pick<EquityTables, 'hashOffsets' | 'hashIndexes' | 
 
   // Each low key owns one slot for every high key that completes it to seven cards.
   const hashOffsets = new Uint16Array(5 ** 7);
-  let slotCount = 0;
+  let slotCount = FLUSH_SLOT_COUNT;
   listRankKeysByCardCount(7).forEach((lowKeys, cardCount) => {
     for (const lowKey of lowKeys) {
       hashOffsets[lowKey] = slotCount;

@@ -19,8 +19,7 @@ export function findStraights(rankMask: number): number {
   return runsOfTwo & (runsOfTwo >> 2) & (withLowAce >> 4);
 }
 
-/** The same as evaluateMasks, for cards of which at least five share a suit. */
-export function evaluateFlush(lowMask: number, highMask: number, counts: number): HandStrength {
+function evaluateFlush(lowMask: number, highMask: number, counts: number): HandStrength {
   let suitIndex = 0;
   while (((counts >> (4 * suitIndex)) & 0xf) < 5) suitIndex++;
   let ranks = ((suitIndex < 2 ? lowMask : highMask) >> (13 * (suitIndex & 1))) & 0x1fff;

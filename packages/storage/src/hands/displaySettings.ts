@@ -1,10 +1,7 @@
 import type { LocalValue } from '../localValues.ts';
 
-/** 'classic' is a coloured rank and suit on white; 'solid' is white on the suit's colour. */
-export type CardStyle = 'classic' | 'solid';
-
 export interface DisplaySettings {
-  cardStyle: CardStyle;
+  cardStyle: 'classic' | 'solid';
   isFourColor: boolean;
   units: 'money' | 'bb';
   arePositionsShown: boolean;

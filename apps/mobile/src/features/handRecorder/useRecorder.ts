@@ -46,7 +46,7 @@ function createDropConfirmation(steps: ReplayStep[], format: HandFormat): Confir
   });
   return {
     title: `Drop ${formatCount(steps.length, 'later action')}?`,
-    message: ['This change no longer fits:', ...lines].join('\n'),
+    message: ['These no longer fit after your change.', ...lines].join('\n'),
     confirmLabel: 'Drop',
     isDestructive: true,
   };

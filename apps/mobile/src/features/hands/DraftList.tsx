@@ -41,7 +41,6 @@ function DraftRow({ record, isSessionShown }: DraftRowProps): ReactNode {
 
   return (
     <Row style={styles.row}>
-      <RowDivider />
       <Fill style={styles.link}>
         <ListRow
           icon={PencilLine}
@@ -58,6 +57,7 @@ function DraftRow({ record, isSessionShown }: DraftRowProps): ReactNode {
         color="textSecondary"
         onPress={discardAction.run}
       />
+      <RowDivider />
     </Row>
   );
 }

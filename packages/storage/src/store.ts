@@ -1,4 +1,4 @@
-import { Kysely } from 'kysely';
+import { Kysely, sql } from 'kysely';
 import { createChangeTrackingPlugin } from './database/changeTracking.ts';
 import { createSqliteDialect, type SqliteConnection } from './database/dialect.ts';
 import { migrateDatabase } from './database/migrate.ts';
@@ -6,6 +6,9 @@ import type { Schema } from './database/schema.ts';
 import { advanceClock } from './records/clock.ts';
 import { formatVersion } from './records/version.ts';
 import type { Writer } from './records/writer.ts';
+
+/** An upper bound. With SQLite's 2 MB, each read of a large journal evicts its own pages. */
+const PAGE_CACHE_KIB = 16 * 1024;
 
 /** A Store, or the Writer of an open transaction. */
 export interface Reader {
@@ -38,6 +41,8 @@ export async function openStore(options: StoreOptions): Promise<Store> {
   const { connection, deviceId, getNow, createId } = options;
   const database = new Kysely<Schema>({ dialect: createSqliteDialect(connection) });
   try {
+    // A negative cache_size is in KiB instead of pages.
+    await sql`pragma cache_size = ${sql.lit(-PAGE_CACHE_KIB)}`.execute(database);
     await migrateDatabase(database);
   } catch (error) {
     await database.destroy();

@@ -18,11 +18,14 @@ export function calculateDecisionQuality(
   sessions: readonly SessionResult[],
   scoresBySession: ScoresBySession,
 ): SlotQuality[] {
-  const scoredSessions = sessions.filter(({ id }) => scoresBySession.has(id));
-  const slots = TIME_SLOTS.map((timeSlot) => {
-    const scores = scoredSessions
-      .filter((session) => getTimeSlot(session) === timeSlot)
-      .flatMap(({ id }) => scoresBySession.get(id) ?? []);
+  const scoresBySlot = new Map<TimeSlot, number[]>(TIME_SLOTS.map((timeSlot) => [timeSlot, []]));
+  for (const session of sessions) {
+    const scores = scoresBySession.get(session.id);
+    if (!scores) continue;
+    const timeSlot = getTimeSlot(session);
+    if (timeSlot) scoresBySlot.get(timeSlot)?.push(...scores);
+  }
+  const slots = [...scoresBySlot].map(([timeSlot, scores]) => {
     const handCount = scores.length;
     const totalScore = scores.reduce((total, score) => total + score, 0);
     return { timeSlot, handCount, meanScore: handCount > 0 ? totalScore / handCount : null };

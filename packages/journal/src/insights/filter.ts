@@ -31,8 +31,8 @@ export function filterByGameAndStakes(
   sessions: readonly SessionSummary[],
   { game, stakes }: Pick<InsightsFilter, 'game' | 'stakes'>,
 ): SessionResult[] {
-  return sessions
-    .filter(hasResult)
-    .filter((session) => game === null || getGroupKey(session, 'game') === game.key)
-    .filter((session) => stakes === null || getGroupKey(session, 'stakes') === stakes.key);
+  let results = sessions.filter(hasResult);
+  if (game) results = results.filter((session) => getGroupKey(session, 'game') === game.key);
+  if (stakes) results = results.filter((session) => getGroupKey(session, 'stakes') === stakes.key);
+  return results;
 }

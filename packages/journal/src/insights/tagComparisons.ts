@@ -45,11 +45,15 @@ function countWinsByTag(
 ): Map<number, WinCounts> {
   const countsByTagId = new Map<number, WinCounts>();
   for (const session of sessions) {
+    const winCount = isWin(session) ? 1 : 0;
     for (const tagId of tagIdsBySession.get(session.id) ?? []) {
-      const counts = countsByTagId.get(tagId) ?? { sessionCount: 0, winCount: 0 };
-      counts.sessionCount += 1;
-      if (isWin(session)) counts.winCount += 1;
-      countsByTagId.set(tagId, counts);
+      const counts = countsByTagId.get(tagId);
+      if (counts) {
+        counts.sessionCount += 1;
+        counts.winCount += winCount;
+      } else {
+        countsByTagId.set(tagId, { sessionCount: 1, winCount });
+      }
     }
   }
   return countsByTagId;

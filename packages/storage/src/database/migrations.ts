@@ -1,4 +1,5 @@
 // No unique index or foreign key exists besides the primary keys: none may reject a merged record.
+// A by_session index with further columns covers a query over the whole journal.
 
 const RECORD_COLUMNS = 'id text primary key, deleted integer not null, updated_at text not null';
 
@@ -15,14 +16,15 @@ const INITIAL_SCHEMA = [
     stated_minutes integer, break_minutes integer not null,
     notes_text text not null, source text not null
   ) strict`,
-  'create index sessions_by_local_start on sessions (started_at + utc_offset_minutes * 60000)',
-  `create index live_sessions_by_local_start on sessions (started_at + utc_offset_minutes * 60000)
-    where status = 'live'`,
+  `create index sessions_by_local_start
+    on sessions (started_at + utc_offset_minutes * 60000 desc, id)`,
+  `create index live_sessions_by_local_start
+    on sessions (started_at + utc_offset_minutes * 60000 desc, id) where status = 'live'`,
   `create table rebuys (
     ${RECORD_COLUMNS}, session_id text not null, at integer,
     amount integer not null, stack_after integer, currency text not null
   ) strict`,
-  'create index rebuys_by_session on rebuys (session_id)',
+  'create index rebuys_by_session on rebuys (session_id, deleted, amount, currency)',
   `create table stack_updates (
     ${RECORD_COLUMNS}, session_id text not null, at integer not null,
     stack integer not null, currency text not null
@@ -31,7 +33,7 @@ const INITIAL_SCHEMA = [
   `create table breaks (
     ${RECORD_COLUMNS}, session_id text not null, started_at integer not null, ended_at integer
   ) strict`,
-  'create index breaks_by_session on breaks (session_id)',
+  'create index breaks_by_session on breaks (session_id, deleted, started_at, ended_at)',
   `create table tag_events (
     ${RECORD_COLUMNS}, session_id text not null, tag_id integer not null, at integer, hand_id text
   ) strict`,
@@ -46,7 +48,7 @@ const INITIAL_SCHEMA = [
     hand_json text not null, currency text not null, notes_text text not null,
     decision_score integer
   ) strict`,
-  'create index hands_by_session on hands (session_id)',
+  'create index hands_by_session on hands (session_id, deleted, decision_score)',
   'create index hands_by_time on hands (created_at)',
   `create table calculations (
     ${RECORD_COLUMNS}, session_id text not null, created_at integer not null,

@@ -34,9 +34,8 @@ export interface SessionFilter {
 }
 
 interface SummaryRow extends Omit<SessionRow, 'deleted' | 'updated_at' | 'notes_text'> {
-  /** Null without a rebuy, as breaks_json is without a break. */
-  rebuys_json: string | null;
-  breaks_json: string | null;
+  rebuys: { amount: number; currency: Currency }[];
+  breaks: Omit<SessionBreak, 'id'>[];
 }
 
 const SUMMARY_COLUMNS = [
@@ -61,15 +60,20 @@ const SUMMARY_COLUMNS = [
   'stated_minutes',
   'break_minutes',
   'source',
-  sql<string | null>`(
+] satisfies (keyof SummaryRow)[];
+
+/** A SummaryRow as JSON: a SQLite driver returns one text value faster than a value per column. */
+const SUMMARY_ROW_JSON = sql.raw<string>(`json_object(
+  ${SUMMARY_COLUMNS.map((column) => `'${column}', ${column}`).join(', ')},
+  'rebuys', json((
     select json_group_array(json_object('amount', amount, 'currency', currency))
-    from rebuys where session_id = sessions.id and deleted = 0 group by session_id
-  )`.as('rebuys_json'),
-  sql<string | null>`(
+    from rebuys where session_id = sessions.id and deleted = 0
+  )),
+  'breaks', json((
     select json_group_array(json_object('startedAt', started_at, 'endedAt', ended_at))
-    from breaks where session_id = sessions.id and deleted = 0 group by session_id
-  )`.as('breaks_json'),
-] as const;
+    from breaks where session_id = sessions.id and deleted = 0
+  ))
+)`);
 
 function buildCondition(
   where: ExpressionBuilder<Schema, 'sessions'>,
@@ -96,11 +100,7 @@ function buildCondition(
 }
 
 function toSessionSummary(row: SummaryRow, venuesById: Map<string, Venue>): SessionSummary {
-  const { currency } = row;
-  const rebuys: { amount: number; currency: Currency }[] = row.rebuys_json
-    ? JSON.parse(row.rebuys_json)
-    : [];
-  const breaks: Omit<SessionBreak, 'id'>[] = row.breaks_json ? JSON.parse(row.breaks_json) : [];
+  const { currency, rebuys, breaks } = row;
   const rebuyTotal = rebuys.reduce(
     (total, rebuy) => total + rescaleAmount(rebuy.amount, rebuy.currency, currency),
     0,
@@ -150,22 +150,25 @@ export async function listSessions(
   const venuesById = await readVenuesById(reader);
   const query = reader.database
     .selectFrom('sessions')
-    .select(SUMMARY_COLUMNS)
+    .select(SUMMARY_ROW_JSON.as('row_json'))
     .where((where) => buildCondition(where, filter, venuesById))
     .orderBy(LOCAL_START_TIME, 'desc')
     .orderBy('id');
   const rows = await (limit === undefined ? query : query.limit(limit)).execute();
-  return rows.map((row) => toSessionSummary(row, venuesById));
+  return rows.map((row) => toSessionSummary(JSON.parse(row.row_json), venuesById));
 }
 
-/** Returns the currencies that have a session, most recently played first. */
-export async function listSessionCurrencies({ database }: Reader): Promise<Currency[]> {
-  const rows = await database
+/** Returns the currencies that have a session (with status, if given), latest played first. */
+export async function listSessionCurrencies(
+  { database }: Reader,
+  status?: SessionStatus,
+): Promise<Currency[]> {
+  const query = database
     .selectFrom('sessions')
     .select('currency')
     .where('deleted', '=', 0)
     .groupBy('currency')
-    .orderBy(({ fn }) => fn.max('started_at'), 'desc')
-    .execute();
+    .orderBy(({ fn }) => fn.max('started_at'), 'desc');
+  const rows = await (status ? query.where('status', '=', status) : query).execute();
   return rows.map(({ currency }) => currency);
 }

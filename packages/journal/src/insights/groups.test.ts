@@ -46,6 +46,11 @@ describe('groupSessions', () => {
     expect(listLabels('stakes', sessions)).toEqual(['2/5', '10', '10/20']);
   });
 
+  it('lists stakes with the same big blind by small blind', () => {
+    const sessions = [{ smallBlind: 500 }, { smallBlind: 200 }];
+    expect(listLabels('stakes', sessions)).toEqual(['2/5', '5/5']);
+  });
+
   it('matches games case-insensitively', () => {
     expect(listLabels('game', [{ game: 'PLO' }, { game: 'plo' }])).toEqual(['PLO']);
   });

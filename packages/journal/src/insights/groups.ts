@@ -69,10 +69,12 @@ const GROUPINGS: Record<Grouping, GroupingDefinition> = {
     getSortValue: ({ durationMs }) => durationMs ?? 0,
   },
   stakes: {
-    getKey: ({ smallBlind, bigBlind }) =>
-      bigBlind === null ? undefined : [smallBlind, bigBlind].join('-'),
+    getKey: ({ currency, smallBlind, bigBlind }) =>
+      bigBlind === null ? undefined : `${currency}-${smallBlind}-${bigBlind}`,
     getLabel: formatStakes,
-    getSortValue: ({ bigBlind }) => bigBlind ?? 0,
+    // The ratio of the blinds is at most 1, so it only orders equal big blinds: 2/5, then 5/5.
+    getSortValue: ({ smallBlind, bigBlind }) =>
+      bigBlind ? bigBlind + (smallBlind ?? 0) / bigBlind : 0,
   },
   game: {
     getKey: ({ game }) => game.toLowerCase(),

@@ -26,7 +26,7 @@ describe('formatHeadline', () => {
     expect(formatWeekdayHeadline({ isSignificant: false })).toEqual({
       title: 'Too early to tell',
       detail:
-        'Fridays did best (+$38 an hour) and Mondays worst (−$31). That gap could still be luck.',
+        'Fridays did best (+$38 an hour) and Mondays did worst (−$31). That gap could still be luck.',
     });
   });
 

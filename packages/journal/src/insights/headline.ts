@@ -74,6 +74,6 @@ export function formatHeadline(
     detail:
       best.rate === worst.rate
         ? `${bestName} and ${worstName} are level at ${bestRate}${scope}.`
-        : `${bestName} did best (${bestRate}) and ${worstName} worst (${worstRate})${scope}. That gap could still be luck.`,
+        : `${bestName} did best (${bestRate}) and ${worstName} did worst (${worstRate})${scope}. That gap could still be luck.`,
   };
 }

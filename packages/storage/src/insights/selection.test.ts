@@ -13,6 +13,7 @@ import {
   TEST_NOW,
 } from '../../../../test/support/sessionBuilders.ts';
 import { createTestStore } from '../../../../test/support/testStore.ts';
+import { deleteSession } from '../sessions/deletedSessions.ts';
 import { insertSession, startSession } from '../sessions/sessions.ts';
 import type { Store } from '../store.ts';
 import { listCurrencyTotals, readInsightsSelection } from './selection.ts';
@@ -61,9 +62,21 @@ describe('readInsightsSelection', () => {
     const store = await createJournal([{}, { game: 'PLO' }, { game: 'PLO', bigBlind: 1000 }]);
     const selection = await readSelection(store, {
       game: { key: 'plo', label: 'PLO' },
-      stakes: { key: '200-500', label: '2/5' },
+      stakes: { key: 'USD-200-500', label: '2/5' },
     });
     expect(selection?.sessions).toMatchObject([{ game: 'PLO', bigBlind: 500 }]);
+  });
+
+  it('does not match $2/$5 with the stakes ¥200/¥500 after a currency fallback', async () => {
+    const store = await createJournal([{}, { currency: 'JPY' }]);
+    const yenSelection = await readSelection(store, { currency: 'JPY' });
+    const [stakes] = groupSessions(yenSelection?.sessions ?? [], 'stakes');
+    await deleteSession(store, stakes.sessions[0].id);
+
+    expect(await readSelection(store, { currency: 'JPY', stakes })).toEqual({
+      currency: 'USD',
+      sessions: [],
+    });
   });
 });
 
@@ -77,6 +90,14 @@ describe('listCurrencyTotals', () => {
     expect(await listCurrencyTotals(store, DEFAULT_INSIGHTS_FILTER, TEST_NOW)).toMatchObject([
       { currency: 'USD', totals: { profit: 80_000 } },
       { currency: 'JPY', totals: { profit: -50_000 } },
+    ]);
+  });
+
+  it('omits a currency whose only session is live', async () => {
+    const store = await createJournal([{}]);
+    await startSession(store, buildLiveSession({ currency: 'EUR' }));
+    expect(await listCurrencyTotals(store, DEFAULT_INSIGHTS_FILTER, TEST_NOW)).toMatchObject([
+      { currency: 'USD' },
     ]);
   });
 });

@@ -42,7 +42,10 @@ export async function readInsightsSelection(
   return { currency, sessions: filterByGameAndStakes(sessions, filter) };
 }
 
-/** Returns each played currency's totals for the period and game. Stakes belong to one currency. */
+/**
+ * Returns the totals of each currency that has an ended session, for period and game. The stakes
+ * filter is ignored, since stakes belong to one currency.
+ */
 export async function listCurrencyTotals(
   reader: Reader,
   { period, game }: InsightsFilter,
@@ -52,7 +55,7 @@ export async function listCurrencyTotals(
     await listSessions(reader, { dateRange: getPeriodDateRange(period, localNow) }),
     { game, stakes: null },
   );
-  return (await listSessionCurrencies(reader)).map((currency) => ({
+  return (await listSessionCurrencies(reader, 'ended')).map((currency) => ({
     currency,
     totals: calculateTotals(sessions.filter((session) => session.currency === currency)),
   }));

@@ -65,11 +65,11 @@ describe('retries', () => {
   async function listAttemptTimes(createResponse: () => Response, endpoint = ENDPOINT) {
     vi.useFakeTimers({ now: 0 });
     const attemptTimes: number[] = [];
-    const fetch = async () => {
+    const recordAttempt = async () => {
       attemptTimes.push(Date.now());
       return createResponse();
     };
-    const client = createTestApiClient(fetch, { firstRetryDelayMs: undefined });
+    const client = createTestApiClient(recordAttempt, { firstRetryDelayMs: undefined });
     const assertion = expect(client.sendRequest(endpoint, INPUT)).rejects.toThrow();
     await vi.advanceTimersByTimeAsync(120_000);
     await assertion;

@@ -1,12 +1,14 @@
 import { speechRecognizer } from '@poker-journal/mobile/device/speechRecognizer.ts';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
 
 const mockListeners = new Map<string, (event: unknown) => void>();
 
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: {
     supportsOnDeviceRecognition: jest.fn(() => true),
-    requestPermissionsAsync: async () => ({ granted: false }),
+    requestMicrophonePermissionsAsync: async () => ({ granted: false }),
+    androidTriggerOfflineModelDownload: jest.fn(async () => ({ status: 'opened_dialog' })),
     start: jest.fn(),
     addListener(eventName: string, listener: (event: unknown) => void) {
       mockListeners.set(eventName, listener);
@@ -54,6 +56,29 @@ test('ends with the failure of an error event', () => {
   emitEvent('error', { error: 'language-not-supported' });
   emitEvent('end');
   expect(onEnd).toHaveBeenCalledWith('unavailable');
+});
+
+describe('on Android 13 without the English model', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test('requests the download', () => {
+    startRecording();
+    emitEvent('error', { error: 'language-not-supported' });
+    expect(ExpoSpeechRecognitionModule.androidTriggerOfflineModelDownload).toHaveBeenCalledWith({
+      locale: 'en-US',
+    });
+  });
+
+  test('reports the missing model', () => {
+    const { onEnd } = startRecording();
+    emitEvent('error', { error: 'language-not-supported' });
+    emitEvent('end');
+    expect(onEnd).toHaveBeenCalledWith('modelMissing');
+  });
 });
 
 test('removes its listeners when the recording ends', () => {

@@ -14,11 +14,14 @@ async function submitReview(page: Page, transcript: string) {
 }
 
 test('recording', async ({ page }) => {
-  const speech = Array(6).fill('Played at River Club, two-five, bought in five hundred.').join(' ');
+  const speech =
+    'Played at River Club, two-five, bought in five hundred. The table was soft all night and I ' +
+    'stayed patient through two hours of bad cards. Then I flopped a set against the big stack, ' +
+    'got paid on every street, and left when the game got short. Cashed out for eight hundred.';
   await page.goto(`/voice?${new URLSearchParams({ sample: 'empty', speech })}`);
   await captureScreen(page, 'voice-start', 'How did it go?');
   await pressButton(page, 'Record');
-  await page.getByText(/five hundred\. Played/).waitFor();
+  await page.getByText(/five hundred\. The table/).waitFor();
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
   await captureScreen(page, 'voice-recording', 'Listening');
   await page.clock.resume();
@@ -47,6 +50,18 @@ test('confirming a review', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Save as new session');
   await captureScreen(page, 'voice-session', 'Notes');
+});
+
+test('a phone that cannot transcribe', async ({ page }) => {
+  await page.goto('/voice?sample=empty&microphone=unavailable');
+  await pressButton(page, 'Record');
+  await captureScreen(page, 'voice-unavailable', 'This phone can’t transcribe yet');
+});
+
+test('a missing language model', async ({ page }) => {
+  await page.goto('/voice?sample=empty&microphone=modelMissing');
+  await pressButton(page, 'Record');
+  await captureScreen(page, 'voice-model-missing', 'English needs a one-time download');
 });
 
 test('typing without a microphone', async ({ page }) => {

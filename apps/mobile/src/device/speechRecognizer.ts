@@ -3,7 +3,7 @@ import {
   ExpoSpeechRecognitionModule,
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type {
   SpeechFailure,
   SpeechListener,
@@ -15,6 +15,8 @@ const LANGUAGE = 'en-US';
 const LEVEL_INTERVAL_MS = 80;
 /** volumechange values range from -2 to 10, and those below 0 are inaudible. */
 const MAX_VOLUME = 10;
+/** Android 13. */
+const MODEL_DOWNLOAD_API_LEVEL = 33;
 
 const FAILURES_BY_ERROR_CODE: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechFailure>> = {
   'not-allowed': 'permissionDenied',
@@ -24,11 +26,26 @@ const FAILURES_BY_ERROR_CODE: Partial<Record<ExpoSpeechRecognitionErrorCode, Spe
   'speech-timeout': 'noSpeech',
 };
 
+function getFailure(errorCode: ExpoSpeechRecognitionErrorCode): SpeechFailure {
+  const canDownloadModel =
+    Platform.OS === 'android' && Platform.Version >= MODEL_DOWNLOAD_API_LEVEL;
+  if (errorCode === 'language-not-supported' && canDownloadModel) return 'modelMissing';
+  return FAILURES_BY_ERROR_CODE[errorCode] ?? 'interrupted';
+}
+
 async function requestAccess(): Promise<SpeechFailure | null> {
   // Without on-device support, iOS ignores requiresOnDeviceRecognition and uploads the audio.
   if (!ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()) return 'unavailable';
-  const { granted } = await ExpoSpeechRecognitionModule.requestPermissionsAsync();
+  // On-device recognition needs only the microphone. iOS's speech permission allows uploading audio.
+  const { granted } = await ExpoSpeechRecognitionModule.requestMicrophonePermissionsAsync();
   return granted ? null : 'permissionDenied';
+}
+
+/** Android installs no on-device language model until an app requests it. */
+function requestModelDownload(): void {
+  ExpoSpeechRecognitionModule.androidTriggerOfflineModelDownload({ locale: LANGUAGE }).catch(() => {
+    // The modelMissing notice stays visible, and the next recording repeats the request.
+  });
 }
 
 function startRecording(vocabulary: string[], listener: SpeechListener): () => void {
@@ -47,7 +64,8 @@ function startRecording(vocabulary: string[], listener: SpeechListener): () => v
       listener.onLevel(Math.min(Math.max(value / MAX_VOLUME, 0), 1));
     }),
     ExpoSpeechRecognitionModule.addListener('error', ({ error }) => {
-      failure = FAILURES_BY_ERROR_CODE[error] ?? 'interrupted';
+      failure = getFailure(error);
+      if (failure === 'modelMissing') requestModelDownload();
     }),
     ExpoSpeechRecognitionModule.addListener('end', () => {
       for (const subscription of subscriptions) subscription.remove();

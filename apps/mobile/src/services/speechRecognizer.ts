@@ -1,4 +1,5 @@
-export type SpeechFailure = 'permissionDenied' | 'unavailable' | 'interrupted' | 'noSpeech';
+export type SpeechFailure =
+  'permissionDenied' | 'unavailable' | 'modelMissing' | 'interrupted' | 'noSpeech';
 
 export interface SpeechListener {
   /** Receives everything heard so far in this recording. Later calls may revise earlier words. */

@@ -10,13 +10,16 @@ import { Notice } from '../../../ui/Notice.tsx';
 const FAILURE_TEXTS: Record<SpeechFailure, { title: string; message: string }> = {
   permissionDenied: {
     title: 'Microphone access is off',
-    message:
-      'To hear you, the app needs the microphone and speech recognition. Your voice stays on this phone.',
+    message: 'To hear you, the app needs the microphone. Your voice stays on this phone.',
   },
   unavailable: {
     title: 'This phone can’t transcribe yet',
     message:
       'Your voice stays on this phone, so it needs offline English dictation. Turn that on in the keyboard settings.',
+  },
+  modelMissing: {
+    title: 'English needs a one-time download',
+    message: 'It keeps your voice on this phone. Allow the download and record again, or type it.',
   },
   interrupted: {
     title: 'Recording was interrupted',

@@ -1,9 +1,9 @@
-import { CAPITALIZED_WORDS, COMMON_WORDS } from '../text/commonWords.ts';
 import { isCorrection } from '../text/corrections.ts';
 import { compilePrefix, compileSuffix, skipWords } from '../text/patterns.ts';
 import { findPhrases, getContext, type Phrase } from '../text/phrases.ts';
-import { hasOtherSubject, isAboutOtherSession } from '../text/relevance.ts';
-import { getValues, joinTokens, type Token } from '../text/tokens.ts';
+import { isAboutOtherSession } from '../text/relevance.ts';
+import { selectSpeakerRanges } from '../text/speaker.ts';
+import { getValues, type Token } from '../text/tokens.ts';
 import { PURCHASE_RULES } from './purchaseRules.ts';
 import { RESULT_RULES } from './resultRules.ts';
 import { defineRule, isResult, type Statement, type StatementRule } from './statement.ts';
@@ -25,7 +25,7 @@ const UNREALIZED_BEFORE = compileSuffix(
 );
 
 const OTHER_ACTIVITY =
-  '(blackjack|craps|roulette|baccarat|slots|pit|sports?|tournament|tourney|satellite|high hand|jackpot|promo|promotion|tips?|food|dinner|drinks|parking|rake)';
+  '(blackjack|craps|roulette|baccarat|slots|pit|sports?|tournament|tourney|satellite|high hand|jackpot|promo|promotion|tips?|food|dinner|drinks|parking|valet|gas|taxi|uber|massage|dealers?|rake)';
 const OTHER_ACTIVITY_AFTER = compilePrefix(
   `(at|on|in|for|from|playing) (the |a )?${OTHER_ACTIVITY}`,
 );
@@ -33,7 +33,6 @@ const OTHER_ACTIVITY_BEFORE = compileSuffix(
   `(blackjack|craps|roulette|baccarat|slots)${skipWords(2)}( and)?`,
   'tournament|tourney',
 );
-const CONJUNCTION = /^(, )?(and|but)?( (then|still))?( (left|finished|ended|was))?$/;
 
 function createStatement(tokens: readonly Token[], phrase: Phrase<StatementRule>): Statement {
   const amounts = getValues(phrase.tokens.filter(({ text }) => text === '#'));
@@ -47,38 +46,6 @@ function createStatement(tokens: readonly Token[], phrase: Phrase<StatementRule>
     tokens: phrase.tokens,
     context: getContext(tokens, phrase),
   };
-}
-
-function followsPersonName(tokens: readonly Token[], { startIndex }: Phrase): boolean {
-  const hasAuxiliary = /^(was|is|finished|ended)$/.test(tokens[startIndex - 1]?.text ?? '');
-  const subject = tokens[startIndex - (hasAuxiliary ? 2 : 1)];
-  if (!subject?.isCapitalized || !/^[a-z]+(?<!ly|ed|ing|st)$/.test(subject.text)) return false;
-  const startsWithVerb = /^(won|lost|bought|rebought|cashed|made|dropped|left|sat|got)$/.test(
-    tokens[startIndex]?.text ?? '',
-  );
-  return (
-    (hasAuxiliary || startsWithVerb) &&
-    !COMMON_WORDS.has(subject.text) &&
-    !CAPITALIZED_WORDS.has(subject.text)
-  );
-}
-
-/** Removes phrases about other people, including the second in "he sat with 500 and lost it all". */
-function selectOwnPhrases(tokens: readonly Token[]): Phrase<StatementRule>[] {
-  const ownPhrases: Phrase<StatementRule>[] = [];
-  let otherPhrase: Phrase | null = null;
-  for (const phrase of findPhrases(tokens, RULES)) {
-    const sharesOtherSubject: boolean =
-      otherPhrase !== null &&
-      CONJUNCTION.test(joinTokens(tokens.slice(otherPhrase.endIndex, phrase.startIndex)));
-    const isOther: boolean =
-      sharesOtherSubject ||
-      hasOtherSubject(getContext(tokens, phrase)) ||
-      followsPersonName(tokens, phrase);
-    otherPhrase = isOther ? phrase : null;
-    if (!isOther) ownPhrases.push(phrase);
-  }
-  return ownPhrases;
 }
 
 function isRelevant({ kind, context }: Statement): boolean {
@@ -110,6 +77,7 @@ function removeCorrected(statements: readonly Statement[]): Statement[] {
 
 /** Returns the statements in transcript order. tokens must come from classifyQuantities. */
 export function findStatements(tokens: readonly Token[]): Statement[] {
-  const statements = selectOwnPhrases(tokens).map((phrase) => createStatement(tokens, phrase));
+  const phrases = selectSpeakerRanges(tokens, findPhrases(tokens, RULES));
+  const statements = phrases.map((phrase) => createStatement(tokens, phrase));
   return removeCorrected(statements.filter(isRelevant));
 }

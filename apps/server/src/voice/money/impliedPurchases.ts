@@ -57,11 +57,15 @@ export function inferPurchases(
   );
 
   return statements.flatMap((statement, index): Statement[] => {
+    const previous = statements[index - 1];
+    // "Lost 500, which was my whole buy-in".
+    if (statement.kind === 'buyIn' && statement.amount === null)
+      return previous?.kind === 'loss' && !hasBuyIn
+        ? [{ ...statement, amount: previous.amount }]
+        : [];
     if (statement.kind !== 'otherAmount') return [statement];
     if (!candidates.has(statement)) return [];
     if (!hasBuyIn) return candidates.size === 1 ? [{ ...statement, kind: 'buyIn' }] : [];
-    return continuesPurchases(statements[index - 1], statement)
-      ? [{ ...statement, kind: 'rebuy' }]
-      : [];
+    return continuesPurchases(previous, statement) ? [{ ...statement, kind: 'rebuy' }] : [];
   });
 }

@@ -17,6 +17,9 @@ describe('buy-in', () => {
     ['in for 500 + 500 + 300, out for 1700', 1300],
     ['bought in for 200, busted, came back with 300', 500],
     ['bought in for 400, thought about rebuying', 400],
+    ['bought in for 300 and lost 300, then bought in for 200 and lost 200', 500],
+    ['lost 500, which was my whole buy-in', 500],
+    ['in for 1000, sitting on 1300', 1000],
   ])('totals "%s" as %d', (transcript, expectedBuyIn) => {
     expect(readMoney(transcript).buyIn).toBe(expectedBuyIn);
   });
@@ -52,6 +55,12 @@ describe('profit', () => {
     ['lost 200 with kings, ended up 90', 90],
     ['my friend won 900, I made 140', 140],
     ['up 3000 this month, but tonight I lost 480', -480],
+    ['bought in for 300 and lost 300, then bought in for 200 and lost 200', -500],
+    ['in for 300, lost everything except 25', -275],
+    ['in for 300, cashed out 300 more than that', 300],
+    ['in for 300, left with my 300 plus another 120', 120],
+    ['two bullets of 600, down a buy-in and a half', -900],
+    ['he ran hot and won 600, I was in for 400, out for 370', -30],
   ])('reads "%s" as %d', (transcript, expectedProfit) => {
     expect(readMoney(transcript).profit).toBe(expectedProfit);
   });
@@ -63,6 +72,8 @@ describe('profit', () => {
     'cashed out 860',
     'in for 300, cashed out 700, won 200',
     'should have been up 500',
+    'made forty an hour',
+    'lost 400 on a bad beat',
   ])('stays blank for "%s"', (transcript) => {
     expect(readMoney(transcript).profit).toBeNull();
   });

@@ -1,6 +1,7 @@
 import type { Finding, Token } from '../text/tokens.ts';
 import { calculateBuyIn } from './buyIn.ts';
 import { findStatements } from './findStatements.ts';
+import { inferLostStacks } from './impliedLostStacks.ts';
 import { inferPurchases } from './impliedPurchases.ts';
 import { resolveMagnitudes } from './magnitudes.ts';
 import { calculateProfit, createFinding } from './profit.ts';
@@ -16,7 +17,8 @@ export interface MoneyResult {
 
 export function extractMoney(tokens: readonly Token[], bigBlind: number | null): MoneyResult {
   const matchedStatements = findStatements(classifyQuantities(tokens, bigBlind));
-  const statements = resolveMagnitudes(inferPurchases(matchedStatements, bigBlind), bigBlind);
+  const inferredStatements = inferPurchases(inferLostStacks(matchedStatements), bigBlind);
+  const statements = resolveMagnitudes(inferredStatements, bigBlind);
   const buyIn = calculateBuyIn(statements);
   const profit = calculateProfit(statements, buyIn);
 

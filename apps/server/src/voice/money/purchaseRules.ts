@@ -1,5 +1,5 @@
 import { joinAlternatives, TOKEN_END } from '../text/patterns.ts';
-import { COPULA, GROW_STACK, LOCATION } from './ruleFragments.ts';
+import { BECAME, COPULA, GROW_STACK, LOCATION } from './ruleFragments.ts';
 import { defineRule, type StatementRule } from './statement.ts';
 
 const BUY = '(bought|buy|buying)( myself)? (in|into)';
@@ -122,13 +122,14 @@ export const PURCHASE_RULES: readonly StatementRule[] = [
   defineRule('buyIn', {
     'bought in for the max, which is 500': `${BUY}( (short|deep|first|initially|originally))?${LOCATION}( (for|with|at))?${STANDARD_SIZE} #`,
     'buy-in was 500': `buy in${COPULA} #`,
-    'sat down with 500': `(sat|sit|sitting)( (down|in))?( (short|deep))?${LOCATION} (with|for|on)${STANDARD_SIZE} #`,
+    'sat down with 500': `(sat|sit|sitting)( (down|in))?( (short|deep))?${LOCATION} (with|for|(?<!sitting )on)${STANDARD_SIZE} #`,
     'started the night with 500': `${START}( (off|out|short|deep|the (night|day|session)))?${LOCATION} (with|on|from) #`,
     'spun 500 into 2,000': `(${GROW_STACK})( (my|a))? #(?= (up )?(in)?to #)`,
     'starting stack 500': `(starting stack|first bullet|initial buy|entry|investment|outlay|stake|max buy(?= of))${COPULA} #`,
     'went to River Club with 500': `(?<=VENUE (, )?)with #(?! (profit|left|in the|in my|on the|other))`,
     'originally in for 500': '(originally|initially|first) in for #',
-    'spent 500 on chips': 'spent # on chips',
+    'spent 500 on chips': '(spent|paid) # (on|for) chips',
+    'bought a rack for 500': 'bought (chips|a rack|a stack) for #',
     'invested 500': `${INVEST} #`,
     'put 500 on the table': `(${PUT}|dropped|stuck|brought|took) # ((on|onto|to) the (table|felt)|down|in play)`,
     'I put in 500':
@@ -138,6 +139,9 @@ export const PURCHASE_RULES: readonly StatementRule[] = [
       '# (initial |starting |(was|for|as) (my|the) )?(buy in|bullet|buy(?= ([,.]|at|and)|$)|investment|stake)',
     'lost my 500 stack': '(?<=\\b(lost|blew) (my|the) (entire )?)# stack',
     '500 into 2,000': '(?<=(^|[,.] ))#(?= into #)',
+    'my 500 became 900': `my #(?= ${BECAME} #)`,
+    'which was my whole buy-in': '(which|that) (was|is) (my|the) (whole|entire|full|only) buy in',
+    'went from 500 to 900 and quit': `(?<=(^|\\. )(i )?)went from #(?= to #( \\S+){0,3} and (quit|left|called it))`,
     'my original 500': '(my|the) (first|initial|original) #',
     '500 to start': '# to (start|begin|sit|get in|buy in)',
     '500 starting stack': '# starting stack',

@@ -38,6 +38,7 @@ const QUANTITY_RULES: readonly QuantityRule[] = [
     ),
   },
   { placeholder: 'COUNT', impliedValue: 2, patterns: compilePhrases('twice( more)?') },
+  { placeholder: 'COUNT', impliedValue: 1.5, patterns: compilePhrases('a(?= buy in and a half)') },
   {
     placeholder: 'COUNT',
     impliedValue: 1,
@@ -65,6 +66,8 @@ const QUANTITY_RULES: readonly QuantityRule[] = [
       '#(?= (am|pm|oclock|in the morning)\\b)',
       '#(?= ((river|turn|flop|side|main) )?(pot(?! limit)|bet|raise|tournament|tourney|jackpot|bonus|bounty|high hand)\\b)',
       '(?<=\\b(left|quit|out|up|home|finished|ended|night)( at)? )#(?= (with|for) #)',
+      // A rate.
+      '#(?= (an?|per|every|/) (hour|hr|hand|orbit|session)\\b| hourly)',
       // A range or an estimate is not an exact amount.
       '# or #|# (and change|and something|something|odd)',
     ),

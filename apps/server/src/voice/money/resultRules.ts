@@ -1,17 +1,18 @@
 import { joinAlternatives, TOKEN_END } from '../text/patterns.ts';
-import { COPULA, GROW_STACK, LOCATION, SESSION_END } from './ruleFragments.ts';
+import { BECAME, COPULA, GROW_STACK, LOCATION, SESSION_END } from './ruleFragments.ts';
 import { defineRule, type StatementRule } from './statement.ts';
 
+const THAN_BUY_IN = 'than (that|my buy in|(what )?i (came|started|sat|bought|brought|put|walked))';
 const WIN_SUFFIX = joinAlternatives(
   '(in |of |net |pure )?profit|win|winner|gain|score|in winnings',
-  'up(?! (to|from))|ahead|in front(?! of)|on top(?! of)|richer|better off|to the good|in the (black|green|plus)',
-  'more than i (came|started|sat|bought|brought)|(?<=with # )more(?= [,.]|$)',
+  'up(?! (to|from))|ahead|in front(?! of)|on top(?! of)|richer|better off|to the good(?! (people|folks))|in the (black|green|plus)',
+  `more ${THAN_BUY_IN}|(?<=with # )more(?= [,.]|$)`,
 );
 const LOSS_SUFFIX = joinAlternatives(
   '(net )?loss|loser|in losses|(?<=took a # )(hit|l|beating)',
   'down(?! (to|from))|(?<=(out|finished|ended|ended up) # )behind',
   'poorer|lighter|(?<=im # )light|worse off|out of pocket|in the (hole|red)',
-  'less than i (came|started|sat|bought|brought)',
+  `less ${THAN_BUY_IN}`,
 );
 /** "Left with 300 profit" states no cash-out, but "left with 800 profit 300" does. */
 const CASH_OUT_AMOUNT = `( (my|a|all|last|remaining|final|stack|total|of)){0,4} #(?! (${WIN_SUFFIX}|${LOSS_SUFFIX})\\b(?!( (was|is|of))? #))`;
@@ -23,7 +24,7 @@ const LEAVE = joinAlternatives(
   '(stood|picked|packed|racked|colou?red) up',
 );
 const THEN_LEFT =
-  '( ,)? (and|before|then|when|so)( then| i)? (cashed out|left|leaving|quit|quitting|racked up|called it|went home)(?! (for|with|#|up|down|at))';
+  '( [,.]|( ,)? (and|before|then|when|so))( then| i)? (cashed out|left|leaving|quit|quitting|racked up|hit the cage|called it|went home)(?! (for|with|#|up|down|at))';
 const TABLE_VERB = joinAlternatives(
   'started|entered|joined|arrived|loaded|reloaded|returned|continued|played|stayed|moved|kicked',
   'opened|called|raised|limped|shoved|jammed|pushed|bluffed|doubled|folded|covered',
@@ -47,7 +48,7 @@ const WHOLE_STACK = joinAlternatives(
   '(it|that|them|those) (all|both|too|as well)|all of (it|that|them)|everything|the (lot|rest)',
   'both|all( (#|COUNT|NUMBER))?(?! (in|night|day|the|but|my))',
   'every (last )?(cent|penny|chip|dollar|bit)',
-  '(the|my) (whole|entire) (thing|lot|stack|buy in)|(all )?(my|the) (stack|buy in|chips|money)',
+  '(the|my) (whole|entire) (thing|lot|stack|buy in)|(all )?(my|the) (stack|buy in|chips|money|shirt)',
 );
 /** "Won big at the club, 1,800." */
 const DETACHED_AMOUNT = `( (big|again|money|a bit|a little|a lot))?${LOCATION} [,.] #(?= ([,.]|this time|in total|overall)|$)`;
@@ -58,11 +59,12 @@ export const RESULT_RULES: readonly StatementRule[] = [
   defineRule('ignored', {
     'stop loss of 500': `(stop loss|stop win|win rate|loss limit)${COPULA} #`,
     'ran it up 400': '(ran|run|built|spun|worked|ground)( it| that| my stack)? up #',
+    'left with my 300 plus 120': `${LEAVE} with my #(?= plus (another )?#)`,
     'signed up 20': '(showed|woke|signed|looked|called|opened|turned|flipped) (up|down) #',
   }),
   defineRule('cashOut', {
     'cashed out for 900': `(${CASH_OUT})${LOCATION}(${END_TIME}(?= (for|with)))?( (for|with|at))?${CASH_OUT_AMOUNT}`,
-    'final stack was 900': `(cash out|(final|ending|end|closing) (stack|count|chip count))${COPULA}${CASH_OUT_AMOUNT}`,
+    'final stack was 900': `(cash out|money out|(final|ending|end|closing) (stack|count|chip count))${COPULA}${CASH_OUT_AMOUNT}`,
     'walked away with 900': `${LEAVE}${LOCATION}(${END_TIME})? (with|holding)${CASH_OUT_AMOUNT}`,
     'finished on 900': `(ended|finished)( up)?( the (night|day|session))? (on|at|sitting on)${CASH_OUT_AMOUNT}`,
     'and skated with 900': `(?<=\\band (then |i )?)(?!${TABLE_VERB})\\w+ed( (out|off|away|home))? with #(?= [,.]|$)`,
@@ -71,22 +73,27 @@ export const RESULT_RULES: readonly StatementRule[] = [
     'in 500, out 900': `(?<=\\bin (for )?# (, |and |\\. )?)out( at)?${CASH_OUT_AMOUNT}`,
     'took 900 off the table':
       '(took|pulled|carried|brought) # (off the table(?! in profit)|to the (cage|cashier))',
-    'took home 900': `((took|brought) (home|back)|salvaged)${CASH_OUT_AMOUNT}`,
-    'spun 500 into 2,000': `(?<=((${GROW_STACK})( (my|a))? (#|it|that)|[,.] #) )into #`,
+    'took home 900': `((took|brought|dragged|carried) (home|back)|salvaged)${CASH_OUT_AMOUNT}`,
+    'spun 500 into 2,000': `(?<=((${GROW_STACK})( (my|a))? (#( buy in)?|it|that)|[,.] #) )into #`,
+    'my 500 became 900': `(?<=my # )${BECAME} #`,
     '900 is what I left with':
       '#( ,)? ((which|and that|thats) )?((is|was) what |what |(?<=which ))i (cashed( out)?|left with|walked( away| out)? with)',
-    'ran it up to 900 and left': `(?<=\\b(up|back|down|it|that) to )#${THEN_LEFT}`,
+    'ran it up to 900 and left': `(?<=\\b(up|back|down|it|that|from #) to )#( (in|after) NUMBER hours)?${THEN_LEFT}`,
     'I had 95 left and went home': `(?<=\\b(i|and) (had|have) )#( left| in front of me| now)?${THEN_LEFT}`,
     'took my last 95 and left': `(took|picked up|grabbed)( (my|the)( last| remaining)?)? #${THEN_LEFT}`,
     'put in 500 and took out 900': '(?<=\\bin # (, |and )?)(took|got|pulled) (out|back) #',
-    'when the table broke I had 900': `${SESSION_END}( ,)? (i had|i have|my stack (was|is)|i was (at|on|sitting on)|there was) #`,
+    'when the table broke I had 900': `${SESSION_END}( ,)? (i had|i have|my stack (was|is)|i was (at|on|sitting on|(down|up) to)|there was) #`,
+    'my stack at the end was 900': `(stack|chips|count) ${SESSION_END}${COPULA} #`,
+    'lost all but 60': `${LOSE} (all|it all|all of it|everything)( ,)? (but|except( for)?|apart from|bar)( (my|the) last)? #`,
+    '500 in and 900 back': '(?<=# in (, )?(and )?(got )?)# back',
     '900 in my rack': '# in (my|the) racks?',
     'handed the cage 900': '(handed|gave) the (cage|cashier) #',
+    'got 900 back at the cage': '(got|collected) # (back )?(at|from) the (cage|cashier|window)',
     'the cashier gave me 900': '(cage|cashier) (gave|paid|handed) me #',
     '900 out': '# (cash out|out)(?! (of|((for|with) )?#(?! hours)))',
     '900 when I left': `# (left |in front of me )?${SESSION_END}`,
     'left with nothing': `(${LEAVE}|${CASH_OUT}|out)( (with|for))? (nothing|zilch|nada|zip|lint|squat|no money|no chips|empty handed|empty pockets)`,
-    'nothing to cash out': 'nothing ((left )?to cash( out)?|out(?! of))',
+    'nothing to cash out': 'nothing ((left )?to (cash( out)?|show for it)|out(?! of)|back)',
   }),
   defineRule('stackLost', {
     'got felted': '(got|get|getting|was|been) (felted|stacked|busted|cleaned out|wiped out)',
@@ -99,6 +106,7 @@ export const RESULT_RULES: readonly StatementRule[] = [
     'in for 500 and lost it': `(?<=(#|rebought|reloaded|COUNT) (, |\\. )?(and |then |i ){0,2})${LOSE} (it|that|them)`,
     'both gone':
       '(all|both|everything|every (chip|cent|penny|dollar))( (of it|of them|was|is|were|#|NUMBER)){0,3} (gone|lost|torched|dusted)(?! #)',
+    'in for 500, gone in an hour': '(?<=# , )gone(?= ([,.]|in|by|within)( |$)|$)',
     'nothing left':
       '(that|which) (went|was gone) (too|as well)|(it|that|which) was gone|nothing left',
   }),
@@ -119,7 +127,8 @@ export const RESULT_RULES: readonly StatementRule[] = [
   {
     impliedCount: 1,
     ...defineRule('win', {
-      'doubled my money': 'doubled (my|the) (money|buy in)',
+      'doubled my money': 'doubled (my|the)( (money|buy in)|(?= # buy in))',
+      'left with double': `(${LEAVE}|${CASH_OUT})( (with|for))? double`,
       'doubled up and left': 'doubled (it|up)(?= and (left|quit|went home))',
       '500 buy-in and I doubled it': '(?<=buy in (, )?(and )?(i )?)doubled it',
     }),
@@ -127,15 +136,22 @@ export const RESULT_RULES: readonly StatementRule[] = [
   {
     impliedCount: 2,
     ...defineRule('win', {
-      'tripled my money': 'tripled (my|the) (money|buy in)',
+      'tripled my money': 'tripled (my|the)( (money|buy in)|(?= # buy in))',
       'tripled up and left': 'tripled (it|up)(?= and (left|quit|went home))',
+    }),
+  },
+  {
+    impliedCount: 0.5,
+    ...defineRule('loss', {
+      'in for 500 and lost half of it': `(?<=(in (for )?#|buy in) (, )?(and )?(i )?)${LOSE} half( of (it|that))?(?= (and (left|quit)|\\.)|$)`,
     }),
   },
   defineRule('loss', {
     'stuck 200': `(down|stuck|behind|minus|negative|buried|in the (hole|red))( (by|for|a total of|overall))? #`,
     'lost 200': `${LOSE}( (a total of|the whole|(my|the)(?! # (buy in|stack|bullet))))? #`,
     'result was minus 200': `(profit|net|result|total)${COPULA} (minus|negative) #`,
-    'a loss of 200': `(loss|losses|damage|loser|deficit)${COPULA}( for)? #`,
+    'a loss of 200': `(loss|losses|damage|loser|deficit|donation)${COPULA}( for)? #`,
+    'the damage at River Club was 200': `(loss|damage)${LOCATION} (was|is) #`,
     'it cost me 200':
       '(cost me|set me back|took me for|got me for|gave away|(im|i am|i was) out) #',
     'got crushed for 200':
@@ -153,6 +169,7 @@ export const RESULT_RULES: readonly StatementRule[] = [
     'up 300': `(up|ahead( of the game)?|plus|positive|in the (black|green)( for)?|in (profit|front)|on top)( (by|a total of|overall))? #(?! (more|rebuy|add on|top up|(buy in|${LOSS_SUFFIX})\\b(?! #)))`,
     'won 300': `${WIN}( (a total of|myself))? #(?! (loss|loser))`,
     'profit was 300': `(profit|net|result|win|winnings|gain|surplus)${COPULA} #`,
+    'the profit at River Club was 300': `(profit|win|winnings)${LOCATION} (was|is|were) #`,
     'added 300 to the bankroll': 'added # to (the|my) (bankroll|roll)',
     'beat the game for 300': `(beat|crushed|took|hit|smashed)( (it|them))?${LOCATION} for #`,
     'the game paid me 300': '(game|table|VENUE|STAKES) (paid|gave|made|earned) me #',
@@ -160,6 +177,7 @@ export const RESULT_RULES: readonly StatementRule[] = [
       'took # (off|from|out of) (them|the (game|regs|tourists|locals|STAKES)|(the )?VENUE)',
     '300 to the good': `# ${WIN_SUFFIX}(?<!up(?= #))`,
     'won big, 1,800': `(won|win|winner|profit)${DETACHED_AMOUNT}`,
+    'with my 300 plus another 120': '(?<=with my (#|buy in) )plus another #',
     'went home with an extra 300': '(home|with) an extra #',
     'up two buy-ins': '(up|won|made) COUNT (full )?buy ins?',
   }),

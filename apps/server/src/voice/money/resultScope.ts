@@ -35,7 +35,7 @@ const PARTIAL_AFTER = compilePrefix(
   'bluffing|back|(at|by|around) (midnight|dinner)|for a (while|bit)|(after|within) (an|the first) hour',
 );
 const PART_OF_AMOUNT_AFTER = compilePrefix('of (it|that)');
-const BUY_IN_BEFORE = compileSuffix('(in|for|with) #( ,| and| i){1,3}');
+const BUY_IN_BEFORE = compileSuffix('(in|for|with) #( (?!(up|won|doubled|tripled)\\b)[^ #]+){1,5}');
 const PAST_STATE_BEFORE = compileSuffix('(was|were)( (already|still|even|nearly|almost))?');
 const CONTINUATION = /\b(but|then|before|until|and)\b/;
 

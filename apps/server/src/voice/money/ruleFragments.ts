@@ -11,14 +11,18 @@ export const LOCATION =
 /** Pattern source for the verb in "spun 500 into 2,000". */
 export const GROW_STACK = 'spun|turned|ran|parlayed|built';
 
+/** Pattern source for the verb in "my 500 became 900". */
+export const BECAME = '(became|turned into)';
+
 /** Pattern source for the time at which play stopped. */
 export const SESSION_END = joinAlternatives(
   '(when|by the time) (i|we) (finally )?(left|quit|stopped|finished|got up|stood up|racked up|cashed out)',
   '(when|by the time) the (game|table|room) (broke( up)?|ended|closed)',
-  'when (it|all) was (all )?(over|said and done)|when the dust settled',
-  '(at|in|by) the (very )?end( of (the (night|day|session|evening)|it( all)?|play))?',
+  'when (it|all) was (all )?(over|said and done|time to (go|leave))|when the dust settled',
+  '(, )?(which is|(and )?thats) (where|when|how) i (finished|ended|left|quit|stopped)',
+  '(at|in|by) the (very )?(end|finish)( of (the (night|day|session|evening)|it( all)?|play))?',
 );
 
 /** Pattern source for a word that occurs in the description of a hand. */
 export const HAND_WORD =
-  '(flop|flopped|turn|river|rivered|shoved?|shoves|jammed|all in|aces|kings|queens|jacks|set|flush|straight|bluff|bluffed|cooler|flip|hand|pot)';
+  '(flop|flopped|turn|river|rivered|shoved?|shoves|jammed|all in|aces|kings|queens|jacks|set|flush|straight|bluff|bluffed|cooler|bad beat|suckout|flip|hand|pot)';

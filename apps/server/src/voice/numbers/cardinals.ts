@@ -9,7 +9,7 @@ interface Cardinal {
 }
 
 const SCALE =
-  '(?= (hundred|thousand|million|grand(?! total)|dimes?|nickel|bills?|hundo|benjamins?|mil|k|g)\\b)';
+  '(?= (hundred|thousand|million|grand(?! total)|dimes?|nickel|monkey(?! tilt)|bills?|hundo|benjamins?|mil|k|g)\\b)';
 
 /** Words that act as a number only before a scale word. */
 const QUANTIFIERS = [
@@ -25,7 +25,7 @@ const AND_A_HALF = compilePrefix('and a half');
 const NEW_PHRASE = compilePrefix(
   NUMERAL,
   '[/:$]',
-  'hours?|minutes?|hands?|times?|more|of|rebuys?|bullets?|buy ins|add ons?|top ups?|reloads?',
+  'hours?|minutes?|hands?|times?|more|of(?! (it|that)\\b)|rebuys?|bullets?|buy ins|add ons?|top ups?|reloads?',
 );
 
 function getText(tokens: readonly Token[], index: number): string {
@@ -45,6 +45,9 @@ function parseDigitWord(tokens: readonly Token[], index: number): number | null 
 /** Parses digits, or number words below one hundred. */
 function parseNumeral(tokens: readonly Token[], index: number): Cardinal | null {
   const text = getText(tokens, index);
+  // No supported currency has three decimals, so the period in "€1.150" separates thousands.
+  if (/^[1-9]\d{0,2}\.\d{3}$/.test(text) && !SCALE_WORDS.has(getText(tokens, index + 1)))
+    return { value: Number(text.replace('.', '')), endIndex: index + 1 };
   if (/^[\d.]*\d$/.test(text)) return { value: Number(text), endIndex: index + 1 };
 
   const value = NUMBER_WORDS.get(text);
@@ -124,7 +127,11 @@ function parseRemainder(tokens: readonly Token[], index: number, scale: number):
   // "Two hundred and one good fold".
   const isDeterminer =
     remainder.value === 1 && !/^([,.]|dollars|bucks|)$/.test(getText(tokens, remainder.endIndex));
-  return startsNewPhrase || isDeterminer ? null : remainder;
+  if (startsNewPhrase || isDeterminer) return null;
+
+  // "Four thousand two" is 4,200, unlike "four thousand and two".
+  const omitsHundred = scale === 1000 && remainder.value < 10 && startIndex === index;
+  return omitsHundred ? { ...remainder, value: remainder.value * 100 } : remainder;
 }
 
 /** Parses the longest number at index that uses only scales below scaleLimit. */

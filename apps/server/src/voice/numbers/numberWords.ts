@@ -15,7 +15,7 @@ export const NUMBER_WORDS: ReadonlyMap<string, number> = new Map([
 export const SCALE_WORDS: ReadonlyMap<string, number> = new Map(
   [
     { scale: 100, words: 'hundred hundo hundos hunnid hundy bill bills benjamin benjamins' },
-    { scale: 500, words: 'nickel' },
+    { scale: 500, words: 'nickel monkey' },
     { scale: 1000, words: 'thousand thou grand k g gs gees dime dimes large' },
     { scale: 1_000_000, words: 'million mil mill m' },
   ].flatMap(({ scale, words }) => splitWords(words).map((word) => [word, scale] as const)),

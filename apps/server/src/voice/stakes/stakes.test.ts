@@ -17,6 +17,8 @@ it.each([
   ['1/3/6', '1/3'],
   ['twenty-five cent fifty cent', '0.25/0.5'],
   ['played fifty one hundred', '50/100'],
+  ['got a seat at one-two', '1/2'],
+  ['won too at the club', '1/2'],
   ['5k/10k', '5000/10000'],
 ])('reads "%s" as %s', (transcript, expectedStakes) => {
   expect(readStakes(transcript)).toBe(expectedStakes);
@@ -35,6 +37,7 @@ it.each([
   'won 25',
   'left at 2:05',
   'cashed out five ten',
+  'three hundred in, five ten out',
   'I had five ten suited',
   'played the hand 2-7',
   'played 25 hands',

@@ -61,6 +61,7 @@ const PLAY_CUE_BEFORE = compileSuffix(
   '(play|played|playing|grinding|grinded|ground)( (some|the|a|in the|a little))?',
   `(${GAME}|game|table)( (was|is|,))?`,
   '(hours?|session|night|day|bit) of',
+  'they (only )?(have|run|spread)|they only had',
 );
 const PLAY_CUE_AFTER = compilePrefix(
   '(cash )?(games?|tables?|session)',
@@ -79,6 +80,7 @@ const AMOUNT_BEFORE = compileSuffix(
   '(cashed|cash) out|cashed|(buy|bought) in( (was|of))?|(profit|loss|pot)( (was|of))?',
   '(bet|bets|raised?|raises|shoved?|opened|called)( (to|for))?',
 );
+const AMOUNT_AFTER = compilePrefix('(out|profit|loss|up|down|ahead)(?= ,|$)');
 const CARDS_BEFORE = compileSuffix(
   'had|has|have|held|holding|dealt|showed|shows|folded|flopped|pocket|ace|king|queen|jack',
   '(flop|board)( (was|is|came|comes|of|,)){0,2}',
@@ -93,7 +95,7 @@ const OTHER_MEANING_AFTER = compilePrefix(
 );
 
 const NOT_PLAYED_BEFORE = compileSuffix(
-  `(list|waiting|waited|wait|seats?) (for|on|at)${skipWords(2)}`,
+  `(list|waiting|waited|wait|(?<!(got|took|found|grabbed) a )seats?) (for|on|at)${skipWords(2)}`,
   '(no|not|wasnt|instead of|rather than|than|wanted|up from|down from|never played)( (the|my))?( (usual|normal|regular))?',
 );
 const NOT_PLAYED_AFTER = compilePrefix(
@@ -119,7 +121,8 @@ function scoreContext({ before, after }: Context, rule: NotationRule): number {
   if (OTHER_MEANING_AFTER.test(after)) return -3;
   // A slash is never part of an amount or a time.
   const isAmbiguous = rule.score < 2;
-  if (isAmbiguous && (AMOUNT_BEFORE.test(before) || TIME_BEFORE.test(before))) return -3;
+  const isAmount = AMOUNT_BEFORE.test(before) || AMOUNT_AFTER.test(after);
+  if (isAmbiguous && (isAmount || TIME_BEFORE.test(before))) return -3;
   if (EXPLICIT_CUE_AFTER.test(after)) return 4;
   if (PLAY_CUE_BEFORE.test(before) || PLAY_CUE_AFTER.test(after)) return 2;
   if (CARDS_BEFORE.test(before)) return -3;

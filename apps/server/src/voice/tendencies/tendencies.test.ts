@@ -29,6 +29,9 @@ it.each([
 it.each([
   "didn't tilt",
   "I wasn't tilted or tired",
+  "I wasn't tilted, tired, or bored",
+  'I kept my tilt under control',
+  'my focus was terrible',
   'never felt scared',
   'no tilt',
   'a tilt-free night',
@@ -42,13 +45,24 @@ it.each([
   'a drunk guy sat down',
   'the table was really passive',
   'I put him on tilt',
+  'Dave was drunk and tilted',
+  'they were all calling stations',
+  'I got bluffed by a drunk',
 ])('ignores the mention of someone else in "%s"', (transcript) => {
   expect(readLabels(transcript)).toEqual([]);
 });
 
-it.each(['I need to be more patient', 'last week I was tired', 'I almost tilted'])(
-  'ignores "%s", which did not happen in this session',
-  (transcript) => {
-    expect(readLabels(transcript)).toEqual([]);
-  },
-);
+it.each([
+  'I need to be more patient',
+  'last week I was tired',
+  'I almost tilted',
+  'I used to tilt',
+  'I stopped chasing draws',
+  "I tried to stay patient but couldn't",
+])('ignores "%s", which did not happen in this session', (transcript) => {
+  expect(readLabels(transcript)).toEqual([]);
+});
+
+it('ignores a label that is part of an idiom', () => {
+  expect(readLabels("I'm tired of losing")).toEqual([]);
+});

@@ -20,6 +20,7 @@ const CUE = joinAlternatives(
   '(or )?rather(?! than)',
   'correction|sorry|my bad|oops|excuse me|hang on|hold on|tell a lie|i lied?',
   'thats (wrong|not right)',
+  '(?<=# , )well(?= , #)',
   '(?<!\\b(to|a|the|long|hour|minute|cant|couldnt) )wait(?! (list|for))',
   '(?<!\\b(i|was|and|but) )actually',
   `(no|nope|nah)(?= ([,.#]|no|wait|sorry|actually|it|its|i|make|hang|thats|up|down)${TOKEN_END})`,

@@ -29,6 +29,7 @@ it.each([
   ['in for 300, no wait, 400', 'in for 400'],
   ['in for 300, I mean 400, sorry, 450', 'in for 450'],
   ['one-two, I mean one-three', '1 3'],
+  ['in for 300, well, 320', 'in for 320'],
   ['in for 300, not 200', 'in for 300'],
 ])('applies the correction in "%s"', (transcript, expectedText) => {
   expect(normalizeToText(transcript)).toBe(expectedText);

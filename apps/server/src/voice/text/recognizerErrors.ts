@@ -77,12 +77,16 @@ const REPAIR_RULES = [
     replacement: 'won',
     patterns: compilePhrases(
       `(?<=\\b(i|we) )(one|1)(?= (about )?${AMOUNT_START})`,
+      '(?<=\\band )1(?= \\$ \\d{2,9}( [,.]|$))',
       `(?<!\\b(for|with|of|the) )one(?= (\\$ )?\\d{2,9}\\b(?! (dollar )?(rebuy|add|top|bullet|buy|reload)\\b))`,
     ),
   },
   {
     replacement: 'one',
-    patterns: compilePhrases(`(?<=\\b${STAKES_CUE} )won(?= (two|too?|three|2|3)\\b)`),
+    patterns: compilePhrases(
+      `(?<=\\b${STAKES_CUE} )won(?= (two|too?|three|2|3)\\b)`,
+      '^won(?= (two|too?|three) (at|no limit|nl)\\b)',
+    ),
   },
   {
     replacement: 'two',
@@ -90,7 +94,7 @@ const REPAIR_RULES = [
       `(?<=(^|[,.] |\\b${STAKES_CUE} ))too?(?= (/ )?(five|three|four|5|3)\\b(?! hundred))`,
       `(?<!${NUMERAL} )too?(?= (five|5) (no limit|nl|plo|game|blinds))`,
       `(?<=\\b${STAKES_CUE} (one|won|1) )too?(?! ${NUMERAL})`,
-      '(?<=\\b(one|1) )too?(?= (at|no limit|nl|plo|game|blinds)\\b)',
+      '(?<=(\\bone|\\b1|^won) )too?(?= (at|no limit|nl|plo|game|blinds)\\b)',
       `(?<!${NUMERAL} )too?(?= (hundred|thousand|grand|bills|bullets|rebuys|dimes)\\b)`,
       '(?<=\\b(for|with|won|lost|made|stuck|out|of|was) )too?(?= (twen|thir|for|fif|six|seven|eigh|nine)ty\\b)',
     ),

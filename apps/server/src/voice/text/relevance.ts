@@ -13,10 +13,12 @@ export const PRONOUN =
 const SEAT_DESCRIPTION =
   '( (next to me|beside me|across from me|(on|to) my (left|right)|at (my|the) table|in seat \\S+|else))?';
 const AUXILIARY =
-  '( (was|were|is|are|had|has|got|kept|went|also|seemed|looked|must have|ended|finished|left|walked|getting|been|so|very|really|super|pretty|clearly|totally|on)){0,3}';
+  '( (was|were|is|are|had|has|got|kept|went|also|seemed|looked|must have|ended|finished|left|walked|getting|been|so|very|really|super|pretty|clearly|totally|all|on)){0,3}';
 
 const OTHER_SUBJECT = compileSuffix(
   `(${PRONOUN})${SEAT_DESCRIPTION}${AUXILIARY}`,
+  // A second verb of the same subject: "he ran hot and won 600".
+  '(he|she) (ran|played|did|got|hit|crushed)( (?!(i|me)\\b)[a-z]+){1,3} and',
   // After a preposition or a verb the person is an object: "with my friend bought in for 300".
   `(?<!\\b(with|to|against|from|by|of|off|at|stacked|felted) ((my|a|an|the|this|some) )?(\\w+ )?)${PERSON}( (?!i\\b|and\\b)[a-z]+)??${SEAT_DESCRIPTION}${AUXILIARY}`,
 );
@@ -41,7 +43,7 @@ const OTHER_TIME = joinAlternatives(
 const PERIOD =
   '((for|on) the|this) (week|month|year|trip)|over the (last|past) (\\S+ )?(sessions|days|weeks?|months?)|lifetime|year to date|all time';
 const OTHER_TIME_BEFORE = compileSuffix(
-  `(?<!\\b(as|like|unlike|than|after|since|from) )(${OTHER_TIME}|${PERIOD})( ,)?(?!.* (tonight|today|this time))${skipWords(6)}`,
+  `(?<!\\b(as|like|unlike|than|after|since|from|session|time|visit) )(${OTHER_TIME}|${PERIOD})( ,)?(?!.* (tonight|today|this time))${skipWords(6)}`,
 );
 const OTHER_TIME_AFTER = compilePrefix(
   `(there |here |so far |overall |from )?(${OTHER_TIME}|${PERIOD})(?! (i|ill|im)\\b)`,

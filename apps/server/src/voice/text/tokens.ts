@@ -24,7 +24,8 @@ export interface Finding<Value> {
 
 const TOKEN_PATTERN = new RegExp(
   [
-    /[ap]\.m\b|(?:st|mt|ft|dr|mrs?)\./u, // Abbreviations, whose period ends no sentence.
+    // Abbreviations, whose period ends no sentence.
+    /[ap]\.m\b(?:\.(?= (?:with|for)\b))?|(?:st|mt|ft|dr|mrs?)\./u,
     /\d{1,2}(?:st|nd|rd|th)\b/u,
     /\d+(?:,\d{3}(?!\d))*(?:\.\d+)?|(?<![\p{L}.])\.\d+/u,
     /[\p{L}\p{M}]+(?:['’]\p{L}+)*/u,

@@ -72,7 +72,7 @@ function describeWord(token: Token, index: number, tokens: readonly Token[]): Wo
 function canStartName(word: Word): boolean {
   const { text, nextText } = word;
   const isIntroduced = BEFORE_NAME.test(word.previousText);
-  if (text === 'the') return false;
+  if (BEFORE_NAME.test(text)) return false;
   if (word.isProperNoun && text !== '#') return true;
   if (text === '#' || INITIAL_WORDS.has(text)) {
     return isIntroduced
@@ -96,7 +96,7 @@ function canContinueWithNumber({
   if (BEFORE_NAME.test(secondPreviousText) && /^(playing|STAKES|tonight|today)$/.test(nextText))
     return true;
   return (
-    /^(club|room|pier|studio|lucky|route|dock)$/.test(previousText) &&
+    /^(club|room|pier|studio|lucky|route|dock|bay|highway|district)$/.test(previousText) &&
     !isUncommonWord(secondPreviousText)
   );
 }
@@ -120,6 +120,7 @@ function canContinueWithLowercase({
   const isSecondWord = BEFORE_NAME.test(secondPreviousText);
   if (PRIVATE_VENUE_NOUNS.has(text) && /(s|^home)$/.test(previousText)) return true;
   if (VENUE_NOUNS.has(text)) return `${text} ${nextText}` !== 'card dead';
+  if (text === 'holdem') return VENUE_NOUNS.has(nextText);
   if (VENUE_NOUNS.has(nextText)) {
     return followsCapital
       ? isUncommonWord(text)

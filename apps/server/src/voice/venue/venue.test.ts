@@ -18,6 +18,11 @@ it.each([
   ['We were at the Crown and Anchor and I won', 'Crown and Anchor'],
   ["One-two at Dave's place", "Dave's place"],
   ['Played at Copper creek casino', 'Copper creek casino'],
+  ['Played 2/5 At Lumen Club', 'Lumen Club'],
+  ['Third session this week at Calloway', 'Calloway'],
+  ['Moss Casino was dead tonight, only one table', 'Moss Casino'],
+  ['Drove ninety miles to Coyote Wells', 'Coyote Wells'],
+  ['Played at Namsan Holdem Pub', 'Namsan Holdem Pub'],
   ['PLAYED AT THE TIN ROOF', 'TIN ROOF'],
   ['Played at 台北撲克協會, 25/50', '台北撲克協會'],
 ])('in "%s" finds %s', (transcript, expectedVenue) => {
@@ -27,6 +32,7 @@ it.each([
 it.each([
   'I played at the Emerald Room, no wait, the River Club',
   'Usually I go to the Emerald Room, but I played at River Club',
+  'The Emerald Room was dead, so I went to River Club',
   'Had dinner at Luigi’s, then 2/5 at River Club',
 ])('selects the venue that was played in "%s"', (transcript) => {
   expect(readVenue(transcript)).toBe('River Club');

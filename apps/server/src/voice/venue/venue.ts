@@ -37,7 +37,7 @@ const INTRODUCTIONS = [
   {
     score: 3,
     pattern: compileSuffix(
-      '(went|go|drove|drive|headed|head|came|trip|visit|got|get|popped|walked|flew|made it)( (over|down|out|up|back))? (to|into)',
+      '(went|go|drove|drive|headed|head|came|trip|visit|got|get|popped|walked|flew|made it)( (over|down|out|up|back|(#|an) (miles|minutes|hours?)))? (to|into)',
       '(back|home) from|back to|(stopped|swung|dropped) (by|into)|hit up|visited|leaving|just left|got out of|outside( of)?',
     ),
   },
@@ -60,7 +60,9 @@ const SESSION_DETAIL_AFTER = compilePrefix(
   'tonight|today|last night|again|session',
 );
 const UNAVAILABLE_AFTER = compilePrefix(
-  '(, )?(but (it|they) )?((was|were) (closed|full|dead|empty)|had no)',
+  '(, )?(but (it|they) )?((was|were) (closed|full)|had no)',
+  '(, )?but (it|they) (was|were) (dead|empty)',
+  'was (dead|empty)( tonight| today)?( ,)? so',
 );
 const CLAUSE_BOUNDARY_BEFORE =
   /(^|,|CORRECTION|STAKES( (nl|nlh|nlhe|plo|no limit|holdem))?|\b(okay|so|right|tonight|today|night|\w+day))$/;

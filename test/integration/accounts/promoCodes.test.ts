@@ -7,7 +7,14 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished }
 import { getHttpFailure } from '../../support/apiFailures.ts';
 import { createPromoCode } from '../../support/testPromoCodes.ts';
 import { startTestServer, type TestServer } from '../../support/testServer.ts';
-import { fetchEntitlements, purchasePro, signInTestUser } from '../../support/testUsers.ts';
+import {
+  buildPurchase,
+  fetchEntitlements,
+  purchasePro,
+  refundPurchase,
+  sendNotification,
+  signInTestUser,
+} from '../../support/testUsers.ts';
 
 const UNKNOWN_CODE = '000000000000';
 const CLUB_GRANT = { entitlement: 'club', clubName: '台北撲克協會' };
@@ -48,6 +55,25 @@ describe('a Pro code', () => {
     await purchasePro(server, user);
     const { entitlements } = await redeemCode(await createPromoCode(server));
     expect(entitlements.pro.expiresAt).toBe(now + 395 * DAY_MS);
+  });
+
+  it('keeps its days through a renewal', async () => {
+    const { originalTransactionId, expiresDate } = await purchasePro(server, user);
+    await redeemCode(await createPromoCode(server));
+    const renewal = buildPurchase(server, user, {
+      originalTransactionId,
+      purchaseDate: expiresDate,
+    });
+    await sendNotification(server, 'DID_RENEW', renewal);
+    expect((await fetchEntitlements(user.client)).pro.expiresAt).toBe(now + 760 * DAY_MS);
+  });
+
+  it('does not keep a refunded period active', async () => {
+    const purchase = await purchasePro(server, user);
+    await redeemCode(await createPromoCode(server));
+    await refundPurchase(server, purchase);
+    now += 31 * DAY_MS;
+    expect((await fetchEntitlements(user.client)).pro).toBeNull();
   });
 
   it('adds its days to those of codes redeemed concurrently', async () => {

@@ -45,7 +45,6 @@ const INITIAL_SCHEMA = [
     user_id uuid not null references users on delete cascade,
     code text not null references promo_codes,
     redeemed_at bigint not null,
-    pro_expires_at bigint,
     primary key (user_id, code)
   )`,
 

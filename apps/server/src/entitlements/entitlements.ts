@@ -1,7 +1,8 @@
 import type { ClubMembership, Entitlements } from '@poker-journal/api/entitlements';
 import type { Database } from '../database/schema.ts';
 import { HttpError } from '../http/httpError.ts';
-import { findActiveSubscription } from './subscriptions.ts';
+import { calculatePromoExpiry, type ProRedemption } from './promoExpiry.ts';
+import { findActiveSubscription, listPaidPeriods, listPurchases } from './purchases.ts';
 
 /** Derives the entitlements at now from the stored transactions and promo redemptions. */
 export async function getEntitlements(
@@ -9,25 +10,29 @@ export async function getEntitlements(
   userId: string,
   now: number,
 ): Promise<Entitlements> {
-  const subscription = await findActiveSubscription(database, userId, now);
+  const purchases = await listPurchases(database, userId);
   const redemptions = await database
     .selectFrom('promo_redemptions')
     .innerJoin('promo_codes', 'promo_codes.code', 'promo_redemptions.code')
-    .select(['promo_codes.code', 'grant_json', 'redeemed_at', 'pro_expires_at'])
+    .select(['promo_codes.code', 'grant_json', 'redeemed_at'])
     .where('user_id', '=', userId)
     .orderBy('redeemed_at')
     .execute();
 
   const clubs: ClubMembership[] = [];
-  for (const { grant_json: grant, redeemed_at: joinedAt } of redemptions) {
-    if (grant.entitlement === 'club' && !clubs.some(({ name }) => name === grant.clubName)) {
-      clubs.push({ name: grant.clubName, joinedAt });
+  const proRedemptions: ProRedemption[] = [];
+  for (const { grant_json: grant, redeemed_at: redeemedAt } of redemptions) {
+    if (grant.entitlement === 'pro') {
+      proRedemptions.push({ redeemedAt, dayCount: grant.dayCount });
+    } else if (!clubs.some(({ name }) => name === grant.clubName)) {
+      clubs.push({ name: grant.clubName, joinedAt: redeemedAt });
     }
   }
 
+  const subscription = findActiveSubscription(purchases, now);
   const expiresAt = Math.max(
     subscription?.expiresAt ?? 0,
-    ...redemptions.map((redemption) => redemption.pro_expires_at ?? 0),
+    calculatePromoExpiry(proRedemptions, listPaidPeriods(purchases)),
   );
   return {
     pro: now < expiresAt ? { expiresAt, subscription } : null,

@@ -4,7 +4,6 @@ import {
   PROMO_CODE_LENGTH,
   type PromoGrant,
 } from '@poker-journal/api/promoCodes';
-import { DAY_MS } from '@poker-journal/journal/time/duration';
 import type { Database } from '../database/schema.ts';
 import { HttpError } from '../http/httpError.ts';
 import { getEntitlements } from './entitlements.ts';
@@ -39,7 +38,6 @@ export async function insertPromoCodes(
   return rows.map(({ code }) => code);
 }
 
-/** Days of Pro are added after the Pro that the user already has. */
 export function redeemPromoCode(
   database: Database,
   userId: string,
@@ -54,7 +52,7 @@ export function redeemPromoCode(
       .where('id', '=', userId)
       .forUpdate()
       .execute();
-    const { pro, promoCodes } = await getEntitlements(transaction, userId, now);
+    const { promoCodes } = await getEntitlements(transaction, userId, now);
     if (promoCodes.includes(code)) {
       throw new HttpError(
         409,
@@ -64,11 +62,9 @@ export function redeemPromoCode(
     }
 
     const grant = await incrementUseCount(transaction, code, now);
-    const proExpiresAt =
-      grant.entitlement === 'pro' ? (pro?.expiresAt ?? now) + grant.dayCount * DAY_MS : null;
     await transaction
       .insertInto('promo_redemptions')
-      .values({ user_id: userId, code, redeemed_at: now, pro_expires_at: proExpiresAt })
+      .values({ user_id: userId, code, redeemed_at: now })
       .execute();
     return grant;
   });

@@ -1,5 +1,3 @@
-import type { Subscription } from '@poker-journal/api/entitlements';
-import { getProductPeriod } from '@poker-journal/api/subscriptionProducts';
 import type { Database } from '../database/schema.ts';
 import type { AppStoreRenewalInfo, AppStoreTransaction } from './appStoreVerifier.ts';
 
@@ -99,39 +97,4 @@ export async function recordRenewalInfo(
     .where('original_transaction_id', '=', renewalInfo.originalTransactionId)
     .where('renewal_signed_at', '<', renewalInfo.signedDate)
     .execute();
-}
-
-/** Returns the user's active subscription. Of several, it returns the one that expires last. */
-export async function findActiveSubscription(
-  database: Database,
-  userId: string,
-  now: number,
-): Promise<Subscription | null> {
-  // The latest purchase of a subscription supersedes its earlier periods and plans.
-  const latestPurchases = await database
-    .selectFrom('subscriptions')
-    .innerJoin(
-      'app_store_transactions as transactions',
-      'transactions.original_transaction_id',
-      'subscriptions.original_transaction_id',
-    )
-    .distinctOn('subscriptions.original_transaction_id')
-    .selectAll()
-    .where('user_id', '=', userId)
-    .orderBy('subscriptions.original_transaction_id')
-    .orderBy('purchased_at', 'desc')
-    .execute();
-
-  const activeSubscriptions = latestPurchases
-    .filter((purchase) => purchase.revoked_at === null)
-    .map((purchase): Subscription => {
-      const period = getProductPeriod(purchase.product_id);
-      if (now >= purchase.expires_at) {
-        return { period, status: 'grace_period', expiresAt: purchase.grace_period_expires_at ?? 0 };
-      }
-      const status = purchase.will_renew ? 'renewing' : 'cancelled';
-      return { period, status, expiresAt: purchase.expires_at };
-    })
-    .filter(({ expiresAt }) => now < expiresAt);
-  return activeSubscriptions.sort((left, right) => right.expiresAt - left.expiresAt)[0] ?? null;
 }

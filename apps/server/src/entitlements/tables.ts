@@ -35,8 +35,6 @@ interface PromoRedemptionRow {
   user_id: string;
   code: string;
   redeemed_at: number;
-  /** Null for a club code. */
-  pro_expires_at: number | null;
 }
 
 export interface EntitlementTables {

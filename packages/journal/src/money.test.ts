@@ -7,6 +7,7 @@ import {
   formatAmount,
   formatCompactMoney,
   formatMoney,
+  formatRoundedSignedMoney,
   formatSignedMoney,
   parseAmount,
   rescaleAmount,
@@ -47,6 +48,18 @@ it.each([
   [99_990_000, '$1M'],
 ])('formatCompactMoney shows %d as %s', (amount, expectedText) => {
   expect(formatCompactMoney(amount, 'USD')).toBe(expectedText);
+});
+
+describe('formatRoundedSignedMoney', () => {
+  it.each([
+    [2450.5, '+$25'],
+    [-140, '−$1'],
+    [40.2, '+$0.40'],
+    [-5, '−$0.05'],
+    [0, '$0'],
+  ])('formats %d cents as %s', (amount, expectedText) => {
+    expect(formatRoundedSignedMoney(amount, 'USD')).toBe(expectedText);
+  });
 });
 
 describe('parseAmount', () => {

@@ -54,9 +54,10 @@ export function formatSignedMoney(amount: number, currency: Currency): string {
   return getSignPrefix(Math.round(amount)) + formatMagnitude(amount, currency);
 }
 
-/** Like formatSignedMoney, in whole major units. For rates and other estimates. */
+/** For rates and other estimates: whole major units, unless amount is less than one. */
 export function formatRoundedSignedMoney(amount: number, currency: Currency): string {
-  return formatSignedMoney(roundToMajorUnit(amount, currency), currency);
+  const isFraction = Math.abs(amount) < getMinorUnitScale(currency);
+  return formatSignedMoney(isFraction ? amount : roundToMajorUnit(amount, currency), currency);
 }
 
 /** Returns three significant digits without a sign or a symbol: "500", "1.25k". */

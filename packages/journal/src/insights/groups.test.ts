@@ -60,6 +60,7 @@ describe('groupSessions', () => {
     ['timeSlot', { hasStartTime: false }, 'Evening'],
     ['length', { durationMs: null }, '4–6h'],
     ['stakes', { bigBlind: null }, '2/5'],
+    ['stakes', { game: 'Tournament' }, '2/5'],
     ['game', { game: '' }, 'NLH'],
   ] as const)('by %s puts %j in a last Unknown group', (grouping, overrides, expectedLabel) => {
     expect(listLabels(grouping, [overrides, {}])).toEqual([expectedLabel, 'Unknown']);

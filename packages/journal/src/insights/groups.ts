@@ -1,4 +1,4 @@
-import { formatStakes } from '../sessions/game.ts';
+import { formatStakes, getCashBigBlind } from '../sessions/game.ts';
 import { getLocalStartTime } from '../sessions/session.ts';
 import { DAY_MS } from '../time/duration.ts';
 import { formatDate, formatMonthAndYear, getWeekdayName } from '../time/format.ts';
@@ -36,6 +36,11 @@ function getWeekdayIndex(session: SessionResult): number {
   return new Date(getLocalStartTime(session)).getUTCDay();
 }
 
+function getStakesKey(session: SessionResult): string | undefined {
+  const bigBlind = getCashBigBlind(session);
+  return bigBlind === null ? undefined : `${session.currency}-${session.smallBlind}-${bigBlind}`;
+}
+
 const GROUPINGS: Record<Grouping, GroupingDefinition> = {
   day: {
     getKey: (session) => Math.floor(getLocalStartTime(session) / DAY_MS) * DAY_MS,
@@ -69,8 +74,7 @@ const GROUPINGS: Record<Grouping, GroupingDefinition> = {
     getSortValue: ({ durationMs }) => durationMs ?? 0,
   },
   stakes: {
-    getKey: ({ currency, smallBlind, bigBlind }) =>
-      bigBlind === null ? undefined : `${currency}-${smallBlind}-${bigBlind}`,
+    getKey: getStakesKey,
     getLabel: formatStakes,
     // The ratio of the blinds is at most 1, so it only orders equal big blinds: 2/5, then 5/5.
     getSortValue: ({ smallBlind, bigBlind }) =>
@@ -111,9 +115,11 @@ export function groupSessions(
   return [...membersByKey]
     .map(([key, members]) => {
       const totals = calculateTotals(members);
+      const isUnknown = key === UNKNOWN_KEY;
+      const label = isUnknown ? 'Unknown' : (getLabel(members[0]) ?? '');
       return {
-        group: { key, label: getLabel(members[0]) || 'Unknown', sessions: members, totals },
-        sortValue: key === UNKNOWN_KEY ? Infinity : getSortValue(members[0], totals),
+        group: { key, label, sessions: members, totals },
+        sortValue: isUnknown ? Infinity : getSortValue(members[0], totals),
       };
     })
     .sort((a, b) => a.sortValue - b.sortValue)

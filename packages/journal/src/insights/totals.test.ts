@@ -21,6 +21,11 @@ describe('calculateTotals', () => {
     });
   });
 
+  it('leaves a tournament out of big blinds per hour, even if it has blinds', () => {
+    const sessions = [buildResult(), buildResult({ game: 'Tournament', profit: 500_000 })];
+    expect(calculateTotals(sessions).bigBlindsPerHour).toBe(20);
+  });
+
   it('converts each session to big blinds at its own stakes', () => {
     const sessions = [
       buildResult({ profit: 40_000, bigBlind: 200 }),

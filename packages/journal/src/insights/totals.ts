@@ -1,3 +1,4 @@
+import { getCashBigBlind } from '../sessions/game.ts';
 import { calculateHourlyRate } from '../sessions/profit.ts';
 import type { SessionSummary } from '../sessions/session.ts';
 import { selectResults, type SessionResult } from './sessionResult.ts';
@@ -9,7 +10,7 @@ export interface Totals {
   durationMs: number;
   /** Minor units an hour, unrounded, over the sessions that have a duration. */
   hourlyRate: number | null;
-  /** Over the sessions that have a duration and a big blind. */
+  /** Over the cash games that have a duration and a big blind. */
   bigBlindsPerHour: number | null;
   /** A fraction of 1. */
   winRate: number | null;
@@ -26,11 +27,15 @@ export function calculateTotals(sessions: readonly SessionSummary[]): Totals {
   const inMinorUnits = { profit: 0, durationMs: 0 };
   const inBigBlinds = { profit: 0, durationMs: 0 };
   let totalProfit = 0;
-  for (const { profit, durationMs, bigBlind } of results) {
+  let winCount = 0;
+  for (const session of results) {
+    const { profit, durationMs } = session;
     totalProfit += profit;
+    if (isWin(session)) winCount += 1;
     if (durationMs === null) continue;
     inMinorUnits.profit += profit;
     inMinorUnits.durationMs += durationMs;
+    const bigBlind = getCashBigBlind(session);
     if (!bigBlind) continue;
     inBigBlinds.profit += profit / bigBlind;
     inBigBlinds.durationMs += durationMs;
@@ -41,6 +46,6 @@ export function calculateTotals(sessions: readonly SessionSummary[]): Totals {
     durationMs: inMinorUnits.durationMs,
     hourlyRate: calculateHourlyRate(inMinorUnits),
     bigBlindsPerHour: calculateHourlyRate(inBigBlinds),
-    winRate: results.length > 0 ? results.filter(isWin).length / results.length : null,
+    winRate: results.length > 0 ? winCount / results.length : null,
   };
 }

@@ -20,6 +20,14 @@ export function isNoLimitHoldem(game: string): boolean {
   return /^(nl|nlh|nlhe|nolimit|(nl|nolimit)?(texas)?holdem(nl|nolimit)?)$/.test(letters);
 }
 
+/** Returns null for a tournament, whose blinds are chips and say nothing about its profit. */
+export function getCashBigBlind({
+  game,
+  bigBlind,
+}: Pick<SessionValues, 'game' | 'bigBlind'>): number | null {
+  return game === TOURNAMENT_GAME ? null : bigBlind;
+}
+
 /** Returns "2/5" or "0.50/1", or an empty string if the big blind is unknown. */
 export function formatStakes({
   smallBlind,

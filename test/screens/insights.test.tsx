@@ -20,18 +20,19 @@ const WIN: SessionFixture = {};
 const LOSS: SessionFixture = { cashOut: 0, startedAt: Date.parse('2026-12-05T01:00Z') };
 const TILTED_LOSS: SessionFixture = { ...LOSS, tagLabel: 'Tilted' };
 
-async function openInsights(sessions: SessionFixture[], tabName = 'Overview') {
+async function openInsights(sessions: SessionFixture[], tabName?: string) {
   const device = await createTestDevice();
   const { store } = device;
   for (const { tagLabel = '', decisionScore, ...overrides } of sessions) {
     const sessionId = await addPastSession(store, buildEndedSession(overrides));
     const tag = getTagByLabel(tagLabel);
     if (tag) await saveTagEvent(store, { sessionId, tagId: tag.id });
-    if (decisionScore)
+    if (decisionScore) {
       await setDecisionScore(store, await addHand(store, sessionId), decisionScore);
+    }
   }
   await device.launchApp('/insights');
-  await pressControl('tab', tabName);
+  if (tabName) await pressControl('tab', tabName);
   return device;
 }
 
@@ -81,14 +82,12 @@ describe('Overview', () => {
 
   test('draws the curve once its width is known', async () => {
     await openInsights([LOSS, WIN]);
+    const chart = await screen.findByRole('img', { name: /^Profit curve/ });
+    const [plot] = chart.queryAll(({ props }) => props.onLayout !== undefined);
 
-    await fireEvent(await screen.findByText('Dec 5'), 'layout', {
-      nativeEvent: { layout: { width: 280 } },
-    });
+    await fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 280 } } });
 
-    const dots = screen
-      .getByRole('img', { name: /^Profit curve/ })
-      .queryAll(({ type }) => type === 'RNSVGCircle');
+    const dots = chart.queryAll(({ type }) => type === 'RNSVGCircle');
     expect(dots.map(({ props }) => props.cx)).toEqual([280]);
   });
 
@@ -120,7 +119,7 @@ describe('Overview', () => {
     await openInsights([LOSS, LOSS, WIN]);
 
     await pressButton('Earlier month');
-    await pressButton('Dec 5, −1k USD');
+    await pressButton('Dec 5, −$1,000');
 
     expect(await screen.findAllByRole('button', { name: /· River Club/ })).toHaveLength(2);
   });

@@ -45,7 +45,7 @@ test('filters', async ({ page }) => {
   await captureScreen(page, 'insights-currency', 'KRW');
   await selectOption(page, /^KRW/);
   await pressButton(page, /^Period,/);
-  await captureScreen(page, 'insights-period', 'Calendar year');
+  await captureScreen(page, 'insights-period', /^2026$/);
   await selectOption(page, 'This month');
   await captureScreen(page, 'insights-long-overview', /₩/);
   await openTab(page, 'Dimensions');
@@ -59,6 +59,24 @@ test('filters', async ({ page }) => {
   await pressButton(page, /^Period,/);
   await selectOption(page, '2026');
   await captureScreen(page, 'insights-no-match', 'No sessions match');
+});
+
+test('custom dates in reverse order', async ({ page }) => {
+  await page.goto('/insights?sample=one');
+  await pressButton(page, /^Period,/);
+  await pressButton(page, 'Custom dates');
+  await pressButton(page, /^Last day,/);
+  await page.getByRole('textbox', { name: 'Last day' }).fill('2026-12-15');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'insights-reversed-dates', 'on or after the first day');
+});
+
+test('sessions without tags', async ({ page }) => {
+  await page.goto('/insights?sample=long');
+  await pressButton(page, /^Currency,/);
+  await selectOption(page, /^TWD/);
+  await openTab(page, 'Tags');
+  await captureScreen(page, 'insights-no-tags', 'No tags yet');
 });
 
 for (const [sample, overviewText, dimensionsText, tagsText] of [

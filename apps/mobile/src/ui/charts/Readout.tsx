@@ -28,7 +28,7 @@ export function Readout({ text, fraction }: ReadoutProps): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   track: {
     position: 'absolute',
-    top: -spacing.md,
+    top: -spacing.xs,
     left: -spacing.sm,
     right: -spacing.sm,
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import type { Currency } from '@poker-journal/journal/currency';
 import type { CalendarDay } from '@poker-journal/journal/insights/calendar';
-import { formatCompactMagnitude } from '@poker-journal/journal/money';
+import { formatCompactMagnitude, formatSignedMoney } from '@poker-journal/journal/money';
 import { getSignPrefix } from '@poker-journal/journal/numberFormat';
 import { formatMonthAndDay } from '@poker-journal/journal/time/format';
 import type { ReactNode } from 'react';
@@ -51,7 +51,7 @@ export function CalendarCell({
   const color = getProfitColor(profit);
   return (
     <Touchable
-      label={`${formatMonthAndDay(dayStart)}, ${profitText} ${currency}`}
+      label={`${formatMonthAndDay(dayStart)}, ${formatSignedMoney(profit, currency)}`}
       onPress={() => openGroup(group)}
     >
       <View style={[styles.tile, { backgroundColor: applyOpacity(colors[color], 0.12) }]}>

@@ -24,17 +24,20 @@ export function TagsTab({ sessions }: InsightsSelection): ReactNode {
 
   const { comparisons, pendingTags, slots } = insights;
   const hasComparisons = comparisons.length > 0;
+  if (!hasComparisons && pendingTags.length === 0) {
+    return (
+      <TabScrollView>
+        <NoTagsState />
+        <DecisionQualityPanel slots={slots} />
+      </TabScrollView>
+    );
+  }
+
   const pendingTagList = pendingTags.length > 0 && <PendingTagList pendingTags={pendingTags} />;
   return (
     <TabScrollView>
       <Columns
-        first={
-          hasComparisons ? (
-            <TagComparisonList comparisons={comparisons} />
-          ) : (
-            pendingTagList || <NoTagsState />
-          )
-        }
+        first={hasComparisons ? <TagComparisonList comparisons={comparisons} /> : pendingTagList}
         second={
           <>
             <DecisionQualityPanel slots={slots} />
@@ -50,7 +53,7 @@ function NoTagsState(): ReactNode {
   return (
     <EmptyState
       title="No tags yet"
-      message="Tag how you’re playing, during a session or afterwards, to see how often you win with each tag."
+      message="Tag a session while you play or afterwards to see how often you win with each tag."
       illustration={<TabIllustration tab="tags" />}
     />
   );

@@ -44,6 +44,7 @@ describe('profit', () => {
     ['in for 800, out for 1240', 440],
     ['stuck two bills', -200],
     ['broke even', 0],
+    ['down won fifty', -150],
     ['should have quit when I was up 600, in for 500, out for 320', -180],
     ['ended up 190 down', -190],
     ['in for 200 and lost 130 of it', -130],
@@ -73,6 +74,7 @@ describe('profit', () => {
     'in for 300, cashed out 700, won 200',
     'should have been up 500',
     'made forty an hour',
+    'lost 200 on Friday and tonight was no better',
     'lost 400 on a bad beat',
   ])('stays blank for "%s"', (transcript) => {
     expect(readMoney(transcript).profit).toBeNull();

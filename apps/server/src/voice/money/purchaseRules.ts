@@ -139,7 +139,7 @@ export const PURCHASE_RULES: readonly StatementRule[] = [
       '# (initial |starting |(was|for|as) (my|the) )?(buy in|bullet|buy(?= ([,.]|at|and)|$)|investment|stake)',
     'lost my 500 stack': '(?<=\\b(lost|blew) (my|the) (entire )?)# stack',
     '500 into 2,000': '(?<=(^|[,.] ))#(?= into #)',
-    'my 500 became 900': `my #(?= ${BECAME} #)`,
+    'my 500 became 900': `(?<=(^|my |[,.] ))#(?= ${BECAME} #)`,
     'which was my whole buy-in': '(which|that) (was|is) (my|the) (whole|entire|full|only) buy in',
     'went from 500 to 900 and quit': `(?<=(^|\\. )(i )?)went from #(?= to #( \\S+){0,3} and (quit|left|called it))`,
     'my original 500': '(my|the) (first|initial|original) #',

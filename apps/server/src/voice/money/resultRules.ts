@@ -75,7 +75,7 @@ export const RESULT_RULES: readonly StatementRule[] = [
       '(took|pulled|carried|brought) # (off the table(?! in profit)|to the (cage|cashier))',
     'took home 900': `((took|brought|dragged|carried) (home|back)|salvaged)${CASH_OUT_AMOUNT}`,
     'spun 500 into 2,000': `(?<=((${GROW_STACK})( (my|a))? (#( buy in)?|it|that)|[,.] #) )into #`,
-    'my 500 became 900': `(?<=my # )${BECAME} #`,
+    'my 500 became 900': `(?<=(^|my |[,.] )# )${BECAME} #`,
     '900 is what I left with':
       '#( ,)? ((which|and that|thats) )?((is|was) what |what |(?<=which ))i (cashed( out)?|left with|walked( away| out)? with)',
     'ran it up to 900 and left': `(?<=\\b(up|back|down|it|that|from #) to )#( (in|after) NUMBER hours)?${THEN_LEFT}`,

@@ -85,6 +85,7 @@ const REPAIR_RULES = [
     replacement: 'one',
     patterns: compilePhrases(
       `(?<=\\b${STAKES_CUE} )won(?= (two|too?|three|2|3)\\b)`,
+      '(?<=\\b(down|stuck|for|with|lost) )won(?= (\\w+ty|hundred|thousand)\\b)',
       '^won(?= (two|too?|three) (at|no limit|nl)\\b)',
     ),
   },

@@ -48,8 +48,9 @@ const OTHER_TIME_BEFORE = compileSuffix(
 const OTHER_TIME_AFTER = compilePrefix(
   `(there |here |so far |overall |from )?(${OTHER_TIME}|${PERIOD})(?! (i|ill|im)\\b)`,
 );
+const PREVIOUS_DAY = '(yesterday|last night|(on )?(mon|tues|wednes|thurs|fri|satur|sun)day)';
 const PREVIOUS_DAY_AFTER = compilePrefix(
-  '(there |here )?(yesterday|last night)( ,)? (but|and|so)( \\S+){0,2} (today|tonight)',
+  `(there |here )?${PREVIOUS_DAY}( ,)? (but|and|so)( \\S+){0,2} (today|tonight)`,
 );
 const PREVIOUS_DAY_BEFORE = compileSuffix(`(yesterday|last night)${skipWords(4)}`);
 

@@ -15,6 +15,7 @@ const MAX_NAME_TOKEN_COUNT = 7;
 const INFLECTED_WORD = /^(?!landing|crossing|gaming|sporting|starling|spring)\w{3,}(ing|ed|ly)$/;
 const CONNECTOR = /^(of|and|&|de|del)$/;
 const BEFORE_NAME = /^(at|the)$/;
+const DATE_PHRASE = /^(\w+day|last|late) night$/;
 const AFTER_NAME = /^([,.]|STAKES|tonight|today|playing)$/;
 const STARTS_NEXT_PHRASE = /^(#|i|bought|in)$/;
 
@@ -72,7 +73,7 @@ function describeWord(token: Token, index: number, tokens: readonly Token[]): Wo
 function canStartName(word: Word): boolean {
   const { text, nextText } = word;
   const isIntroduced = BEFORE_NAME.test(word.previousText);
-  if (BEFORE_NAME.test(text)) return false;
+  if (BEFORE_NAME.test(text) || DATE_PHRASE.test(`${word.previousText} ${text}`)) return false;
   if (word.isProperNoun && text !== '#') return true;
   if (text === '#' || INITIAL_WORDS.has(text)) {
     return isIntroduced

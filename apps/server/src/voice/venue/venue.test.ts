@@ -23,6 +23,8 @@ it.each([
   ['Moss Casino was dead tonight, only one table', 'Moss Casino'],
   ['Drove ninety miles to Coyote Wells', 'Coyote Wells'],
   ['Played at Namsan Holdem Pub', 'Namsan Holdem Pub'],
+  ['thursday night cresthaven 1/3', 'cresthaven'],
+  ['Three bills to the good at Copperhead', 'Copperhead'],
   ['PLAYED AT THE TIN ROOF', 'TIN ROOF'],
   ['Played at 台北撲克協會, 25/50', '台北撲克協會'],
 ])('in "%s" finds %s', (transcript, expectedVenue) => {

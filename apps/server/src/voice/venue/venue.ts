@@ -19,7 +19,7 @@ const INTRODUCTIONS = [
   {
     score: -4,
     pattern: compileSuffix(
-      '(mad|angry|annoyed|look|looked|looking|stared|staring|yelled|snapped|good|bad|better)( down)? at',
+      '(mad|angry|annoyed|look|looked|looking|stared|staring|yelled|snapped|(?<!the )good|bad|better)( down)? at',
       '(dinner|lunch|breakfast|ate|drinks|parked|staying|work|worked) at',
       'not( at)?|instead of|rather than|skipped|against|with|near|local|usual',
       '(?<!(at|in|played|was|to) )an?',

@@ -21,7 +21,9 @@ export const DESCRIPTIVE_WORDS: ReadonlySet<string> = new Set(
 );
 
 /** Common words that can end a lowercase name: "quail run". */
-export const FINAL_WORDS: ReadonlySet<string> = new Set(splitWords('run end place hand pot man'));
+export const FINAL_WORDS: ReadonlySet<string> = new Set(
+  splitWords('run end place hand pot man well'),
+);
 
 /** Common words that can start a name: "Crazy Horse". */
 export const INITIAL_WORDS: ReadonlySet<string> = new Set(

@@ -52,13 +52,13 @@ describe('import', () => {
 
   it('asks for an ambiguous date order', async () => {
     await openPreview('Date,Profit\n03/04/2026,5\n05/06/2026,7');
-    await pressControl('radio', 'Apr 3, 2026, Day first');
+    await pressButton('Apr 3, 2026, Day first');
     expect(await screen.findByText('Jun 5, 2026')).toBeVisible();
   });
 
   it('lets the player map an unknown column', async () => {
     await openPreview('Date,Damage\n2026-03-14,-75');
-    await pressButton('Damage, -75, Left out');
+    await pressButton('Damage, e.g. -75, Left out');
     await pressControl('radio', 'Profit');
     expect(await screen.findByRole('button', { name: 'Import 1 session' })).toBeVisible();
   });

@@ -28,7 +28,7 @@ test('importing a spreadsheet', async ({ page }) => {
   await captureScreen(page, 'import-refused', 'Results.pdf');
   await chooseFile(page, 'Choose another file', SPREADSHEET);
   await captureScreen(page, 'import-date-order', 'Which day is');
-  await page.getByRole('radio', { name: /Month first/ }).click();
+  await pressButton(page, /Month first/);
   await captureScreen(page, 'import-preview', 'Import 3 sessions');
   await captureScreen(page, 'import-columns', 'First sessions', { isScrolledToText: true });
   await pressButton(page, 'Import 3 sessions');
@@ -36,7 +36,7 @@ test('importing a spreadsheet', async ({ page }) => {
   await captureScreen(page, 'settings-data', 'Your data', { isScrolledToText: true });
   await pressButton(page, /^Import sessions/);
   await chooseFile(page, 'Choose a CSV file', SPREADSHEET);
-  await page.getByRole('radio', { name: /Month first/ }).click();
+  await pressButton(page, /Month first/);
   await captureScreen(page, 'import-duplicates', 'You already have');
 });
 

@@ -77,6 +77,14 @@ describe('time played', () => {
     expect(session.durationMs).toBe(expected * MINUTE_MS);
   });
 
+  it('is not guessed from 12-hour times without AM or PM', () => {
+    const [session] = parseRow('Start,End,Profit', '7:00,1:00,5').sessions;
+    expect(session).toMatchObject({
+      durationMs: null,
+      warnings: ['The start and end need AM or PM.'],
+    });
+  });
+
   it('is left out with a warning if its cell is invalid', () => {
     const result = parseCompleteCsv('Date,Hours,Profit\n2026-03-14,4,5\n2026-03-15,ages,7');
     expect(result.sessions[1]).toMatchObject({ durationMs: null, profit: 700 });
@@ -100,7 +108,7 @@ describe('currency', () => {
     expect(parseRow(headers, cells, { currency }).sessions[0].currency).toBe(expected);
   });
 
-  it('of a row without a symbol is the only one that the other rows name', () => {
+  it('of a row without a symbol is the one that at least half of the rows name', () => {
     const { sessions } = parseCompleteCsv('Date,Profit\n2026-03-14,€50\n2026-03-15,0');
     expect(sessions.map(({ currency }) => currency)).toEqual(['EUR', 'EUR']);
   });

@@ -1,4 +1,4 @@
-/** What a column can hold, in display order, with the name that the player sees. */
+/** What a column can hold, in detection order, with the name that the player sees. */
 export const FIELD_LABELS = {
   date: 'Date',
   start: 'Start time',

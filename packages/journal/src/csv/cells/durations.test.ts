@@ -19,7 +19,7 @@ describe('parseDuration', () => {
     expect(parseDuration(text, HOUR_MS)).toBe(330 * MINUTE_MS);
   });
 
-  it.each(['all night', '-2', '5-6', '5 hands', '1e999'])('rejects %s', (text) => {
+  it.each(['all night', '-2', '5-6', '5 hands', '1 day 2:00', '1e999'])('rejects %s', (text) => {
     expect(parseDuration(text, HOUR_MS)).toBeNull();
   });
 });

@@ -29,7 +29,7 @@ function parseUnitDuration(text: string): number {
   let durationMs = 0;
   let unitMs = NaN;
   for (let index = 1; index < parts.length; index += 2) {
-    const unitName = parts[index + 1]?.replace(/[\s.:]/g, '') ?? '';
+    const unitName = parts[index + 1]?.replace(/[\s.]|\b:/g, '') ?? '';
     unitMs = unitName === '' ? unitMs / 60 : (findDurationUnit(unitName) ?? NaN);
     durationMs += parseDecimal(parts[index] ?? '') * unitMs;
   }

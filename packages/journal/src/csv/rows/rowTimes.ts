@@ -21,6 +21,8 @@ export interface RowStart extends SessionStart {
 
 type PlayTime = Pick<SessionValues, 'endedAt' | 'statedMinutes' | 'breakMinutes'>;
 
+/** From "7:00" to "1:00" can be 6 hours or 18. */
+const TWELVE_HOUR_PATTERN = /^([1-9]|1[0-2])(:\d\d)?$/;
 const MAX_STATED_DURATION_MS = 31 * DAY_MS;
 /** Hours with one decimal are off by up to three minutes. */
 const HOURS_TOLERANCE_MINUTES = 3;
@@ -76,6 +78,11 @@ function readEnd(row: RowReader, start: RowStart): number | null {
     return zone === null ? fromWallClockTime(start, time) : toSessionStart(time, zone).startedAt;
   }
   const isOvernight = date === startDate && toInstant(date + timeOfDayMs) < start.startedAt;
+  const timeCells = [row.getCell('start'), row.getCell('end')];
+  if (isOvernight && timeCells.every((cell) => TWELVE_HOUR_PATTERN.test(cell))) {
+    row.warnings.push('The start and end need AM or PM.');
+    return null;
+  }
   const endedAt = toInstant(date + timeOfDayMs + (isOvernight ? DAY_MS : 0));
   if (endedAt < start.startedAt) row.warnings.push('The end is before the start.');
   return endedAt > start.startedAt ? endedAt : null;

@@ -21,9 +21,11 @@ interface Column {
 }
 
 const UNMAPPED_LABEL = 'Left out';
+const COMMON_FIELDS: ImportField[] = ['date', 'profit', 'buyIn', 'cashOut', 'venue', 'stakes'];
+const ORDERED_FIELDS = [...new Set([...COMMON_FIELDS, ...IMPORT_FIELDS])];
 const FIELD_OPTIONS: Option<ImportField | null>[] = [
   { value: null, label: UNMAPPED_LABEL },
-  ...IMPORT_FIELDS.map((field) => ({ value: field, label: FIELD_LABELS[field] })),
+  ...ORDERED_FIELDS.map((field) => ({ value: field, label: FIELD_LABELS[field] })),
 ];
 
 /** Returns the columns that have a value. */
@@ -67,7 +69,7 @@ export function ColumnList({
             <ListRow
               key={column.index}
               title={column.name}
-              subtitle={column.exampleText}
+              subtitle={`e.g. ${column.exampleText}`}
               value={field ? FIELD_LABELS[field] : UNMAPPED_LABEL}
               valueColor={field ? 'accentText' : undefined}
               onPress={() => openFieldSheet(column)}

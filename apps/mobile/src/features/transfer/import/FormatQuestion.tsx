@@ -6,15 +6,35 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { ScreenIntroduction } from '../../../ui/layout/ScreenIntroduction.tsx';
-import { OptionList } from '../../../ui/sheets/OptionSheet.tsx';
+import { ListPanel } from '../../../ui/lists/ListPanel.tsx';
+import { ListRow } from '../../../ui/lists/ListRow.tsx';
+import type { Option } from '../../../ui/sheets/OptionSheet.tsx';
 import { DATE_ORDER_OPTIONS, DECIMAL_SEPARATOR_OPTIONS } from './formatOptions.ts';
 import type { SettingsProps } from './useImportPreview.ts';
 
-interface QuestionProps extends SettingsProps {
+interface QuestionProps extends Pick<SettingsProps, 'onChange'> {
   question: ImportQuestion;
 }
 
-function DateOrderQuestion({ question, settings, onChange }: QuestionProps): ReactNode {
+interface AnswerListProps<Value> {
+  options: Option<Value>[];
+  onSelect: (value: Value) => void;
+}
+
+function AnswerList<Value extends string>({
+  options,
+  onSelect,
+}: AnswerListProps<Value>): ReactNode {
+  return (
+    <ListPanel>
+      {options.map(({ value, label, subtitle }) => (
+        <ListRow key={value} title={label} subtitle={subtitle} onPress={() => onSelect(value)} />
+      ))}
+    </ListPanel>
+  );
+}
+
+function DateOrderQuestion({ question, onChange }: QuestionProps): ReactNode {
   const options = DATE_ORDER_OPTIONS.map(({ value, label }) => {
     const date = parseTimestamp(question.exampleCell, value)?.date;
     return { value, label: date ? formatDate(date) : 'Not a date', subtitle: label };
@@ -27,16 +47,12 @@ function DateOrderQuestion({ question, settings, onChange }: QuestionProps): Rea
         title={`Which day is ${question.exampleCell}?`}
         message="The dates in this file can be read two ways. Your answer applies to all of them."
       />
-      <OptionList
-        options={options}
-        selectedValue={settings.dateOrder}
-        onSelect={(dateOrder) => onChange({ dateOrder })}
-      />
+      <AnswerList options={options} onSelect={(dateOrder) => onChange({ dateOrder })} />
     </>
   );
 }
 
-function DecimalSeparatorQuestion({ question, settings, onChange }: QuestionProps): ReactNode {
+function DecimalSeparatorQuestion({ question, onChange }: QuestionProps): ReactNode {
   const options = DECIMAL_SEPARATOR_OPTIONS.map(({ value, label }) => ({
     value,
     label: parseNumber(question.exampleCell, value)?.value.toFixed(2) ?? '',
@@ -50,9 +66,8 @@ function DecimalSeparatorQuestion({ question, settings, onChange }: QuestionProp
         title={`How much is ${question.exampleCell}?`}
         message="Some amounts in this file can be read two ways. Your answer applies to all of them."
       />
-      <OptionList
+      <AnswerList
         options={options}
-        selectedValue={settings.decimalSeparator}
         onSelect={(decimalSeparator) => onChange({ decimalSeparator })}
       />
     </>

@@ -61,7 +61,7 @@ export function ImportPreview({ file, onPickFile }: ImportPreviewProps): ReactNo
       footer={renderFooter()}
     >
       {result?.status === 'ambiguous' && (
-        <FormatQuestion question={result.question} {...settingsProps} />
+        <FormatQuestion question={result.question} onChange={settingsProps.onChange} />
       )}
       {result?.status === 'missingColumn' && (
         <>
@@ -79,7 +79,7 @@ export function ImportPreview({ file, onPickFile }: ImportPreviewProps): ReactNo
           <FormatFields sessions={result.sessions} {...settingsProps} />
           <RowIssueList
             title="Skipped rows"
-            subtitle="Fix them in the file and import it again."
+            subtitle="To add one, fix it in the file and import again."
             issues={result.skippedRows}
           />
           <RowIssueList

@@ -35,7 +35,7 @@ export function ImportScreen(): ReactNode {
       <ListRow
         icon={CopyCheck}
         title="No doubles"
-        subtitle="Sessions you already have are left as they are."
+        subtitle="Import a file again and only its new sessions are added."
       />
     </FilePromptScreen>
   );

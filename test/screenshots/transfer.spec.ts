@@ -38,6 +38,8 @@ test('importing a spreadsheet', async ({ page }) => {
   await chooseFile(page, 'Choose a CSV file', SPREADSHEET);
   await pressButton(page, /Month first/);
   await captureScreen(page, 'import-duplicates', 'You already have');
+  // axe compares a label with the visible text, so no button may be cut by the scroll edge.
+  await page.getByRole('button', { name: /^Seat/ }).scrollIntoViewIfNeeded();
 });
 
 test('mapping a column', async ({ page }) => {

@@ -2,9 +2,10 @@ import { describe, expect, it } from 'vitest';
 import { buildEndedSession, TEST_NOW } from '../../../../test/support/sessionBuilders.ts';
 import { createTestStore } from '../../../../test/support/testStore.ts';
 import { addPastSession } from '../sessions/sessions.ts';
+import { listSessions } from '../sessions/sessionSummaries.ts';
 import { readRecordsById } from './journalRecord.ts';
 import { countOutboxEntries } from './outbox.ts';
-import { deleteRecord, insertRecord, updateRecord } from './writer.ts';
+import { deleteRecord, insertRecord, insertRecords, updateRecord } from './writer.ts';
 
 async function createSessionFixture(storeOptions = {}) {
   const store = await createTestStore(storeOptions);
@@ -57,6 +58,22 @@ describe('the write path', () => {
       insertRecord(writer, 'quick_notes', { session_id: id, at: null, text: 'Tired' }),
     );
     expect(await listStampedFields()).toEqual(['deleted']);
+  });
+
+  it('restores the deleted session of each child in a bulk insert', async () => {
+    const { store, id } = await createSessionFixture();
+    const sessionIds = [id, await addPastSession(store, buildEndedSession())];
+    for (const sessionId of sessionIds) {
+      await store.write((writer) => deleteRecord(writer, 'sessions', sessionId));
+    }
+    const notes = sessionIds.map((sessionId) => ({
+      id: store.createId(),
+      session_id: sessionId,
+      at: null,
+      text: 'Tired',
+    }));
+    await store.write((writer) => insertRecords(writer, 'quick_notes', notes));
+    expect(await listSessions(store)).toHaveLength(2);
   });
 
   it('keeps one outbox entry for a record that is edited repeatedly', async () => {

@@ -1,7 +1,7 @@
 // The single write path: every local change to a journal table is versioned and added to the
 // outbox here, in the transaction of the change itself.
 
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { splitIntoChunks } from '../database/chunks.ts';
 import type { JournalTableName, RecordColumns, Schema } from '../database/schema.ts';
 import { getFieldColumns, type RecordValues } from './fields.ts';
@@ -68,9 +68,20 @@ export async function deleteRecord(
   await writeFields(writer, table, await readRow(writer, table, id), ['deleted'], { deleted: 1 });
 }
 
+/** Like restoreRecord for the session of each row, in two statements per chunk of sessions. */
 async function restoreParentSessions(writer: Writer, rows: readonly ColumnValues[]): Promise<void> {
-  for (const sessionId of new Set(rows.map((row) => row.session_id))) {
-    if (typeof sessionId === 'string') await restoreRecord(writer, 'sessions', sessionId);
+  const sessionIds = rows.map((row) => row.session_id).filter((id) => typeof id === 'string');
+  for (const chunk of splitIntoChunks([...new Set(sessionIds)])) {
+    const sessions = await writer.database
+      .updateTable('sessions')
+      .set({ deleted: 0, updated_at: sql`json_set(updated_at, '$.deleted', ${writer.version})` })
+      .where('id', 'in', chunk)
+      .returning('id')
+      .execute();
+    await addToOutbox(
+      writer,
+      sessions.map(({ id }) => ({ table: 'sessions', id })),
+    );
   }
 }
 

@@ -1,5 +1,6 @@
 import type { Currency } from '@poker-journal/journal/currency';
-import type { LocalValue } from './localValues.ts';
+import { writeLocalValue, type LocalValue } from './localValues.ts';
+import type { Store } from './store.ts';
 
 export type ThemePreference = 'system' | 'dark' | 'light';
 
@@ -7,6 +8,12 @@ export type ThemePreference = 'system' | 'dark' | 'light';
 export const DEFAULT_CURRENCY: LocalValue<Currency | null> = {
   key: 'default_currency',
   defaultValue: null,
+};
+
+/** The instant of the last changeDefaultCurrency, or 0. */
+export const DEFAULT_CURRENCY_CHANGED_AT: LocalValue<number> = {
+  key: 'default_currency_changed_at',
+  defaultValue: 0,
 };
 
 export const THEME_PREFERENCE: LocalValue<ThemePreference> = {
@@ -18,3 +25,10 @@ export const ARE_AMOUNTS_HIDDEN: LocalValue<boolean> = {
   key: 'are_amounts_hidden',
   defaultValue: false,
 };
+
+export function changeDefaultCurrency(store: Store, currency: Currency): Promise<void> {
+  return store.write(async (writer) => {
+    await writeLocalValue(writer, DEFAULT_CURRENCY, currency);
+    await writeLocalValue(writer, DEFAULT_CURRENCY_CHANGED_AT, writer.now);
+  });
+}

@@ -11,6 +11,7 @@ import {
   type SessionSource,
 } from '@poker-journal/journal/sessions/session';
 import { findSessionErrors } from '@poker-journal/journal/sessions/validation';
+import { moveSessionStart } from '@poker-journal/journal/sessions/wallClock';
 import type { CallAmounts } from '@poker-journal/poker/equity/calculation';
 import { listHandAmounts } from '@poker-journal/poker/hand/amounts';
 import { insertRecord, updateRecord, type Writer } from '../records/writer.ts';
@@ -143,7 +144,7 @@ export function changeGame(
       ...liveInput,
       ...nextGame,
       buyIn: end.cashOut,
-      startedAt: end.endedAt,
+      ...moveSessionStart(liveInput, end.endedAt),
       notes: '',
     };
     return insertSession(writer, nextInput, 'live');

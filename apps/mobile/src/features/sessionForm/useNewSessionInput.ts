@@ -1,23 +1,8 @@
-import { DEFAULT_GAME } from '@poker-journal/journal/sessions/game';
-import {
-  createBlankSessionInput,
-  type SessionInput,
-} from '@poker-journal/journal/sessions/session';
-import { createDeviceStart } from '@poker-journal/journal/sessions/wallClock';
-import { findLastGameSetup } from '@poker-journal/storage/sessions/gameSetups';
+import type { SessionInput } from '@poker-journal/journal/sessions/session';
+import { readNewSessionInput } from '@poker-journal/storage/sessions/gameSetups';
 import { useStoreQuery } from '../../data/queries.ts';
-import { useDefaultCurrency } from '../currency/useDefaultCurrency.ts';
 
-/** Returns an ended session dated today, prefilled from the last session; undefined while loading. */
+/** Reads the initial values of a form once. Returns undefined while loading. */
 export function useNewSessionInput(): SessionInput | undefined {
-  const currency = useDefaultCurrency();
-  return useStoreQuery({
-    key: ['newSessionInput', currency],
-    tables: [],
-    readData: async (store) => ({
-      ...createBlankSessionInput({ currency, ...createDeviceStart(store.getNow()) }),
-      game: DEFAULT_GAME,
-      ...(await findLastGameSetup(store)),
-    }),
-  });
+  return useStoreQuery({ key: ['newSessionInput'], tables: [], readData: readNewSessionInput });
 }

@@ -1,5 +1,6 @@
+import type { Currency } from '@poker-journal/journal/currency';
 import {
-  DEFAULT_CURRENCY,
+  changeDefaultCurrency,
   THEME_PREFERENCE,
   type ThemePreference,
 } from '@poker-journal/storage/preferences';
@@ -11,11 +12,13 @@ import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { useLocalValue, useSaveLocalValue } from '../../data/localValues.ts';
+import { useStore } from '../../data/store.ts';
 import { ListPanel } from '../../ui/lists/ListPanel.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
 import { OptionSheet, type Option } from '../../ui/sheets/OptionSheet.tsx';
 import { useOpenSheet } from '../../ui/sheets/useOpenSheet.ts';
+import { useAction } from '../../ui/useAction.ts';
 import { CurrencySheet } from '../currency/CurrencySheet.tsx';
 import { useDefaultCurrency } from '../currency/useDefaultCurrency.ts';
 
@@ -26,19 +29,20 @@ const THEME_OPTIONS: Option<ThemePreference>[] = [
 ];
 
 export function PreferencesSection(): ReactNode {
+  const store = useStore();
   const router = useRouter();
   const openSheet = useOpenSheet();
   const defaultCurrency = useDefaultCurrency();
-  const saveDefaultCurrency = useSaveLocalValue(DEFAULT_CURRENCY);
+  const currencyAction = useAction((currency: Currency) => changeDefaultCurrency(store, currency));
   const themePreference = useLocalValue(THEME_PREFERENCE);
   const saveThemePreference = useSaveLocalValue(THEME_PREFERENCE);
 
   const currencySheet = (
     <CurrencySheet
       title="Default currency"
-      subtitle="Sessions you already logged keep theirs."
+      subtitle="For your next session. Past sessions keep theirs."
       selectedCurrency={defaultCurrency}
-      onSelect={saveDefaultCurrency}
+      onSelect={currencyAction.run}
     />
   );
   const themeSheet = (

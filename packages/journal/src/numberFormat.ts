@@ -8,9 +8,9 @@ export function getSignPrefix(value: number): string {
   return value < 0 ? MINUS_SIGN : '';
 }
 
-/** For text that wraps. Without a word joiner, "−$136" can break after its sign. */
+/** Unicode allows a line break between a sign and a currency symbol; a word joiner forbids it. */
 export function preventSignBreaks(text: string): string {
-  return text.replace(/[+−](?=\S)/g, (sign) => sign + WORD_JOINER);
+  return text.replace(/[+−](?=[$€¥₩₱])/g, (sign) => sign + WORD_JOINER);
 }
 
 /** Inserts thousands separators into decimal text: "1240.5" becomes "1,240.5". */

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { preventSignBreaks } from '@poker-journal/journal/numberFormat';
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import {
   FONT_FAMILIES,
@@ -29,6 +30,13 @@ export const MAX_FONT_SCALES: Record<TextVariant, number> = {
   micro: 1.4,
 };
 
+/** Keeps "−$136" on one line in text that has a space at which to wrap instead. */
+function joinSignsToAmounts(children: ReactNode): ReactNode {
+  const parts = Children.toArray(children);
+  if (!parts.some((part) => typeof part === 'string' && part.includes(' '))) return children;
+  return parts.map((part) => (typeof part === 'string' ? preventSignBreaks(part) : part));
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -36,6 +44,7 @@ export function Text({
   align,
   isTabular = false,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
@@ -50,7 +59,9 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {joinSignsToAmounts(children)}
+    </NativeText>
   );
 }
 

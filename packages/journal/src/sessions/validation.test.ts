@@ -18,6 +18,7 @@ describe('findSessionErrors', () => {
     ['endedAt', TEST_NOW - 5 * HOUR_MS, 'The end has to be after the start.'],
     ['endedAt', TEST_NOW + HOUR_MS, 'The end can’t be in the future.'],
     ['startedAt', TEST_NOW + HOUR_MS, 'The start can’t be in the future.'],
+    ['breakMinutes', 240, 'Your breaks have to be shorter than the session.'],
   ] as const)('refuses an invalid %s (case %#)', (field, value, expectedMessage) => {
     const errors = findSessionErrors(buildEndedSession({ [field]: value }), context);
     expect(errors[field]?.userMessage).toBe(expectedMessage);

@@ -99,6 +99,20 @@ function listTimeRules(
   ];
 }
 
+function listBreakRules(
+  { startedAt, hasStartTime, endedAt }: SessionInput,
+  source: SessionSource,
+): FieldRule<SessionInput>[] {
+  if (source === 'import' || !hasStartTime || endedAt === null || endedAt <= startedAt) return [];
+  return [
+    {
+      field: 'breakMinutes',
+      schema: Joi.number().less((endedAt - startedAt) / MINUTE_MS),
+      userMessage: 'Your breaks have to be shorter than the session.',
+    },
+  ];
+}
+
 export function findSessionErrors(
   input: SessionInput,
   context: SessionContext,
@@ -112,6 +126,7 @@ export function findSessionErrors(
     createAmountRule('buyIn', input.currency),
     createAmountRule('cashOut', input.currency),
     ...listTimeRules(input, context),
+    ...listBreakRules(input, context.source),
   ]);
 }
 

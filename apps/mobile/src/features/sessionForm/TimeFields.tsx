@@ -42,6 +42,7 @@ interface DurationFieldProps {
   label: string;
   minutes: number | null;
   defaultMinutes?: number;
+  error?: string;
   onChange: (minutes: number) => void;
 }
 
@@ -49,6 +50,7 @@ function DurationField({
   label,
   minutes,
   defaultMinutes = 0,
+  error,
   onChange,
 }: DurationFieldProps): ReactNode {
   const openSheet = useOpenSheet();
@@ -59,6 +61,7 @@ function DurationField({
     <FieldRow
       label={label}
       value={minutes ? formatDuration(minutes * MINUTE_MS) : null}
+      error={error}
       onPress={() => openSheet(sheet)}
     />
   );
@@ -95,6 +98,7 @@ export function EndedTimeFields({ form }: SessionFormProps): ReactNode {
         <DurationField
           label="Untimed breaks"
           minutes={input.breakMinutes}
+          error={getError('breakMinutes')}
           onChange={(breakMinutes) => updateInput({ breakMinutes })}
         />
       ) : (

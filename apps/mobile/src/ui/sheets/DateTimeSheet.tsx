@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@poker-journal/journal/time/duration';
 import type { LocalTime } from '@poker-journal/journal/time/localTime';
 import { useState, type ReactNode } from 'react';
 import type { DateTimePickerProps } from '../../services/dateTimePicker.ts';
@@ -27,7 +28,8 @@ export function DateTimeSheet({
 
   function handleSubmit(): void {
     closeSheet();
-    onSubmit(value);
+    // The picker does not show the seconds of initialValue, which would turn 4h into 3h 59m.
+    onSubmit(Math.floor(value / MINUTE_MS) * MINUTE_MS);
   }
 
   function handleClear(): void {

@@ -28,8 +28,9 @@ export function HomeScreen(): ReactNode {
     tables: SESSION_SUMMARY_TABLES,
     readData: (store) => readHomeData(store, monthRange),
   });
+  // A tablet's detail pane would show the hidden amounts.
   const { detailPane, ...sessionSelection } = useSessionSelection(
-    data ? [...data.liveSessions, ...data.recentSessions] : [],
+    data && !areAmountsHidden ? [...data.liveSessions, ...data.recentSessions] : [],
   );
   if (!data || areAmountsHidden === undefined) return <Screen />;
   if (data.currencies.length === 0) return <EmptyHome />;

@@ -19,7 +19,6 @@ import { IconButton } from '../../ui/controls/Button.tsx';
 import { Chip } from '../../ui/controls/Chip.tsx';
 import { FittedText } from '../../ui/FittedText.tsx';
 import { Fill, Row } from '../../ui/layout/Row.tsx';
-import { useIsWideLayout } from '../../ui/layout/SplitView.tsx';
 import { useOpenSheet } from '../../ui/sheets/useOpenSheet.ts';
 import { Text } from '../../ui/Text.tsx';
 import { getProfitColor, spacing, useTheme } from '../../ui/theme.ts';
@@ -45,7 +44,6 @@ export function MonthSummary({
 }: MonthSummaryProps): ReactNode {
   const { colors } = useTheme();
   const openSheet = useOpenSheet();
-  const isWideLayout = useIsWideLayout();
   const saveAreAmountsHidden = useSaveLocalValue(ARE_AMOUNTS_HIDDEN);
   const defaultCurrency = useDefaultCurrency();
   const [selectedCurrency, setSelectedCurrency] = useState<Currency>();
@@ -100,7 +98,7 @@ export function MonthSummary({
           <Sparkline
             points={buildProfitCurve(currencySessions)}
             color={profit < 0 ? colors.loss : colors.profit}
-            width={isWideLayout ? 320 : 120}
+            width={120}
             height={54}
           />
         )}

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { TextField } from '../../ui/controls/TextField.tsx';
 import { useClose } from '../../ui/layout/useClose.ts';
+import { useDiscardGuard } from '../../ui/layout/useDiscardGuard.ts';
 import { OptionList, type Option } from '../../ui/sheets/OptionSheet.tsx';
 import { SheetRows, TallSheet } from '../../ui/sheets/Sheet.tsx';
 
@@ -40,12 +41,15 @@ export function NameSheet({
   const options: Option<string>[] = suggestions
     .filter((name) => normalizeVenueName(name).includes(query))
     .map((name) => ({ value: name, label: name, icon }));
+  // Text that matches a suggestion is only a search query.
+  const releaseGuard = useDiscardGuard(typedName !== '' && options.length === 0);
   if (isTypedNameValid && !suggestions.some((name) => normalizeVenueName(name) === query)) {
     const label = `Add “${typedName}”`;
     options.push({ value: typedName, label, icon: Plus, iconColor: 'accentText' });
   }
 
   function selectName(name: string): void {
+    releaseGuard();
     closeSheet();
     onSelect(name);
   }

@@ -36,23 +36,25 @@ function VenueRow({ venue, otherVenues }: VenueRowProps): ReactNode {
   const openSheet = useOpenSheet();
   const sessionCountText = formatCount(venue.sessionCount, 'session');
 
-  function confirmMerge(targetName: string): Promise<boolean> {
+  /** Asks only if name is that of another venue, since saving it then merges the two. */
+  async function confirmMerge(name: string): Promise<boolean> {
+    const targetVenue = findVenueByName(otherVenues, name);
+    if (!targetVenue) return true;
     return confirmAction({
-      title: `Merge into ${targetName}?`,
+      title: `Merge into ${targetVenue.name}?`,
       message: `${sessionCountText} at ${venue.name} will move there. This can’t be undone.`,
       confirmLabel: 'Merge',
     });
   }
 
-  /** The name of another venue merges the two. */
   async function saveName(name: string): Promise<void> {
-    const targetVenue = findVenueByName(otherVenues, name);
-    if (targetVenue && !(await confirmMerge(targetVenue.name))) return;
-    await renameVenue(store, venue.id, targetVenue?.name ?? name);
+    await renameVenue(store, venue.id, findVenueByName(otherVenues, name)?.name ?? name);
     playHaptic('success');
   }
 
-  const mergeAction = useAction(saveName);
+  const mergeAction = useAction(async (name: string) => {
+    if (await confirmMerge(name)) await saveName(name);
+  });
   const mergeSheet = (
     <OptionSheet
       title={`Merge ${venue.name}`}
@@ -68,6 +70,7 @@ function VenueRow({ venue, otherVenues }: VenueRowProps): ReactNode {
       autoCapitalize="words"
       submitLabel="Save name"
       findError={(name) => findVenueNameErrors(name).name?.userMessage}
+      confirmSubmit={confirmMerge}
       onSubmit={saveName}
     />
   );

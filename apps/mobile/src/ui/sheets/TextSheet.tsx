@@ -17,6 +17,8 @@ interface TextSheetProps extends Pick<
   submitLabel?: string;
   /** Returns the message for invalid text, which blocks submitting. */
   findError?: (text: string) => string | undefined;
+  /** Runs before onSubmit. Resolving with false keeps the sheet open. */
+  confirmSubmit?: (text: string) => Promise<boolean>;
   /** The sheet closes once the result resolves. A rejection shows its error and keeps the text. */
   onSubmit: (text: string) => unknown;
 }
@@ -27,6 +29,7 @@ export function TextSheet({
   initialText,
   submitLabel = 'Done',
   findError,
+  confirmSubmit,
   onSubmit,
   ...fieldProps
 }: TextSheetProps): ReactNode {
@@ -34,6 +37,7 @@ export function TextSheet({
   const [text, setText] = useState(initialText);
   const releaseGuard = useDiscardGuard(text !== initialText);
   const submitAction = useAction(async () => {
+    if (confirmSubmit && !(await confirmSubmit(text))) return;
     await onSubmit(text);
     releaseGuard();
     closeSheet();

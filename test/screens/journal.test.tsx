@@ -1,5 +1,6 @@
 import type { SessionInput } from '@poker-journal/journal/sessions/session';
 import { DAY_MS } from '@poker-journal/journal/time/duration';
+import { deleteSession } from '@poker-journal/storage/sessions/deletedSessions';
 import { addPastSession } from '@poker-journal/storage/sessions/sessions';
 import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
 import { fireEvent, screen } from 'expo-router/testing-library';
@@ -13,6 +14,7 @@ import {
 import { createTestDevice } from '../support/screens/testDevice.tsx';
 import { buildEndedSession, TEST_NOW } from '../support/sessionBuilders.ts';
 
+const TABLET_WINDOW = { width: 1024, height: 1366 };
 const RIVER_SESSION = buildEndedSession();
 const TOKYO_SESSION = buildEndedSession({
   venueName: 'Tokyo Club',
@@ -51,6 +53,17 @@ describe('Home', () => {
 
     expect(screen.queryAllByText(/\$/).length).toBe(0);
   });
+
+  test('hides the amounts of the detail pane on a tablet', async () => {
+    const { store, launchApp } = await createTestDevice({ window: TABLET_WINDOW });
+    await addPastSession(store, RIVER_SESSION);
+    await launchApp();
+    await screen.findByLabelText('Cash-out: $900');
+
+    await pressButton('Hide amounts');
+
+    expect(screen.queryAllByText(/\$/).length).toBe(0);
+  });
 });
 
 describe('starting a session', () => {
@@ -70,6 +83,17 @@ describe('starting a session', () => {
 
     expect(await screen.findByRole('button', { name: 'Blinds, ¥100 / ¥200' })).toBeVisible();
   });
+
+  test('keeps a new venue name when the player declines to discard it', async () => {
+    await launchWithSessions([RIVER_SESSION], '/session/start');
+    await pressButton(/^Venue,/);
+    await typeText('Venue name', 'Lucky Star');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByDisplayValue('Lucky Star')).toBeVisible();
+  });
 });
 
 describe('a past session', () => {
@@ -85,6 +109,24 @@ describe('a past session', () => {
     expect(await screen.findByText('Sat, Jan 9, 2027')).toBeVisible();
     expect(screen.getByText('−$150')).toBeVisible();
     expect(screen.getByLabelText('Hourly: none')).toBeVisible();
+  });
+
+  test('lasts exactly as long as its picked times show', async () => {
+    const startedAt = RIVER_SESSION.startedAt + 42_000;
+    await launchWithSessions([
+      buildEndedSession({ startedAt, hasStartTime: false, endedAt: null }),
+    ]);
+    await pressButton(/· River Club/);
+    await pressButton('Edit');
+
+    await pressButton(/^Started/);
+    await pressButton('Done');
+    await pressButton(/^Ended/);
+    await typeText('Ended', '2027-01-22T22:00');
+    await pressButton('Done');
+    await pressButton('Save changes');
+
+    expect(await screen.findByLabelText('Played: 4h 00m')).toBeVisible();
   });
 
   test('says which field is missing', async () => {
@@ -134,7 +176,7 @@ describe('Session detail', () => {
   });
 
   test('sits beside the list on a tablet', async () => {
-    const { store, launchApp } = await createTestDevice({ window: { width: 1024, height: 1366 } });
+    const { store, launchApp } = await createTestDevice({ window: TABLET_WINDOW });
     await addPastSession(store, RIVER_SESSION);
 
     await launchApp('/sessions');
@@ -179,12 +221,11 @@ describe('the Sessions list', () => {
   test.each([
     ['Delete', 0],
     ['Cancel', 1],
-  ])('answering %s to a swipe leaves %d sessions', async (answer, expectedCount) => {
+  ])('answering %s to a row’s delete action leaves %d sessions', async (answer, expectedCount) => {
     const { store } = await launchWithSessions([RIVER_SESSION], '/sessions');
 
-    await fireEvent.press(
-      await screen.findByLabelText('Delete session at River Club', { includeHiddenElements: true }),
-    );
+    const row = await screen.findByRole('button', { name: /· River Club/ });
+    await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
     await pressButton(answer);
 
     expect(await listSessions(store)).toHaveLength(expectedCount);
@@ -205,6 +246,37 @@ describe('Settings', () => {
     await openTab('Home');
 
     expect(await screen.findByRole('button', { name: /· River Club.*\+\$400 / })).toBeVisible();
+  });
+
+  test('a changed default currency applies to the next session', async () => {
+    await launchWithSessions([RIVER_SESSION], '/settings');
+
+    await pressButton(/^Default currency/);
+    await pressControl('radio', /^EUR/);
+    await openTab('Home');
+    await pressButton('Start session');
+
+    expect(await screen.findByRole('button', { name: 'Currency, EUR' })).toBeVisible();
+  });
+
+  test('a line of text cannot wrap between a sign and its amount', async () => {
+    const { store, launchApp } = await createTestDevice();
+    await deleteSession(store, await addPastSession(store, TOKYO_SESSION));
+
+    await launchApp('/recently-deleted');
+
+    expect(await screen.findByText('Jan 19, 2027 · −\u2060¥15,000')).toBeVisible();
+  });
+
+  test('keeps a typed venue name when the player declines to merge', async () => {
+    await launchWithSessions([RIVER_SESSION, TOKYO_SESSION], '/venues');
+    await pressButton('Rename Tokyo Club');
+    await typeText('Venue name', 'river club');
+
+    await pressButton('Save name');
+    await pressButton('Cancel');
+
+    expect(screen.getByDisplayValue('river club')).toBeVisible();
   });
 
   test('renames a venue', async () => {

@@ -67,13 +67,15 @@ export function SessionList({
               itemId={item.key}
               label={`Delete session at ${getVenueName(item.session)}`}
               onDelete={() => deleteSession(item.session)}
-            >
-              <SessionRow
-                session={item.session}
-                isHighlighted={item.key === highlightedSessionId}
-                onPress={() => onPressSession(item.key)}
-              />
-            </SwipeToDelete>
+              onPress={() => onPressSession(item.key)}
+              renderRow={(rowProps) => (
+                <SessionRow
+                  {...rowProps}
+                  session={item.session}
+                  isHighlighted={item.key === highlightedSessionId}
+                />
+              )}
+            />
           </ListPanelItem>
         )
       }

@@ -1,20 +1,24 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Touchable } from '../controls/Touchable.tsx';
 import { Icon } from '../Icon.tsx';
 import { createStyles } from '../theme.ts';
+import type { ListRowProps } from './ListRow.tsx';
+
+type RowProps = Pick<ListRowProps, 'onPress' | 'accessibilityActions' | 'onAccessibilityAction'>;
 
 interface SwipeToDeleteProps {
   /** A recycled row closes when its itemId changes. */
   itemId: string;
-  /** The accessibility label of the delete button. */
+  /** The accessibility label of the delete button and of the row's delete action. */
   label: string;
   onDelete: () => void;
-  children: ReactNode;
+  /** Not called for the release that ends a swipe. */
+  onPress: () => void;
+  renderRow: (rowProps: RowProps) => ReactNode;
 }
 
 /** A shortcut: the item's own screen must offer the same action to a tap. */
@@ -22,7 +26,8 @@ export function SwipeToDelete({
   itemId,
   label,
   onDelete,
-  children,
+  onPress,
+  renderRow,
 }: SwipeToDeleteProps): ReactNode {
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
@@ -31,7 +36,7 @@ export function SwipeToDelete({
 
   useEffect(() => swipeable.current?.reset(), [itemId]);
 
-  function handlePress(): void {
+  function handleDelete(): void {
     swipeable.current?.close();
     onDelete();
   }
@@ -47,20 +52,25 @@ export function SwipeToDelete({
           label={label}
           aria-hidden={!isOpen}
           tabIndex={-1}
-          onPress={handlePress}
+          onPress={handleDelete}
           style={styles.action}
         >
           <Icon icon={Trash} color="surface" />
         </Touchable>
       )}
     >
-      <View style={isOpen && styles.openRow}>{children}</View>
+      {renderRow({
+        onPress: () => {
+          if (!isOpen) onPress();
+        },
+        accessibilityActions: [{ name: 'delete', label }],
+        onAccessibilityAction: onDelete,
+      })}
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  openRow: { pointerEvents: 'box-only' },
   action: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,6 +2,7 @@ import { createDeviceApi, SERVER_URL } from '@poker-journal/mobile/device/api.ts
 import { createDeviceNetwork } from '@poker-journal/mobile/device/network.ts';
 import { createId, getRandomBytes } from '@poker-journal/mobile/device/random.ts';
 import type { Services } from '@poker-journal/mobile/services/services.ts';
+import { SheetOverlay } from '@poker-journal/mobile/ui/sheets/SheetOverlay.tsx';
 import { deriveScryptKey } from '@poker-journal/storage/sync/keyRecord';
 import type { FakeAlerts } from '../fakes/fakeAlerts.tsx';
 import { runWorkletOnMainThread } from '../fakes/fakeWorkletRunner.ts';
@@ -11,7 +12,6 @@ import { browserSecureStorage } from './browserSecureStorage.ts';
 import { openPreviewDatabase } from './database.ts';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker.tsx';
 import { createPreviewTextSharer } from './previewSharing.ts';
-import { previewSheetPresenter } from './previewSheetPresenter.tsx';
 import { createPreviewSpeechRecognizer } from './previewSpeechRecognizer.ts';
 
 /** options are the query parameters of the address that the preview was opened with. */
@@ -41,7 +41,10 @@ export function createPreviewServices(
     pickFile: pickBrowserFile,
     hideSplashScreen: () => undefined,
     DateTimePicker: PreviewDateTimePicker,
-    sheetPresenter: previewSheetPresenter,
+    sheetPresenter: {
+      getRouteOptions: () => ({ presentation: 'transparentModal' }),
+      Frame: SheetOverlay,
+    },
     speechRecognizer: createPreviewSpeechRecognizer(options),
   };
 }

@@ -83,3 +83,20 @@ test('swiping a session deletes it after confirmation', async ({ page }) => {
 
   await expect(page.getByText('Your sessions go here')).toBeVisible();
 });
+
+test('a sheet that is dragged down keeps its text after "Keep editing"', async ({ page }) => {
+  await page.goto('/venues?sample=one');
+  await pressButton(page, 'Rename River Club');
+  const nameField = page.getByRole('textbox', { name: 'Venue name' });
+  await nameField.fill('Lucky Star');
+
+  const title = page.getByRole('heading', { name: 'Venue name' });
+  await title.hover();
+  await page.mouse.down();
+  await page.mouse.move(150, 830, { steps: 10 });
+  await page.mouse.up();
+  await pressButton(page, 'Keep editing');
+
+  await expect(nameField).toBeInViewport();
+  await expect(nameField).toHaveValue('Lucky Star');
+});

@@ -1,20 +1,9 @@
-import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import type { SheetFrameProps, SheetPresenter } from '../services/sheetPresenter.ts';
-import { SheetGrabber } from '../ui/sheets/SheetGrabber.tsx';
+import type { SheetPresenter } from '../services/sheetPresenter.ts';
+import { SheetOverlay } from '../ui/sheets/SheetOverlay.tsx';
 import { radius } from '../ui/theme.ts';
 
-/** sheetGrabberVisible has no effect on Android. */
-function SheetFrame({ children }: SheetFrameProps): ReactNode {
-  return (
-    <>
-      {children}
-      {Platform.OS === 'android' && <SheetGrabber />}
-    </>
-  );
-}
-
-export const sheetPresenter: SheetPresenter = {
+const iosSheetPresenter: SheetPresenter = {
   getRouteOptions: (size, backgroundColor) => ({
     presentation: 'formSheet',
     sheetAllowedDetents: size === 'content' ? 'fitToContents' : [1],
@@ -22,5 +11,16 @@ export const sheetPresenter: SheetPresenter = {
     sheetGrabberVisible: true,
     contentStyle: { backgroundColor },
   }),
-  Frame: SheetFrame,
+  Frame: ({ children }) => <>{children}</>,
 };
+
+/**
+ * Android's formSheet ignores preventNativeDismiss (react-native-screens 4.31): a swipe hides it
+ * before useDiscardGuard asks, and "Keep editing" cannot bring its text back.
+ */
+const androidSheetPresenter: SheetPresenter = {
+  getRouteOptions: () => ({ presentation: 'transparentModal', animation: 'fade' }),
+  Frame: SheetOverlay,
+};
+
+export const sheetPresenter = Platform.OS === 'ios' ? iosSheetPresenter : androidSheetPresenter;

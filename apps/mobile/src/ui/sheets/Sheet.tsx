@@ -42,7 +42,7 @@ interface SheetProps extends SheetHeaderProps {
   footer?: ReactNode;
 }
 
-/** A sheet as tall as its content. The platform lifts it above the keyboard. */
+/** A sheet as tall as its content. Its SheetPresenter lifts it above the keyboard. */
 export function Sheet({ children, footer, ...headerProps }: SheetProps): ReactNode {
   const insets = useScreenInsets();
   // iOS adds the bottom inset to a sheet's height by itself.
@@ -52,7 +52,7 @@ export function Sheet({ children, footer, ...headerProps }: SheetProps): ReactNo
 
   // collapsable: react-native-screens resizes a ScrollView that is a direct child of a sheet.
   return (
-    <View collapsable={false} style={{ maxHeight, paddingBottom }}>
+    <View collapsable={false} style={[styles.sheet, { maxHeight, paddingBottom }]}>
       <SheetHeader {...headerProps} />
       <ScrollView
         alwaysBounceVertical={false}
@@ -98,6 +98,7 @@ export function SheetRows({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  sheet: { flexShrink: 1 },
   header: {
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,

@@ -46,7 +46,11 @@ export function HomeScreen(): ReactNode {
         currencies={data.currencies}
         areAmountsHidden={areAmountsHidden}
       />
-      <LiveSessionCards sessions={data.liveSessions} areAmountsHidden={areAmountsHidden} />
+      <LiveSessionCards
+        {...sessionSelection}
+        sessions={data.liveSessions}
+        areAmountsHidden={areAmountsHidden}
+      />
       <PendingReviews />
       <HomeActions />
       <RecentSessions

@@ -1,6 +1,5 @@
 import { formatMoney } from '@poker-journal/journal/money';
 import type { SessionSummary } from '@poker-journal/journal/sessions/session';
-import { useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import type { ReactNode } from 'react';
@@ -14,23 +13,29 @@ import { FeltPanel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { LiveBadge, SessionTimer } from '../liveSession/SessionTimer.tsx';
 import { StillPlayingNotice } from '../liveSession/StillPlayingNotice.tsx';
+import type { SessionSelection } from '../sessionDetail/useSessionSelection.tsx';
 import { useSessionQuery } from '../sessions/queries.ts';
 import { formatSessionTitle, HIDDEN_AMOUNT } from '../sessions/sessionText.ts';
 
-interface LiveSessionCardProps {
+interface LiveSessionCardProps extends SessionSelection {
   sessionId: string;
   isAmountHidden: boolean;
 }
 
-function LiveSessionCard({ sessionId, isAmountHidden }: LiveSessionCardProps): ReactNode {
-  const router = useRouter();
+function LiveSessionCard({
+  sessionId,
+  isAmountHidden,
+  highlightedSessionId,
+  onPressSession,
+}: LiveSessionCardProps): ReactNode {
   const session = useSessionQuery(sessionId);
   if (!session) return null;
 
+  const isInDetailPane = sessionId === highlightedSessionId;
   const totalBuyInText = formatMoney(session.totalBuyIn ?? 0, session.currency);
   return (
     <>
-      <Touchable label={undefined} onPress={() => router.navigate(`/session/${session.id}`)}>
+      <Touchable label={undefined} onPress={() => onPressSession(sessionId)}>
         <FeltPanel>
           <Row>
             <View role="img" aria-label="Live session">
@@ -56,17 +61,21 @@ function LiveSessionCard({ sessionId, isAmountHidden }: LiveSessionCardProps): R
           </Row>
         </FeltPanel>
       </Touchable>
-      <StillPlayingNotice session={session} />
+      {!isInDetailPane && <StillPlayingNotice session={session} />}
     </>
   );
 }
 
-interface LiveSessionCardsProps {
+interface LiveSessionCardsProps extends SessionSelection {
   sessions: SessionSummary[];
   areAmountsHidden: boolean;
 }
 
-export function LiveSessionCards({ sessions, areAmountsHidden }: LiveSessionCardsProps): ReactNode {
+export function LiveSessionCards({
+  sessions,
+  areAmountsHidden,
+  ...sessionSelection
+}: LiveSessionCardsProps): ReactNode {
   return (
     <>
       {sessions.length > 1 && (
@@ -78,7 +87,12 @@ export function LiveSessionCards({ sessions, areAmountsHidden }: LiveSessionCard
         />
       )}
       {sessions.map(({ id }) => (
-        <LiveSessionCard key={id} sessionId={id} isAmountHidden={areAmountsHidden} />
+        <LiveSessionCard
+          {...sessionSelection}
+          key={id}
+          sessionId={id}
+          isAmountHidden={areAmountsHidden}
+        />
       ))}
     </>
   );

@@ -44,7 +44,7 @@ export function StillPlayingNotice({ session }: SessionProps): ReactNode {
       icon={AlarmClock}
       color="accentText"
       title="Still playing?"
-      message={`Your last entry was ${formatDuration(now - lastActivityTime)} ago, at ${formatTime(lastActivityTime)}.`}
+      message={`Last entry at ${formatTime(lastActivityTime)}, ${formatDuration(now - lastActivityTime)} ago.`}
     >
       <Row>
         <Fill>

@@ -5,6 +5,8 @@ import { expect, test as baseTest } from './fixtures.ts';
 const SCREENSHOT_TIME = new Date('2027-01-22T23:24:00-05:00');
 
 const VARIANTS = [
+  // Approximates large system text: everything is 1.3 times as large relative to the screen.
+  { name: 'zoomed', colorScheme: 'dark', width: 300, height: 650 },
   { name: 'small', colorScheme: 'dark', width: 375, height: 667 },
   { name: 'tablet', colorScheme: 'light', width: 1024, height: 1366 },
   { name: 'light', colorScheme: 'light', width: 390, height: 844 },

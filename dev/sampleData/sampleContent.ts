@@ -52,7 +52,7 @@ export const HABITS = [
   { label: 'Tired', probability: 0.22, effect: -16 },
   { label: 'Tilted', probability: 0.15, effect: -28 },
   { label: 'Chasing losses', probability: 0.15, effect: -22 },
-  { label: 'On my phone', probability: 0.1, effect: -6 },
+  { label: 'In the zone', probability: 0.1, effect: 2 },
   { label: 'Drinking', probability: 0.015, effect: -20 },
 ];
 

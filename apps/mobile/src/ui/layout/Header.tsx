@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   header: { minHeight: 52, paddingHorizontal: spacing.xs },
   side: { flexGrow: 1 },
   trailingSide: { justifyContent: 'flex-end' },
-  trailingControls: { paddingRight: spacing.sm },
+  trailingControls: { paddingRight: spacing.md },
   titles: { flexShrink: 1 },
   largeHeader: {
     flexWrap: 'wrap',

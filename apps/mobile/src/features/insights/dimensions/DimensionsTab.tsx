@@ -1,7 +1,6 @@
 import { compareGroups } from '@poker-journal/journal/insights/groupComparison';
 import { DIMENSIONS, groupSessions, type Dimension } from '@poker-journal/journal/insights/groups';
 import { formatHeadline } from '@poker-journal/journal/insights/headline';
-import { preventSignBreaks } from '@poker-journal/journal/numberFormat';
 import type { InsightsSelection } from '@poker-journal/storage/insights/selection';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -57,7 +56,7 @@ export function DimensionsTab({ sessions, currency }: InsightsSelection): ReactN
               <Text role="heading" variant="title">
                 {headline.title}
               </Text>
-              <Text color="textSecondary">{preventSignBreaks(headline.detail)}</Text>
+              <Text color="textSecondary">{headline.detail}</Text>
             </View>
           }
           renderItem={({ item: group, index }) => (

@@ -2,11 +2,7 @@ import type { Currency } from '@poker-journal/journal/currency';
 import type { SessionGroup } from '@poker-journal/journal/insights/groups';
 import type { Totals } from '@poker-journal/journal/insights/totals';
 import { formatRoundedSignedMoney, formatSignedMoney } from '@poker-journal/journal/money';
-import {
-  formatCount,
-  formatSignedNumber,
-  preventSignBreaks,
-} from '@poker-journal/journal/numberFormat';
+import { formatCount, formatSignedNumber } from '@poker-journal/journal/numberFormat';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -64,7 +60,7 @@ export function GroupRow({ group, currency, profitRange, onPress }: GroupRowProp
           <Icon icon={ChevronRight} color="textSecondary" size={16} />
         </Row>
         <Text variant="caption" color="textSecondary">
-          {preventSignBreaks(details.join(' · '))}
+          {details.join(' · ')}
         </Text>
       </View>
       <Meter

@@ -5,7 +5,7 @@ import {
   type RateVerdict,
 } from '@poker-journal/journal/insights/rateEstimate';
 import { formatRoundedSignedMoney } from '@poker-journal/journal/money';
-import { formatPercent, preventSignBreaks } from '@poker-journal/journal/numberFormat';
+import { formatPercent } from '@poker-journal/journal/numberFormat';
 import type { ReactNode } from 'react';
 import { Meter } from '../../../ui/Meter.tsx';
 import { Panel } from '../../../ui/Panel.tsx';
@@ -42,7 +42,7 @@ function IntervalSummary({ interval: { low, high, verdict }, currency }: Interva
   return (
     <>
       <Text color="textSecondary">
-        {answer} Your true rate is likely between {preventSignBreaks(bounds)} an hour.
+        {answer} Your true rate is likely between {bounds} an hour.
       </Text>
       <Meter start={scaleRate(low)} end={scaleRate(high)} marker={scaleRate(0)} color={color} />
       <MeterLegend

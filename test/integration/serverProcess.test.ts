@@ -3,7 +3,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { CREATE_NONCE } from '@poker-journal/api/accounts';
 import { ANALYZE_HAND } from '@poker-journal/api/analysis';
+import { EXTRACT_VOICE_FIELDS } from '@poker-journal/api/voice';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { createAccountEnvironment } from '../support/accountEnvironment.ts';
 import { buildAnalysisRequest } from '../support/analysisBuilders.ts';
@@ -74,10 +76,60 @@ describe('production entry point', () => {
     expect(response.status).toBe(503);
   });
 
+  it('serves the account routes with the Apple and mail variables', async () => {
+    const server = startProcess(PRODUCTION_ENTRY_PATH);
+    const client = createTestApiClient(fetch, { baseUrl: await server.waitUntilListening() });
+    expect(await client.sendRequest(CREATE_NONCE, {})).toEqual({ nonce: expect.any(String) });
+  });
+
   it('exits with a message that names an invalid variable', async () => {
     const server = startProcess(PRODUCTION_ENTRY_PATH, { TOKEN_SECRET: '' });
     expect(await server.waitForExitCode()).toBe(1);
     expect(server.getOutput()).toBe('Invalid configuration: "TOKEN_SECRET" is required\n');
+  });
+});
+
+describe('production entry point without the Apple and mail variables', () => {
+  let server;
+  let baseUrl;
+
+  beforeAll(async () => {
+    const { DATABASE_URL, TOKEN_SECRET } = environment;
+    server = spawnServer(PRODUCTION_ENTRY_PATH, { DATABASE_URL, TOKEN_SECRET });
+    baseUrl = await server.waitUntilListening();
+    return () => void server.child.kill('SIGKILL');
+  });
+
+  it('logs one line that names the variables', () => {
+    expect(server.getOutput().match(/^.*APPLE_TEAM_ID.*SMTP_URL.*$/gm)).toHaveLength(1);
+  });
+
+  it('analyses a hand', async () => {
+    const client = createTestApiClient(fetch, { baseUrl });
+    expect(await client.sendRequest(ANALYZE_HAND, buildAnalysisRequest())).toMatchObject({
+      engine: 'range',
+    });
+  });
+
+  it('extracts a voice review', async () => {
+    const client = createTestApiClient(fetch, { baseUrl });
+    expect(
+      await client.sendRequest(EXTRACT_VOICE_FIELDS, { transcript: 'up three hundred' }),
+    ).toMatchObject({ profit: 300 });
+  });
+
+  it.each([
+    ['POST', '/v1/auth/nonces'],
+    ['POST', '/v1/auth/apple'],
+    ['POST', '/v1/auth/renewals'],
+    ['DELETE', '/v1/account'],
+    ['POST', '/v1/app-store/transactions'],
+    ['POST', '/v1/app-store/notifications'],
+    ['POST', '/v1/promo-redemptions'],
+  ])('refuses %s %s', async (method, path) => {
+    const response = await fetch(baseUrl + path, { method });
+    expect(response.status).toBe(503);
+    expect(await response.json()).toMatchObject({ error: { code: 'accounts_not_configured' } });
   });
 });
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { createFakeApple } from '../../dev/server/apple/fakeApple.ts';
 
 /**
- * Returns the Apple and mail variables that the production server requires, and writes the generated
+ * Returns the Apple and mail variables that the account routes require, and writes the generated
  * key and certificate that they name to outputDirectory. The server connects to neither at startup.
  */
 export async function createAccountEnvironment(

@@ -1,6 +1,7 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { AccountAdapters } from './accounts/accountAdapters.ts';
 import { addAccountRoutes } from './accounts/accountRoutes.ts';
+import { refuseAccountRoutes } from './accounts/refuseAccountRoutes.ts';
 import { authenticateUser } from './accounts/users.ts';
 import type { AnalysisEngine } from './analysis/analysisEngine.ts';
 import { addAnalysisRoutes } from './analysis/analysisRoutes.ts';
@@ -20,7 +21,7 @@ import { addVoiceRoutes } from './voice/voiceRoutes.ts';
 const DEFAULT_MAX_BODY_BYTES = 128 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = 60_000;
 
-export interface AppDependencies extends AccountAdapters {
+interface CoreDependencies {
   connection: DatabaseConnection;
   getNow: () => number;
   tokenSecret: string;
@@ -32,8 +33,13 @@ export interface AppDependencies extends AccountAdapters {
   voiceExtractor: VoiceExtractor;
 }
 
-/** Builds the app without listening. The caller closes the dependencies. */
-export function createApp(dependencies: AppDependencies): FastifyInstance {
+export interface AppDependencies extends CoreDependencies, AccountAdapters {}
+
+/**
+ * Builds the app without listening. The caller closes the dependencies. Without AccountAdapters,
+ * the account routes are refused.
+ */
+export function createApp(dependencies: CoreDependencies | AppDependencies): FastifyInstance {
   const { database, pool } = dependencies.connection;
   const app = Fastify({
     logger: { level: dependencies.logLevel },
@@ -62,9 +68,13 @@ export function createApp(dependencies: AppDependencies): FastifyInstance {
   addHealthRoute(app, database);
   addInstallationRoutes(router, tokens);
   addAnalysisRoutes(router, dependencies.analysisEngine);
-  addAccountRoutes(router, tokens, dependencies);
-  addEntitlementRoutes(router, dependencies);
   addVoiceRoutes(router, dependencies.voiceExtractor);
   addSyncRoutes(router, database, dependencies.getNow);
+  if ('appleId' in dependencies) {
+    addAccountRoutes(router, tokens, dependencies);
+    addEntitlementRoutes(router, dependencies);
+  } else {
+    refuseAccountRoutes(app);
+  }
   return app;
 }

@@ -4,12 +4,6 @@ import { parseConfig } from './config.ts';
 const ENVIRONMENT = {
   DATABASE_URL: 'postgres://poker@db.example.com/poker',
   TOKEN_SECRET: 'a'.repeat(32),
-  APPLE_TEAM_ID: 'TEAM',
-  APPLE_KEY_ID: 'KEY',
-  APPLE_PRIVATE_KEY_FILE: 'AuthKey.p8',
-  APPLE_ROOT_CERTIFICATE_FILE: 'root.cer',
-  SMTP_URL: 'smtp://smtp.example.com',
-  MAIL_SENDER: 'mail@example.com',
 };
 
 it('names every missing variable, and has no default secret', () => {
@@ -25,6 +19,11 @@ it.each([
   [{ DATABASE_URL: 'mysql://db.example.com' }, '"DATABASE_URL" must be a valid uri'],
   [{ PORT: '70000' }, '"PORT" must be a valid port'],
   [{ LLM_MODEL: 'model' }, 'without its required peers [LLM_PROVIDER_NAME, LLM_BASE_URL]'],
+  [
+    { APPLE_TEAM_ID: 'TEAM' },
+    'without its required peers [APPLE_KEY_ID, APPLE_PRIVATE_KEY_FILE, APPLE_ROOT_CERTIFICATE_FILE]',
+  ],
+  [{ MAIL_SENDER: 'mail@example.com' }, 'without its required peers [SMTP_URL]'],
 ])('rejects %j', (overrides, expectedMessage) => {
   expect(() => parseConfig({ ...ENVIRONMENT, ...overrides })).toThrow(expectedMessage);
 });

@@ -9,8 +9,22 @@ export const DEFAULT_ANALYSIS_THREAD_COUNT = Math.min(Math.max(availableParallel
 
 export type LogLevel = (typeof LOG_LEVELS)[number];
 
+// Each group is set in full or not at all. The account routes need both.
+export const APPLE_VARIABLE_NAMES = [
+  'APPLE_TEAM_ID',
+  'APPLE_KEY_ID',
+  'APPLE_PRIVATE_KEY_FILE',
+  'APPLE_ROOT_CERTIFICATE_FILE',
+] as const;
+export const MAIL_VARIABLE_NAMES = ['SMTP_URL', 'MAIL_SENDER'] as const;
+
+type AccountVariables = Record<
+  (typeof APPLE_VARIABLE_NAMES | typeof MAIL_VARIABLE_NAMES)[number],
+  string
+>;
+
 /** The validated environment variables. docs/server.md describes each. */
-export interface Config {
+export interface Config extends Partial<AccountVariables> {
   DATABASE_URL: string;
   TOKEN_SECRET: string;
   HOST: string;
@@ -25,13 +39,9 @@ export interface Config {
   LLM_API_KEY?: string;
   LLM_DAILY_REQUEST_CAP: number;
   APPLE_BUNDLE_ID: string;
-  APPLE_TEAM_ID: string;
-  APPLE_KEY_ID: string;
-  APPLE_PRIVATE_KEY_FILE: string;
-  APPLE_ROOT_CERTIFICATE_FILE: string;
-  SMTP_URL: string;
-  MAIL_SENDER: string;
 }
+
+export type AccountConfig = Config & AccountVariables;
 
 const configSchema = Joi.object<Config>({
   DATABASE_URL: Joi.string()
@@ -50,16 +60,16 @@ const configSchema = Joi.object<Config>({
   LLM_API_KEY: Joi.string(),
   LLM_DAILY_REQUEST_CAP: Joi.number().integer().min(1).default(1_000),
   APPLE_BUNDLE_ID: Joi.string().default('com.pokerjournal.app'),
-  APPLE_TEAM_ID: Joi.string().required(),
-  APPLE_KEY_ID: Joi.string().required(),
-  APPLE_PRIVATE_KEY_FILE: Joi.string().required(),
-  APPLE_ROOT_CERTIFICATE_FILE: Joi.string().required(),
-  SMTP_URL: Joi.string()
-    .uri({ scheme: ['smtp', 'smtps'] })
-    .required(),
-  MAIL_SENDER: Joi.string().required(),
+  APPLE_TEAM_ID: Joi.string(),
+  APPLE_KEY_ID: Joi.string(),
+  APPLE_PRIVATE_KEY_FILE: Joi.string(),
+  APPLE_ROOT_CERTIFICATE_FILE: Joi.string(),
+  SMTP_URL: Joi.string().uri({ scheme: ['smtp', 'smtps'] }),
+  MAIL_SENDER: Joi.string(),
 })
   .and('LLM_PROVIDER_NAME', 'LLM_BASE_URL', 'LLM_MODEL')
+  .and(...APPLE_VARIABLE_NAMES)
+  .and(...MAIL_VARIABLE_NAMES)
   .label('environment');
 
 export class ConfigError extends Error {
@@ -73,4 +83,10 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   // The joi error is not attached as a cause: it holds the whole environment.
   if (result.error) throw new ConfigError(`Invalid configuration: ${result.error.message}`);
   return result.value;
+}
+
+export function hasAccountVariables(config: Config): config is AccountConfig {
+  return [...APPLE_VARIABLE_NAMES, ...MAIL_VARIABLE_NAMES].every(
+    (name) => config[name] !== undefined,
+  );
 }

@@ -1,7 +1,7 @@
 import { createAccountAdapters } from './accounts/accountAdapters.ts';
 import { createAnalysisEngine } from './analysis/createAnalysisEngine.ts';
 import { createApp } from './app.ts';
-import { ConfigError, parseConfig } from './config.ts';
+import { ConfigError, hasAccountVariables, parseConfig } from './config.ts';
 import { openDatabase } from './database/connection.ts';
 import { closeOnSignal } from './shutdown.ts';
 import { RuleBasedVoiceExtractor } from './voice/ruleBasedVoiceExtractor.ts';
@@ -15,7 +15,7 @@ async function startServer(): Promise<void> {
   );
 
   const app = createApp({
-    ...createAccountAdapters(config),
+    ...(hasAccountVariables(config) ? createAccountAdapters(config) : {}),
     connection,
     getNow: Date.now,
     tokenSecret: config.TOKEN_SECRET,

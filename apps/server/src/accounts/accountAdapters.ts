@@ -1,7 +1,7 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { createAppleIdClient, type AppleIdClient } from '../auth/appleIdClient.ts';
-import { ConfigError, type Config } from '../config.ts';
+import { ConfigError, type AccountConfig } from '../config.ts';
 import { createAppStoreVerifier, type AppStoreVerifier } from '../entitlements/appStoreVerifier.ts';
 import { createSmtpMailer, type Mailer } from '../mail/mailer.ts';
 
@@ -12,7 +12,7 @@ export interface AccountAdapters {
 }
 
 /** Throws a ConfigError if a key or certificate file is missing or malformed. */
-export function createAccountAdapters(config: Config): AccountAdapters {
+export function createAccountAdapters(config: AccountConfig): AccountAdapters {
   const bundleId = config.APPLE_BUNDLE_ID;
   const rootCertificate = parseConfiguredFile(config, 'APPLE_ROOT_CERTIFICATE_FILE', (bytes) =>
     new X509Certificate(bytes).toString(),
@@ -31,7 +31,7 @@ export function createAccountAdapters(config: Config): AccountAdapters {
 }
 
 function parseConfiguredFile<Value>(
-  config: Config,
+  config: AccountConfig,
   variableName: 'APPLE_PRIVATE_KEY_FILE' | 'APPLE_ROOT_CERTIFICATE_FILE',
   parseBytes: (bytes: Buffer) => Value,
 ): Value {

@@ -1,3 +1,4 @@
+import { preventSignBreaks } from '@poker-journal/journal/numberFormat';
 import { pressButton } from '../support/browser/actions.ts';
 import { pauseAnalysisRequests, submitStyle } from '../support/browser/analysisActions.ts';
 import { expect, expectAccessible, test } from '../support/browser/fixtures.ts';
@@ -21,7 +22,8 @@ test('acceptance check 7: Math/Brief shows the metrics, then each street, and is
   expect(engine).toBe('range');
   for (const street of ['preflop', 'flop', 'turn', 'river']) {
     // Suits are drawn as SVG.
-    await expect(page.getByText(streets[street].replace(/[♣♦♥♠]/g, ''))).toBeVisible();
+    const expectedText = preventSignBreaks(streets[street]).replace(/[♣♦♥♠]/g, '');
+    await expect(page.getByText(expectedText)).toBeVisible();
   }
 
   await pressButton(page, 'Go back');

@@ -1,7 +1,9 @@
 import { ANALYZE_HAND, GET_ANALYSIS_PROVIDER } from '@poker-journal/api/analysis';
 import { getTagByLabel } from '@poker-journal/journal/tags/catalogue';
+import { DISPLAY_SETTINGS } from '@poker-journal/storage/hands/displaySettings';
 import { findHand } from '@poker-journal/storage/hands/handRecords';
 import { deleteHand, type HandInput } from '@poker-journal/storage/hands/hands';
+import { writeLocalValue } from '@poker-journal/storage/localValues';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import {
@@ -104,6 +106,16 @@ describe('a finished analysis', () => {
     expect(screen.getByText('Better play: Fold')).toBeOnTheScreen();
     expect(screen.getByText(/CO: 46% two pair/)).toBeOnTheScreen();
     expect(screen.getByText(/^You tagged Chasing losses recently/)).toBeOnTheScreen();
+  });
+
+  it('shows amounts in big blinds under that setting', async () => {
+    const { store } = await openHandWithEngine();
+    const settings = { ...DISPLAY_SETTINGS.defaultValue, units: 'bb' };
+    await act(() => store.write((writer) => writeLocalValue(writer, DISPLAY_SETTINGS, settings)));
+    await completeAnalysis();
+    expect(
+      screen.getByRole('button', { name: 'Flop, Call 4 bb, Mistake · −19 bb' }),
+    ).toBeOnTheScreen();
   });
 
   it('reopens with its good streets collapsed', async () => {

@@ -21,8 +21,7 @@ test('analysing a hand', async ({ page }) => {
   await pressButton(page, /^Coach · Standard,.*Done/);
   await captureScreen(page, 'analysis', 'Suggested');
   await page.getByRole('radio', { name: 'Score 2 of 5' }).click();
-  await page.getByRole('button', { name: 'Delete analysis' }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'analysis-advice', 'Assumed range');
+  await captureScreen(page, 'analysis-advice', 'Assumed range', { isScrolledToText: true });
   await pressButton(page, 'Go back');
   await page.getByRole('radio', { name: 'Score 2 of 5' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'hand-analyses', 'Analyses');

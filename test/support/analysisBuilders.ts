@@ -16,6 +16,7 @@ export function buildAnalysisRequest(overrides: Partial<AnalysisRequest> = {}): 
     length: 'standard',
     hand,
     currency: 'USD',
+    units: 'money',
     metrics: overrides.metrics ?? buildMetrics(hand),
     tagSummary: { recentTags: [], sessionTagIds: [] },
     notes: '',

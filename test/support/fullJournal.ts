@@ -43,7 +43,12 @@ export async function fillJournal(store) {
       perspective: 'math',
       length: 'brief',
       analysis_json: JSON.stringify({
-        snapshot: { hand: buildPlay(), currency: 'USD', metrics: buildMetrics(buildPlay()) },
+        snapshot: {
+          hand: buildPlay(),
+          currency: 'USD',
+          units: 'money',
+          metrics: buildMetrics(buildPlay()),
+        },
         response: {
           streets: { flop: PRIVATE_TEXT },
           decisions: [],

@@ -21,6 +21,9 @@ export type Perspective = (typeof PERSPECTIVES)[number];
 export const ANALYSIS_LENGTHS = ['brief', 'standard', 'deep'] as const;
 export type AnalysisLength = (typeof ANALYSIS_LENGTHS)[number];
 
+export const UNITS = ['money', 'bb'] as const;
+export type Units = (typeof UNITS)[number];
+
 /** From best to worst. */
 export const RATINGS = ['good', 'marginal', 'mistake'] as const;
 export type Rating = (typeof RATINGS)[number];
@@ -47,6 +50,8 @@ export interface AnalysisRequest extends AnalysisStyle {
   /** The outcome is never sent, so it cannot influence a rating. */
   hand: HandPlay;
   currency: Currency;
+  /** How the text writes amounts. */
+  units: Units;
   metrics: DecisionMetrics[];
   tagSummary: TagSummary;
   /** Read only by a language model. */
@@ -107,6 +112,7 @@ const analysisRequestSchema = Joi.object<AnalysisRequest>({
   length: Joi.valid(...ANALYSIS_LENGTHS),
   hand: handPlaySchema,
   currency: Joi.valid(...CURRENCIES),
+  units: Joi.valid(...UNITS),
   metrics: Joi.array().max(MAX_ACTION_COUNT).items(decisionMetricsSchema.optional()),
   tagSummary: tagSummarySchema,
   notes: Joi.string().allow('').max(MAX_NOTES_LENGTH),

@@ -1,8 +1,7 @@
-import type { Currency } from '@poker-journal/journal/currency';
-import { formatMoney } from '@poker-journal/journal/money';
 import { getLegalActions, getMove } from '@poker-journal/poker/betting/legalActions';
 import type { BettingState } from '@poker-journal/poker/betting/state';
 import type { HandAction } from '@poker-journal/poker/hand/hand';
+import { formatAmount, type AmountUnit } from './amountUnit.ts';
 import type { Choice } from './analysis.ts';
 
 /** state is the state before action. */
@@ -13,10 +12,10 @@ export function getChoice(state: BettingState, action: HandAction): Choice {
 }
 
 /** Returns "Fold", "Call $110", "Raise to $50" or "All-in $285". */
-export function formatChoice({ move, amount, isAllIn }: Choice, currency: Currency): string {
+export function formatChoice({ move, amount, isAllIn }: Choice, unit: AmountUnit): string {
   if (move === 'fold') return 'Fold';
   if (move === 'check') return 'Check';
-  const money = formatMoney(amount, currency);
+  const money = formatAmount(amount, unit);
   if (move === 'call') return `Call ${money}`;
   if (isAllIn) return `All-in ${money}`;
   return move === 'bet' ? `Bet ${money}` : `Raise to ${money}`;

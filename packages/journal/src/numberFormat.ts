@@ -24,6 +24,12 @@ export function formatSignedNumber(value: number, decimalCount: number): string 
   return getSignPrefix(roundedValue) + groupDigits(Math.abs(roundedValue).toFixed(decimalCount));
 }
 
+/** Returns "22 bb" or "−0.4 bb". amount and bigBlind have the same unit. */
+export function formatBigBlinds(amount: number, bigBlind: number): string {
+  const count = Math.round((amount / bigBlind) * 10) / 10;
+  return `${getSignPrefix(Math.min(count, 0))}${groupDigits(String(Math.abs(count)))} bb`;
+}
+
 /** Formats a fraction of 1: 0.3333 becomes "33.3%" with decimalCount 1. */
 export function formatPercent(fraction: number, decimalCount = 0): string {
   return `${(fraction * 100).toFixed(decimalCount)}%`;

@@ -8,7 +8,7 @@ import { expect, it } from 'vitest';
 import { buildAnalysisRequest } from '../../../../test/support/analysisBuilders.ts';
 import { historyArbitrary } from '../../../../test/support/handArbitraries.ts';
 import { buildPlay } from '../../../../test/support/handBuilders.ts';
-import runAnalysis from './analysisWorker.ts';
+import { runAnalysis } from './analysisWorker.ts';
 
 it("answers any legal hand with a response that passes the app's validation", () => {
   const styleArbitrary = fc.record({

@@ -1,3 +1,4 @@
+import { getAmountUnit } from '@poker-journal/api/amountUnit';
 import type { AnalysisRequest, AnalysisResponse } from '@poker-journal/api/analysis';
 import { analyzeHand } from './engine/analyzeHand.ts';
 import type { HandAnalysis } from './engine/handAnalysis.ts';
@@ -9,11 +10,22 @@ export interface AnalysisResult {
   response: AnalysisResponse;
 }
 
-/** The task of a worker thread. */
-export default function runAnalysis(request: AnalysisRequest): AnalysisResult {
-  const { perspective, length, currency } = request;
+export interface AnalysisTask {
+  request: AnalysisRequest;
+  /** In epoch milliseconds. */
+  startDeadline: number;
+}
+
+/** The entry point of a worker thread. Returns null if startDeadline has passed. */
+export default function runTask({ request, startDeadline }: AnalysisTask): AnalysisResult | null {
+  return Date.now() > startDeadline ? null : runAnalysis(request);
+}
+
+export function runAnalysis(request: AnalysisRequest): AnalysisResult {
+  const { perspective, length } = request;
+  const unit = getAmountUnit(request);
   const analysis = analyzeHand(request.hand, request.tagSummary);
-  const text = formatAnalysis(analysis, { perspective, length, currency });
+  const text = formatAnalysis(analysis, { perspective, length, unit });
 
   const decisions = analysis.decisions.map((decision, decisionIndex) => {
     const { assumedRange = null, tagAdvice: tagText } = text.decisions[decisionIndex] ?? {};
@@ -23,7 +35,7 @@ export default function runAnalysis(request: AnalysisRequest): AnalysisResult {
       actionIndex: decision.actionIndex,
       street: decision.street,
       rating,
-      cost: cost === null ? null : roundEstimate(cost, currency),
+      cost: cost === null ? null : roundEstimate(cost, unit),
       recommendation: { move, amount, isAllIn },
       rangeEquity: decision.facts.equity,
       assumedRange,

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { buildAnalysisRequest } from '../../../../test/support/analysisBuilders.ts';
 import { buildPlay } from '../../../../test/support/handBuilders.ts';
 import { RangeAnalysisEngine } from './rangeAnalysisEngine.ts';
@@ -17,6 +17,14 @@ it('refuses the 33rd pending analysis of a thread with 503', async () => {
   expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
     { reason: { statusCode: 503, code: 'overloaded', retryAfterSeconds: 3 } },
   ]);
+});
+
+it('refuses an analysis that has waited over 15 s with 503', async () => {
+  // The worker thread keeps the real clock.
+  vi.setSystemTime(Date.now() - 15_001);
+  const response = engine.analyzeHand(request);
+  vi.useRealTimers();
+  await expect(response).rejects.toMatchObject({ statusCode: 503, code: 'overloaded' });
 });
 
 it('accepts analyses again after an overload', async () => {

@@ -2,10 +2,12 @@ import type { AnalysisRequest, AnalysisResponse } from '@poker-journal/api/analy
 import { Piscina } from 'piscina';
 import { createOverloadError } from '../http/httpError.ts';
 import type { AnalysisEngine } from './analysisEngine.ts';
-import type { AnalysisResult } from './analysisWorker.ts';
+import type { AnalysisResult, AnalysisTask } from './analysisWorker.ts';
 
-/** Running and waiting analyses. The bound limits memory and waiting time under overload. */
+/** Running and waiting analyses. The bound limits memory under overload. */
 const MAX_PENDING_COUNT_PER_THREAD = 32;
+/** Far below the app's timeout, because the app retries after a 503 and not after a timeout. */
+const QUEUE_TIMEOUT_MS = 15_000;
 const MAX_THREAD_HEAP_MB = 256;
 
 export interface ThreadCounts {
@@ -17,7 +19,7 @@ export interface ThreadCounts {
 /** Runs analyzeHand and formatAnalysis in worker threads. It needs no key and no model. */
 export class RangeAnalysisEngine implements AnalysisEngine {
   readonly providerName = null;
-  readonly #threadPool: Piscina<AnalysisRequest, AnalysisResult>;
+  readonly #threadPool: Piscina<AnalysisTask, AnalysisResult | null>;
   readonly #maxPendingCount: number;
   #pendingCount = 0;
 
@@ -45,8 +47,12 @@ export class RangeAnalysisEngine implements AnalysisEngine {
     }
     this.#pendingCount++;
     try {
-      // No timeout: the action limit bounds a task, and aborting one would restart its thread.
-      return await this.#threadPool.run(request);
+      // A running task has no timeout: the action limit bounds it, and aborting restarts its thread.
+      const startDeadline = Date.now() + QUEUE_TIMEOUT_MS;
+      const result = await this.#threadPool.run({ request, startDeadline });
+      if (result === null)
+        throw createOverloadError(`No thread was free for ${QUEUE_TIMEOUT_MS} ms`);
+      return result;
     } finally {
       this.#pendingCount--;
     }

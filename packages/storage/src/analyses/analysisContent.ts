@@ -1,4 +1,9 @@
-import { analysisResponseSchema, type AnalysisResponse } from '@poker-journal/api/analysis';
+import {
+  analysisResponseSchema,
+  UNITS,
+  type AnalysisResponse,
+  type Units,
+} from '@poker-journal/api/analysis';
 import { decisionMetricsSchema, handPlaySchema } from '@poker-journal/api/handSchema';
 import { CURRENCIES, type Currency } from '@poker-journal/journal/currency';
 import { MAX_ACTION_COUNT, type HandPlay } from '@poker-journal/poker/hand/hand';
@@ -9,6 +14,8 @@ import Joi from 'joi';
 export interface HandSnapshot {
   hand: HandPlay;
   currency: Currency;
+  /** The hand history setting at that time, which the response's text is written in. */
+  units: Units;
   metrics: DecisionMetrics[];
 }
 
@@ -22,6 +29,7 @@ export const analysisContentSchema = Joi.object<AnalysisContent>({
   snapshot: Joi.object<HandSnapshot>({
     hand: handPlaySchema,
     currency: Joi.valid(...CURRENCIES),
+    units: Joi.valid(...UNITS),
     metrics: Joi.array().max(MAX_ACTION_COUNT).items(decisionMetricsSchema.optional()),
   }),
   response: analysisResponseSchema,

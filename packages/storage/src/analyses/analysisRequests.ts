@@ -5,6 +5,7 @@ import {
   type TagSummary,
 } from '@poker-journal/api/analysis';
 import type { DecisionMetrics } from '@poker-journal/poker/hand/metrics';
+import { DISPLAY_SETTINGS } from '../hands/displaySettings.ts';
 import { findHand, type HandRecord } from '../hands/handRecords.ts';
 import { readLocalValue, writeLocalValue } from '../localValues.ts';
 import type { Version } from '../records/version.ts';
@@ -38,9 +39,10 @@ export function requestAnalysis(
 ): Promise<string> {
   return store.write(async (writer) => {
     await writeLocalValue(writer, LAST_ANALYSIS_STYLE, style);
+    const { units } = await readLocalValue(writer, DISPLAY_SETTINGS);
     return enqueueRequest(writer, ANALYSIS_REQUEST, record.id, {
       style,
-      snapshot: { hand: record.hand.play, currency: record.currency, metrics },
+      snapshot: { hand: record.hand.play, currency: record.currency, units, metrics },
       handVersion: record.version,
       tagSummary: await getTagSummary(writer, record, writer.now),
     });

@@ -1,3 +1,4 @@
+import { preventSignBreaks } from '@poker-journal/journal/numberFormat';
 import { SUIT_NAMES } from '@poker-journal/poker/cardNames';
 import type { Suit } from '@poker-journal/poker/cards';
 import { use, type ReactNode } from 'react';
@@ -29,7 +30,7 @@ export function AnalysisParagraph({ text }: { text: string }): ReactNode {
   return (
     <Text aria-label={spokenParts.join('')} style={styles.paragraph}>
       {parts.map(({ content, suit }, index) =>
-        suit ? <InlineSuit key={index} suit={suit} /> : content,
+        suit ? <InlineSuit key={index} suit={suit} /> : preventSignBreaks(content),
       )}
     </Text>
   );

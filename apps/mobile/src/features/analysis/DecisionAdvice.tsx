@@ -1,5 +1,5 @@
+import type { AmountUnit } from '@poker-journal/api/amountUnit';
 import { formatChoice } from '@poker-journal/api/choice';
-import type { Currency } from '@poker-journal/journal/currency';
 import { getTag } from '@poker-journal/journal/tags/catalogue';
 import type { LucideIcon } from 'lucide-react-native';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
@@ -16,19 +16,15 @@ interface DecisionAdviceProps {
   decision: ReviewedDecision;
   /** False if hero made another decision on the same street. */
   isOnlyDecision: boolean;
-  currency: Currency;
+  unit: AmountUnit;
 }
 
 /** The advice that comes from a tag, the better play, and the range behind a mistake. */
-export function DecisionAdvice({
-  decision,
-  isOnlyDecision,
-  currency,
-}: DecisionAdviceProps): ReactNode {
+export function DecisionAdvice({ decision, isOnlyDecision, unit }: DecisionAdviceProps): ReactNode {
   const styles = useStyles();
   if (!decision.review) return null;
   const { rating, assumedRange, tagAdvice } = decision.review;
-  const recommendation = formatChoice(decision.review.recommendation, currency);
+  const recommendation = formatChoice(decision.review.recommendation, unit);
   const hasBetterPlay = rating !== 'good' && recommendation !== decision.actionLabel;
   if (!hasBetterPlay && assumedRange === null && tagAdvice === null) return null;
 

@@ -1,5 +1,5 @@
+import type { AmountUnit } from '@poker-journal/api/amountUnit';
 import type { DecisionReview } from '@poker-journal/api/analysis';
-import type { Currency } from '@poker-journal/journal/currency';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Badge } from '../../ui/Badge.tsx';
@@ -7,16 +7,16 @@ import { formatRating, getWorstRating, RATING_COLORS } from './ratings.ts';
 
 interface RatingBadgeProps {
   reviews: DecisionReview[];
-  currency: Currency;
+  unit: AmountUnit;
 }
 
 /** Renders nothing without reviews. */
-export function RatingBadge({ reviews, currency }: RatingBadgeProps): ReactNode {
+export function RatingBadge({ reviews, unit }: RatingBadgeProps): ReactNode {
   if (reviews.length === 0) return null;
   const rating = getWorstRating(reviews);
   return (
     <Badge
-      label={formatRating(reviews, currency)}
+      label={formatRating(reviews, unit)}
       color={RATING_COLORS[rating]}
       icon={rating === 'good' ? Check : undefined}
     />

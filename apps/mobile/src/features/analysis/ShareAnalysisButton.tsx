@@ -1,3 +1,4 @@
+import { getAmountUnit } from '@poker-journal/api/amountUnit';
 import type { Analysis } from '@poker-journal/storage/analyses/analyses';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
@@ -11,11 +12,12 @@ import { listStreetReviews } from './streetReviews.ts';
 
 /** Leaves out the advice that comes from the player's tags, which is private. */
 function formatAnalysisText(analysis: Analysis): string {
-  const { hand, currency } = analysis.snapshot;
+  const { hand } = analysis.snapshot;
+  const unit = getAmountUnit(analysis.snapshot);
   const cardTexts = [hand.heroCards, hand.board].map((cards) => formatKnownCards(cards, hand));
   const streetTexts = listStreetReviews(analysis).map(
     ({ street, actionSummary, reviews, text = '' }) =>
-      `${STREET_NAMES[street]}: ${actionSummary} (${formatRating(reviews, currency)})\n${text}`,
+      `${STREET_NAMES[street]}: ${actionSummary} (${formatRating(reviews, unit)})\n${text}`,
   );
   return [cardTexts.filter(Boolean).join(' on '), ...streetTexts].join('\n\n');
 }

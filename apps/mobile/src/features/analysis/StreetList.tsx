@@ -1,3 +1,4 @@
+import { getAmountUnit } from '@poker-journal/api/amountUnit';
 import type { Street } from '@poker-journal/poker/hand/hand';
 import type { Analysis } from '@poker-journal/storage/analyses/analyses';
 import { useState, type ReactNode } from 'react';
@@ -47,7 +48,7 @@ export function StreetList({ analysis, isNew }: StreetListProps): ReactNode {
             <ListPanelItem isFirst={isFirst} isLast={isLast}>
               <StreetSection
                 review={review}
-                currency={analysis.snapshot.currency}
+                unit={getAmountUnit(analysis.snapshot)}
                 isRunning={analysis.status === 'running'}
                 isExpanded={!isCollapsed(index)}
                 onToggle={() => toggleStreet(review.street)}

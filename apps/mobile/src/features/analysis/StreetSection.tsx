@@ -1,4 +1,4 @@
-import type { Currency } from '@poker-journal/journal/currency';
+import type { AmountUnit } from '@poker-journal/api/amountUnit';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { Fragment, type ReactNode } from 'react';
@@ -19,7 +19,7 @@ import type { StreetReview } from './streetReviews.ts';
 
 interface StreetSectionProps {
   review: StreetReview;
-  currency: Currency;
+  unit: AmountUnit;
   isRunning: boolean;
   isExpanded: boolean;
   onToggle: () => void;
@@ -34,11 +34,11 @@ export function StreetSection(props: StreetSectionProps): ReactNode {
   );
 }
 
-function StreetHeader({ review, currency, isExpanded, onToggle }: StreetSectionProps): ReactNode {
+function StreetHeader({ review, unit, isExpanded, onToggle }: StreetSectionProps): ReactNode {
   const styles = useStyles();
   const { street, actionSummary, decisions, reviews } = review;
   const labelParts = [STREET_NAMES[street], actionSummary];
-  if (reviews.length > 0) labelParts.push(formatRating(reviews, currency));
+  if (reviews.length > 0) labelParts.push(formatRating(reviews, unit));
   return (
     <Touchable
       label={labelParts.join(', ')}
@@ -55,13 +55,13 @@ function StreetHeader({ review, currency, isExpanded, onToggle }: StreetSectionP
           <Text color="textSecondary">{actionSummary}</Text>
         )}
       </View>
-      <RatingBadge reviews={reviews} currency={currency} />
+      <RatingBadge reviews={reviews} unit={unit} />
       <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={18} />
     </Touchable>
   );
 }
 
-function StreetBody({ review, currency, isRunning }: StreetSectionProps): ReactNode {
+function StreetBody({ review, unit, isRunning }: StreetSectionProps): ReactNode {
   const styles = useStyles();
   const { decisions, text } = review;
   return (
@@ -71,7 +71,7 @@ function StreetBody({ review, currency, isRunning }: StreetSectionProps): ReactN
           {decisions.length > 1 && (
             <Row style={styles.decisionHeading}>
               <Text weight="medium">{decision.actionLabel}</Text>
-              {decision.review && <RatingBadge reviews={[decision.review]} currency={currency} />}
+              {decision.review && <RatingBadge reviews={[decision.review]} unit={unit} />}
             </Row>
           )}
           <DecisionStats metrics={decision.metrics} />
@@ -91,7 +91,7 @@ function StreetBody({ review, currency, isRunning }: StreetSectionProps): ReactN
           key={decision.metrics.actionIndex}
           decision={decision}
           isOnlyDecision={decisions.length === 1}
-          currency={currency}
+          unit={unit}
         />
       ))}
     </View>

@@ -1,6 +1,5 @@
+import { formatAmount, type AmountUnit } from '@poker-journal/api/amountUnit';
 import { RATINGS, type DecisionReview, type Rating } from '@poker-journal/api/analysis';
-import type { Currency } from '@poker-journal/journal/currency';
-import { formatMoney } from '@poker-journal/journal/money';
 import type { ColorName } from '../../ui/theme.ts';
 
 const RATING_NAMES: Record<Rating, string> = {
@@ -20,10 +19,10 @@ export function getWorstRating(reviews: DecisionReview[]): Rating {
 }
 
 /** Returns the worst rating, with the estimated cost of any mistakes: "Mistake · −$94". */
-export function formatRating(reviews: DecisionReview[], currency: Currency): string {
+export function formatRating(reviews: DecisionReview[], unit: AmountUnit): string {
   const name = RATING_NAMES[getWorstRating(reviews)];
   const mistakeCost = reviews
     .filter(({ rating }) => rating === 'mistake')
     .reduce((total, { cost }) => total + (cost ?? 0), 0);
-  return mistakeCost > 0 ? `${name} · ${formatMoney(-mistakeCost, currency)}` : name;
+  return mistakeCost > 0 ? `${name} · ${formatAmount(-mistakeCost, unit)}` : name;
 }

@@ -1,3 +1,4 @@
+import { getAmountUnit } from '@poker-journal/api/amountUnit';
 import type { DecisionReview } from '@poker-journal/api/analysis';
 import { formatChoice, getChoice } from '@poker-journal/api/choice';
 import { listHeroDecisions } from '@poker-journal/poker/betting/replay';
@@ -26,13 +27,14 @@ export interface StreetReview {
 
 /** Returns the streets on which hero acted, joining the submitted hand with the response. */
 export function listStreetReviews(analysis: Analysis): StreetReview[] {
-  const { hand, currency, metrics: allMetrics } = analysis.snapshot;
+  const { hand, metrics: allMetrics } = analysis.snapshot;
+  const unit = getAmountUnit(analysis.snapshot);
   const response = analysis.status === 'done' ? analysis.response : undefined;
 
   const allDecisions = listHeroDecisions(hand).flatMap(({ actionIndex, action, stateBefore }) => {
     const metrics = allMetrics.find((candidate) => candidate.actionIndex === actionIndex);
     const review = response?.decisions.find((candidate) => candidate.actionIndex === actionIndex);
-    const actionLabel = formatChoice(getChoice(stateBefore, action), currency);
+    const actionLabel = formatChoice(getChoice(stateBefore, action), unit);
     if (!metrics) return [];
     const equity = review?.rangeEquity ?? metrics.equity;
     return { actionLabel, metrics: { ...metrics, equity }, review };

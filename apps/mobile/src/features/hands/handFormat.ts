@@ -1,6 +1,6 @@
 import type { Currency } from '@poker-journal/journal/currency';
 import { formatCompactMoney, formatMoney } from '@poker-journal/journal/money';
-import { getSignPrefix, groupDigits } from '@poker-journal/journal/numberFormat';
+import { formatBigBlinds, getSignPrefix } from '@poker-journal/journal/numberFormat';
 import type { Hand, HandSetup } from '@poker-journal/poker/hand/hand';
 import { getPosition, type Position } from '@poker-journal/poker/hand/positions';
 import type { DisplaySettings } from '@poker-journal/storage/hands/displaySettings';
@@ -34,7 +34,7 @@ export function createHandFormat(
 
   function formatAmount(amount: number): string {
     if (settings.units === 'money') return formatMoney(amount, currency);
-    return `${groupDigits(String(Math.round((amount / bigBlind) * 10) / 10))} bb`;
+    return formatBigBlinds(amount, bigBlind);
   }
 
   function formatShortAmount(amount: number): string {

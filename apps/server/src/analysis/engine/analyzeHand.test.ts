@@ -96,7 +96,7 @@ describe('random legal hands', async () => {
     for (const perspective of PERSPECTIVES) {
       for (const length of ANALYSIS_LENGTHS) {
         const texts = samples.flatMap(({ analysis }) =>
-          Object.values(formatAnalysis(analysis, { perspective, length, currency: 'USD' }).streets),
+          Object.values(formatAnalysis(analysis, { perspective, length, unit: 'USD' }).streets),
         );
         expect(
           texts.filter((text) => /NaN|Infinity|undefined|null|\(\)| [.,]| -\d| {2}/.test(text)),

@@ -11,7 +11,7 @@ import type { DecisionContext } from './decisionContext.ts';
 import { clampNumber } from './numeric.ts';
 import { getMatchedAmount } from './situation.ts';
 
-/** A bet that would leave a lower stack-to-pot ratio when called becomes all-in. */
+/** A bet that would leave a lower stack-to-pot ratio when called usually becomes all-in. */
 const MIN_SPR_AFTER_BET = 0.45;
 const CHIP_MULTIPLES = [5, 1];
 /** The rounding unit of a bet is at most this share of it. */
@@ -31,10 +31,12 @@ export function listChoices(context: DecisionContext, raiseTo: number): Choice[]
 }
 
 function adjustRaiseTo({ situation, setup }: DecisionContext, raiseTo: number): number {
-  const { pot, callAmount, effectiveStack } = situation;
+  const { street, pot, callAmount, effectiveStack } = situation;
   const calledPot = pot + callAmount + 2 * (raiseTo - getMatchedAmount(situation));
-  if (effectiveStack - raiseTo < MIN_SPR_AFTER_BET * calledPot) return effectiveStack;
-  return roundToChips(raiseTo, setup);
+  const isCommitting = effectiveStack - raiseTo < MIN_SPR_AFTER_BET * calledPot;
+  // With two streets to come, two small bets get the same stack in against more hands.
+  const isFlopOverbet = street === 'flop' && callAmount === 0 && effectiveStack > pot;
+  return isCommitting && !isFlopOverbet ? effectiveStack : roundToChips(raiseTo, setup);
 }
 
 /** Rounds amount to one that is easy to count out: 13, 55, 140 or 650. */

@@ -20,6 +20,12 @@ describe('preflop ranges', () => {
     expect(estimateRange('15 50 f f f f f f f').share).toBeLessThan(0.07);
   });
 
+  it('puts an all-in of 500 blinds over a 5-bet on aces', () => {
+    expect(estimateRange('15 f f f f f f f 60 160 450 2500 f', { stack: 2500 }).notation).toBe(
+      'AA',
+    );
+  });
+
   it('leaves the big pairs out of a limp', () => {
     expect(estimateRange('c f f f f f f f c').notation).toMatch(/^22-[4-8]{2},/);
   });

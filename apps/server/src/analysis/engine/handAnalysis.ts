@@ -57,7 +57,7 @@ export type Deviation =
   | 'oversized'
   | 'undersized';
 
-export type BluffObstacle = 'multiway' | 'weakRange' | 'showdownValue';
+export type BluffObstacle = 'allInOpponent' | 'multiway' | 'weakRange' | 'showdownValue';
 
 export type HoldingGroup =
   | 'fullHouseOrBetter'
@@ -86,9 +86,11 @@ export interface GroupShare {
 export interface BetOutcome {
   /** The chips that hero adds and that can be called. */
   risk: number;
-  /** The mean pot when at least one opponent calls. */
+  /** The pot, less the mean amount that all-in opponents win from it. */
+  foldPot: number;
+  /** foldPot with hero's bet and the mean amount of the calls, when at least one opponent calls. */
   calledPot: number;
-  /** The probability that every opponent folds. */
+  /** The probability that every opponent who is not all-in folds. */
   foldShare: number;
   /** The foldShare at which a bluff without equity breaks even. */
   breakEvenFoldShare: number;

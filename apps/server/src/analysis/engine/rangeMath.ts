@@ -20,6 +20,20 @@ export function averageOverRange(range: Range, getValue: ComboFunction): number 
   return countCombos(weightRange(range, getValue)) / countCombos(range);
 }
 
+/** Returns the share of their weight that two ranges have in common, from 0 to 1. */
+export function calculateOverlap(first: Range, second: Range): number {
+  const firstTotal = countCombos(first);
+  const secondTotal = countCombos(second);
+  return countCombos(
+    createRange((combo) =>
+      Math.min(
+        getComboWeight(first, combo) / firstTotal,
+        getComboWeight(second, combo) / secondTotal,
+      ),
+    ),
+  );
+}
+
 /** Gives each of ranges the same total weight. */
 export function averageRanges(ranges: Range[]): Range {
   const parts = ranges.map((range) => ({ range, total: countCombos(range) * ranges.length }));

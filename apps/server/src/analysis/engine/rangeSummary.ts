@@ -8,14 +8,17 @@ import {
   type Range,
 } from '@poker-journal/poker/ranges/range';
 import { classifyHolding, hasFlushDraw, type Holding, type MadeHand } from './board/holding.ts';
+import type { Player } from './decisionContext.ts';
 import type { GroupShare, HoldingGroup, PreflopRange } from './handAnalysis.ts';
 import { sumValues } from './numeric.ts';
+import { calculateOverlap } from './rangeMath.ts';
 
 /** A range's notation lists the hands that have at least this share of the largest weight. */
 const MIN_LISTED_WEIGHT = 0.5;
 const MAX_EXAMPLE_COUNT = 3;
 /** An example has at least this share of the weight of its group's likeliest hand. */
 const MIN_EXAMPLE_WEIGHT = 0.2;
+const MIN_MERGED_OVERLAP = 0.85;
 
 const GROUPS_BY_MADE_HAND: Partial<Record<MadeHand, HoldingGroup>> = {
   straightFlush: 'fullHouseOrBetter',
@@ -33,6 +36,16 @@ const GROUPS_BY_MADE_HAND: Partial<Record<MadeHand, HoldingGroup>> = {
   underpair: 'weakPair',
   board: 'board',
 };
+
+/** Gives players with nearly equal ranges the first of them, so that five limpers get one summary. */
+export function mergeSimilarRanges(players: Player[]): Player[] {
+  return players.map((player) => {
+    const { range } =
+      players.find((other) => calculateOverlap(other.range, player.range) >= MIN_MERGED_OVERLAP) ??
+      player;
+    return { ...player, range };
+  });
+}
 
 /** The largest weight in range must be 1. */
 export function summarizePreflopRange(range: Range): PreflopRange {

@@ -34,6 +34,7 @@ export type PotType = 'raisedHeadsUp' | 'loose';
 export interface Situation {
   street: Street;
   position: Position;
+  hasStraddled: boolean;
   /** Includes the bet faced, and is capped at what the actor can win by calling. */
   pot: number;
   callAmount: number;
@@ -62,7 +63,11 @@ export interface Situation {
   opponentSeatIndexes: number[];
   /** Those opponents who have matched the bet or are all-in. In an unopened pot, all of them. */
   contenderSeatIndexes: number[];
+  /** Those opponents who are all-in. */
+  allInSeatIndexes: number[];
 }
+
+const MIN_POT_FRACTION = 0.2;
 
 /** Describes the decision of state.actorIndex. history holds the actions that led to state. */
 export function describeSituation(
@@ -93,6 +98,7 @@ export function describeSituation(
   return {
     street,
     position: getPosition(seatIndex, setup.stacks.length),
+    hasStraddled: setup.straddles.some((straddle) => straddle.seatIndex === seatIndex),
     pot: potBeforeCall,
     callAmount,
     streetBet: seat.streetBet,
@@ -109,7 +115,12 @@ export function describeSituation(
     potType: isLoosePot(history, state) ? 'loose' : 'raisedHeadsUp',
     opponentSeatIndexes,
     contenderSeatIndexes,
+    allInSeatIndexes: opponentSeatIndexes.filter((index) => !canAct(getSeat(state, index))),
   };
+}
+
+export function hasAllInOpponent({ allInSeatIndexes }: Situation): boolean {
+  return allInSeatIndexes.length > 0;
 }
 
 export function isMultiway({ opponentSeatIndexes }: Situation): boolean {
@@ -125,6 +136,13 @@ export function getMatchedAmount({ streetBet, callAmount }: Situation): number {
 export function getPotFraction(situation: Situation, raiseTo: number): number {
   const increment = Math.min(raiseTo, situation.effectiveStack) - getMatchedAmount(situation);
   return increment / (situation.pot + situation.callAmount);
+}
+
+/** Returns whether raiseTo is too small a part of the pot to fold out or charge any hand. */
+export function isTokenBet(situation: Situation, raiseTo: number): boolean {
+  return (
+    raiseTo < situation.effectiveStack && getPotFraction(situation, raiseTo) < MIN_POT_FRACTION
+  );
 }
 
 /** Returns stackBehind as a multiple of the pot after a check or call. */

@@ -8,7 +8,7 @@ import type {
   RatedChoice,
   Reason,
 } from './handAnalysis.ts';
-import type { Situation } from './situation.ts';
+import { isTokenBet, type Situation } from './situation.ts';
 
 /** Levels of Judgement.severity. */
 export const SEVERITY = { best: 0, acceptable: 0.2, marginal: 0.4, minor: 0.9, mistake: 1 };
@@ -102,8 +102,9 @@ export function rateVerdict(verdict: Verdict, best: Verdict, situation: Situatio
 export function findDeviation(
   { choice, reason }: Verdict,
   best: Verdict,
-  { street, callAmount }: Situation,
+  situation: Situation,
 ): Deviation | null {
+  const { street, callAmount } = situation;
   if (choice.move === best.choice.move) {
     if (choice.amount === best.choice.amount) return null;
     return choice.amount > best.choice.amount ? 'oversized' : 'undersized';
@@ -111,6 +112,7 @@ export function findDeviation(
   if (choice.move === 'fold') return callAmount === 0 ? 'freeFold' : 'tightFold';
   if (isAggressiveMove(choice.move)) {
     if (street === 'preflop') return 'looseRaise';
+    if (isTokenBet(situation, choice.amount)) return 'undersized';
     return reason === 'valueBet' ? 'overplay' : 'overbluff';
   }
   if (best.choice.move === 'fold') return 'looseCall';

@@ -9,6 +9,7 @@ import { describeOpponentRanges, isUnopenedPot } from './ranges.ts';
 import {
   formatGerund,
   formatImperative,
+  formatRecommendation,
   getMoveName,
   joinSentences,
   writeByStreet,
@@ -29,7 +30,7 @@ export function writeCoachText(view: DecisionView): DecisionText {
       view.isFirstOnStreet ? board : null,
       advice,
       recommendation.move === 'fold' ? blockers : null,
-      action.rating === 'good' || view.isLeaning ? null : describeDeviation(view, action),
+      describeFault(view),
       isPlanRelevant ? describePlan(view) : null,
     ]),
     details: [describeRanges(view), describeAlternatives(view)],
@@ -50,11 +51,21 @@ function describeVerdict(view: DecisionView): string {
   if (action.rating === 'mistake') return imperative;
   if (action.rating === 'marginal') {
     return isLeaning
-      ? `this one is close, so given your tags, ${imperative}`
+      ? `this one is close, so ${formatRecommendation(view)}`
       : `better to ${imperative}`;
   }
   if (action.move === recommendation.move) return `good ${getMoveName(view, action)}`;
   return `${formatGerund(view, action)} is fine, though the first choice is to ${imperative}`;
+}
+
+/** The advice already explains a mistaken call or fold, and its cost is shown with the rating. */
+function describeFault(view: DecisionView): string | null {
+  const { rating, deviation } = view.action;
+  const isExplained =
+    rating === 'mistake' && (deviation === 'looseCall' || deviation === 'tightFold');
+  return rating === 'good' || view.isLeaning || isExplained
+    ? null
+    : describeDeviation(view, view.action);
 }
 
 function describeRanges(view: DecisionView): string {

@@ -1,5 +1,5 @@
 import type { RatedChoice } from '../engine/handAnalysis.ts';
-import { describeFolds } from './postflopReasons.ts';
+import { hasAllInOpponent } from '../engine/situation.ts';
 import {
   formatEstimate,
   formatGerund,
@@ -20,7 +20,7 @@ export function describeDeviation(view: DecisionView, choice: RatedChoice): stri
     (postflopView) => describePostflopFault(postflopView, choice),
   );
   if (choice.cost === null) return `${subject} ${predicate}`;
-  const cost = formatEstimate(choice.cost, view.currency);
+  const cost = formatEstimate(choice.cost, view.unit);
   if (choice.deviation === 'looseCall') return `${subject} loses about ${cost} on average`;
   if (choice.deviation === 'tightFold') return `${subject} gives up about ${cost}`;
   return `${subject} ${predicate}, at a cost of about ${cost}`;
@@ -54,7 +54,8 @@ function describePostflopFault(view: PostflopView, choice: RatedChoice): string 
     return `overplays the hand, which has ${formatShare(betOutcome.equityWhenCalled)} equity once called`;
   }
   if (betOutcome && deviation === 'overbluff') {
-    return `risks too much when ${describeFolds(view, betOutcome)} and you have ${formatShare(betOutcome.equityWhenCalled)} equity if called`;
+    if (hasAllInOpponent(view.situation)) return 'risks chips with too little to win from a fold';
+    return `gets too few folds for a hand with ${formatShare(betOutcome.equityWhenCalled)} equity when called`;
   }
   switch (deviation) {
     case 'looseCall':
@@ -64,10 +65,14 @@ function describePostflopFault(view: PostflopView, choice: RatedChoice): string 
     case 'missedValue':
       if (view.street === 'flop') return 'keeps the pot small and lets worse hands catch up';
       return view.street === 'turn'
-        ? 'gives the draws a cheap river'
+        ? 'misses a street of value and gives a cheap river'
         : 'lets worse hands reach showdown without paying more';
     case 'missedBluff':
       return 'passes up a good chance to win without a showdown';
+    case 'undersized':
+      return choice.reason === 'valueBet'
+        ? 'wins too little from the hands that would pay more'
+        : 'is too small to fold out a better hand';
     default:
       return describeGeneralFault(choice);
   }

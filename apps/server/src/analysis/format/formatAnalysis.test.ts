@@ -4,6 +4,7 @@ import {
   buildLivePlay,
   buildTagSummary,
   BUTTON_OPEN,
+  SIX_WAY_LIMP,
 } from '../../../../../test/support/analyzedHands.ts';
 import {
   buildPlay,
@@ -19,7 +20,7 @@ function formatWith(options = {}, analysis = ANALYSIS) {
   return formatAnalysis(analysis, {
     perspective: 'coach',
     length: 'standard',
-    currency: 'USD',
+    unit: 'USD',
     ...options,
   });
 }
@@ -50,7 +51,7 @@ describe('styles', () => {
 
   it('says what to do and why as Coach', () => {
     expect(formatWith().streets.river).toMatch(
-      /Fold: with second pair you have \d+% equity against the cutoff's range and need 28%/,
+      /Fold: with second pair you have \d+% equity against the cutoff’s range and need 28%/,
     );
   });
 
@@ -77,7 +78,67 @@ describe('styles', () => {
   });
 
   it('writes amounts in the currency of the hand', () => {
-    expect(formatWith({ perspective: 'math', currency: 'JPY' }).streets.river).toContain('¥28,500');
+    expect(formatWith({ perspective: 'math', unit: 'JPY' }).streets.river).toContain('¥28,500');
+  });
+
+  it('writes amounts in big blinds', () => {
+    expect(formatWith({ perspective: 'math', unit: { bigBlind: 500 } }).streets.river).toContain(
+      'Pot odds: 57 bb ÷ (144.4 bb + 57 bb) = 28.3%.',
+    );
+  });
+});
+
+describe('wording', () => {
+  function formatHand(hand, options = {}, tags = NO_TAGS) {
+    return formatWith(options, analyzeHand(buildLivePlay(hand), tags)).streets;
+  }
+
+  it('gives limpers with nearly equal ranges one line', () => {
+    const hand = { position: 'BB', cards: '9d4c', actions: SIX_WAY_LIMP };
+    expect(formatHand(hand, { length: 'deep' }).preflop).toContain('SB, UTG, UTG+2, HJ, BTN: ');
+  });
+
+  it('names no later bet once hero is all-in', () => {
+    const hand = {
+      position: 'BTN',
+      cards: 'KsKd',
+      board: 'Kh8c3d2s',
+      actions: `${BUTTON_OPEN} c 30 c / c 55`,
+      stack: 100,
+    };
+    expect(formatHand(hand, { perspective: 'opponent' }).turn).toContain(
+      'They can only call or fold',
+    );
+  });
+
+  it('does not call a card below an overpair an overcard', () => {
+    const hand = {
+      position: 'BTN',
+      cards: 'AsAd',
+      board: '7h7d3cTs',
+      actions: `${BUTTON_OPEN} c 15 c / c 40`,
+    };
+    expect(formatHand(hand).turn).toMatch(/^The 10♠ changes little/);
+  });
+
+  it('explains a check by the folds that a bluff would miss', () => {
+    const hand = {
+      position: 'BTN',
+      cards: 'QsJs',
+      board: 'Ts9d3c4h3d',
+      actions: `${BUTTON_OPEN} c 20 c / c 55 c / c c`,
+      opponentTypes: { BB: 'loose' },
+    };
+    expect(formatHand(hand).river).toMatch(
+      /the big blind folds \d+% of the time where a pure bluff needs/,
+    );
+  });
+
+  it('names no tag in the text of a street, which the player can share', () => {
+    const hand = { position: 'UTG', cards: 'AsJd', actions: '15' };
+    expect(formatHand(hand, {}, buildTagSummary({ 'Playing too many hands': 4 })).preflop).toBe(
+      'This one is close, so given your tags, fold: AJo is a borderline hand here, and either choice earns about the same.',
+    );
   });
 });
 

@@ -1,10 +1,10 @@
+import type { AmountUnit } from '@poker-journal/api/amountUnit';
 import {
   RATINGS,
   type AnalysisStyle,
   type Perspective,
   type StreetTexts,
 } from '@poker-journal/api/analysis';
-import type { Currency } from '@poker-journal/journal/currency';
 import type { AssumedCard } from '@poker-journal/poker/hand/hand';
 import type { DecisionAnalysis, HandAnalysis } from '../engine/handAnalysis.ts';
 import { writeCoachText } from './coach.ts';
@@ -21,7 +21,7 @@ import {
 } from './wording.ts';
 
 export interface FormatOptions extends AnalysisStyle {
-  currency: Currency;
+  unit: AmountUnit;
 }
 
 export interface FormattedDecision {
@@ -45,9 +45,7 @@ const WRITERS_BY_PERSPECTIVE: Record<Perspective, (view: DecisionView) => Decisi
 };
 
 export function formatAnalysis(analysis: HandAnalysis, options: FormatOptions): FormattedAnalysis {
-  const views = analysis.decisions.map((decision) =>
-    createView(analysis, decision, options.currency),
-  );
+  const views = analysis.decisions.map((decision) => createView(analysis, decision, options.unit));
   const streets: StreetTexts = {};
   for (const [street, streetViews] of Map.groupBy(views, (view) => view.street)) {
     streets[street] = formatStreet(streetViews, options);
@@ -58,18 +56,19 @@ export function formatAnalysis(analysis: HandAnalysis, options: FormatOptions): 
 function createView(
   { decisions }: HandAnalysis,
   decision: DecisionAnalysis,
-  currency: Currency,
+  unit: AmountUnit,
 ): DecisionView {
-  const sameError = decisions.findLast(
+  const sameError = decisions.find(
     ({ actionIndex, street, action }) =>
       actionIndex < decision.actionIndex &&
+      street !== 'preflop' &&
       street !== decision.street &&
       action.rating !== 'good' &&
       action.deviation === decision.action.deviation,
   );
   return {
     ...decision,
-    currency,
+    unit,
     isFirstOnStreet: !decision.situation.hasActed,
     sameErrorStreet: sameError?.street ?? null,
   };

@@ -1,5 +1,11 @@
 import { getCardIndex, getRank, getSuit, RANKS } from '@poker-journal/poker/cards';
-import { hasPairOrBetter, type Holding, type MadeHand } from '../engine/board/holding.ts';
+import {
+  hasPairOrBetter,
+  hasStrongDraw,
+  hasTopPairOrBetter,
+  type Holding,
+  type MadeHand,
+} from '../engine/board/holding.ts';
 import type { BoardTexture } from '../engine/board/texture.ts';
 import { sumShares } from './ranges.ts';
 import { formatCard, joinList, type PostflopView } from './wording.ts';
@@ -18,6 +24,7 @@ const MADE_HAND_NAMES: Record<Exclude<MadeHand, 'highCard'>, string> = {
   secondPair: 'second pair',
   lowPair: 'a low pair',
   underpair: 'an underpair',
+  counterfeitedPair: 'a counterfeited pair',
   aceHigh: 'ace high',
   board: 'only the board',
 };
@@ -33,7 +40,11 @@ const FLUSH_DRAW_NAMES = {
   weak: 'a weak flush draw',
   backdoor: 'a backdoor flush draw',
 };
-const STRAIGHT_DRAW_NAMES = { twoWay: 'an eight-out straight draw', gutshot: 'a gutshot' };
+const STRAIGHT_DRAW_NAMES = {
+  openEnded: 'an open-ended straight draw',
+  doubleGutshot: 'a double gutshot',
+  gutshot: 'a gutshot',
+};
 /** The share of a range that a card must put ahead of hero to be worth naming. */
 const MIN_OVERTAKING_SHARE = 0.08;
 /** A new straight is named only if the opponents hold it this often. */
@@ -70,7 +81,8 @@ function getMadeHandName({ madeHand, kicker, highRank }: Holding): string {
 
 function listDrawNames(holding: Holding): string[] {
   const { flushDraw, straightDraw } = holding;
-  const isFlushDrawNamed = flushDraw !== 'backdoor' || !hasPairOrBetter(holding);
+  const isFlushDrawNamed =
+    flushDraw !== 'backdoor' || !(hasPairOrBetter(holding) || hasStrongDraw(holding));
   return [
     ...(flushDraw && isFlushDrawNamed ? [FLUSH_DRAW_NAMES[flushDraw]] : []),
     ...(straightDraw ? [STRAIGHT_DRAW_NAMES[straightDraw]] : []),
@@ -78,14 +90,14 @@ function listDrawNames(holding: Holding): string[] {
 }
 
 function describeFlop(texture: BoardTexture): string {
-  const { isPaired, maxSuitCount, straightHoleCardCount, isWet } = texture;
+  const { maxRankCount, maxSuitCount, straightHoleCardCount, hasCloseRanks, isWet } = texture;
   if (maxSuitCount === 3) return 'monotone, so flushes are already possible';
-  if (isPaired) return 'paired, so most hands have missed it';
+  if (maxRankCount === 3) return 'three of a kind, so any pocket pair is a full house';
+  if (maxRankCount === 2) return 'paired, so most hands have missed it';
   if (straightHoleCardCount !== null) return 'connected, with straights already possible';
   if (isWet) return 'wet, with both flush and straight draws';
-  return maxSuitCount === 2
-    ? 'two-tone, so flush draws are out there'
-    : 'a rainbow flop, with no flush draw';
+  if (maxSuitCount === 2) return 'two-tone, so flush draws are out there';
+  return hasCloseRanks ? 'rainbow, so the only draws are to straights' : 'dry, with few draws';
 }
 
 function describeTextureChange({
@@ -113,18 +125,25 @@ function describeTextureChange({
       : 'makes a straight possible';
   }
   if (earlierCards.every((card) => getCardIndex(card) < getCardIndex(lastCard))) {
-    return hasImproved ? null : 'is an overcard';
+    return hasImproved || hasTopPairOrBetter(holding) ? null : 'is an overcard to the board';
   }
   const hasFlushDrawMissed = street === 'river' && previousTexture.maxSuitCount === 2;
-  return hasFlushDrawMissed ? 'completes no flush' : null;
+  return hasFlushDrawMissed ? 'misses the flush draws' : null;
 }
 
-function describeOvertakingHands({ facts }: PostflopView): string | null {
+/** Returns whether the turn or river card put enough hands ahead of hero for describeBoard to say so. */
+export function isOvertaken({ facts }: PostflopView): boolean {
+  const { hasImproved, holding, overtakingHands } = facts;
+  return (
+    !hasImproved && hasPairOrBetter(holding) && sumShares(overtakingHands) >= MIN_OVERTAKING_SHARE
+  );
+}
+
+function describeOvertakingHands(view: PostflopView): string | null {
+  const { facts } = view;
   if (facts.hasImproved) return 'improves your hand';
-  const isRelevant =
-    hasPairOrBetter(facts.holding) && sumShares(facts.overtakingHands) >= MIN_OVERTAKING_SHARE;
-  if (!isRelevant) return null;
+  if (!isOvertaken(view)) return null;
   if (facts.overtakingHands[0]?.group === 'flush') return 'weakens your hand';
   const examples = facts.overtakingHands.flatMap((group) => group.examples.slice(0, 2));
-  return `moves hands like ${joinList([...new Set(examples)].slice(0, 3))} ahead of you`;
+  return `puts ${joinList([...new Set(examples)].slice(0, 3))} ahead of you`;
 }

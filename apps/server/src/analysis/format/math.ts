@@ -1,15 +1,15 @@
-import type { Currency } from '@poker-journal/journal/currency';
-import { formatMoney } from '@poker-journal/journal/money';
+import { formatAmount, type AmountUnit } from '@poker-journal/api/amountUnit';
 import { formatPercent } from '@poker-journal/journal/numberFormat';
 import { DECK } from '@poker-journal/poker/cards';
 import { calculateCallEv, calculatePotOdds } from '@poker-journal/poker/odds';
 import { countOuts } from '../engine/board/holding.ts';
 import type { RatedChoice } from '../engine/handAnalysis.ts';
+import { hasAllInOpponent } from '../engine/situation.ts';
 import { describeOpponentRanges, describeRange, isUnopenedPot } from './ranges.ts';
 import {
   formatEstimate,
   formatGerund,
-  formatImperative,
+  formatRecommendation,
   formatShare,
   formatSignedEstimate,
   getRangesName,
@@ -45,16 +45,20 @@ export function writeMathText(view: DecisionView): DecisionText {
 }
 
 function describeRating(view: DecisionView, choice: RatedChoice): string {
-  const cost =
-    choice.cost === null ? '' : ` (${formatSignedEstimate(-choice.cost, view.currency)})`;
-  return `${formatGerund(view, choice)} is ${RATING_PHRASES[choice.rating]}${cost}`;
+  const { rating, cost, deviation } = choice;
+  const isSecondChoice = rating === 'good' && choice.move !== view.recommendation.move;
+  const phrase = isSecondChoice ? 'a close second choice' : RATING_PHRASES[rating];
+  const verdict = `${formatGerund(view, choice)} is ${phrase}`;
+  if (cost !== null) return `${verdict} (${formatSignedEstimate(-cost, view.unit)})`;
+  const isSpeculative =
+    rating !== 'good' && (deviation === 'overplay' || deviation === 'overbluff');
+  return isSpeculative ? `${verdict} (its EV rests on folds)` : verdict;
 }
 
 function describeVerdict(view: DecisionView): string {
   const rating = describeRating(view, view.action);
   if (view.action.rating === 'good') return rating;
-  const imperative = formatImperative(view, view.recommendation);
-  return `${rating}, so ${view.isLeaning ? `given your tags, ${imperative}` : imperative}`;
+  return `${rating}, so ${formatRecommendation(view)}`;
 }
 
 function describePreflopKeyFigure(view: PreflopView): string {
@@ -79,9 +83,7 @@ function describePostflopKeyFigure(view: PostflopView): string {
   if (potOdds === null) {
     return `equity is ${formatPercent(facts.equity, 1)} against ${getRangesName(view)}`;
   }
-  const realization = hasRealizationGap(view)
-    ? ` and worth ${formatPercent(facts.realizedEquity, 1)} after later action`
-    : '';
+  const realization = hasRealizationGap(view) ? `, worth ${describeRealization(view)}` : '';
   return `${describeEquityNeeded(view, potOdds)}${realization}`;
 }
 
@@ -91,11 +93,11 @@ function describeEquityNeeded(view: DecisionView, breakEvenEquity: number): stri
 
 function describeRank({ facts }: PreflopView, purpose: 'raising' | 'continuing'): string {
   const { share, percentile } = facts.ranks[purpose];
-  return `${facts.handClass} is a top ${formatPercent(percentile, 1)} hand for ${purpose}, against a threshold of ${formatPercent(share, 1)}`;
+  return `${purpose} takes a hand in the top ${formatPercent(share, 1)}, and ${facts.handClass} ranks at ${formatPercent(percentile, 1)}`;
 }
 
 function listPreflopLines(view: PreflopView): Lines {
-  const { facts, situation, currency } = view;
+  const { facts, situation, unit } = view;
   if (isUnopenedPot(view)) return [describeRank(view, 'raising'), describeStealOdds(view)];
   const priceLines = [describePotOdds(view), describeEquity(view)];
   if (!facts.isCommitting) {
@@ -103,15 +105,15 @@ function listPreflopLines(view: PreflopView): Lines {
     return [...priceLines, describeRank(view, 'raising'), continuingRank];
   }
   const { pot, callAmount, stackBehind } = situation;
-  const working = formatCallEv(facts.equity, pot + stackBehind, callAmount + stackBehind, currency);
+  const working = formatCallEv(facts.equity, pot + stackBehind, callAmount + stackBehind, unit);
   return [...priceLines, `EV of ${stackBehind > 0 ? 'playing for stacks' : 'calling'}: ${working}`];
 }
 
 function listPreflopDetails(view: PreflopView): Lines {
-  const { facts, situation, currency } = view;
+  const { facts, situation, unit } = view;
   const { effectiveStack, blind } = situation;
   return [
-    `effective stack: ${formatMoney(effectiveStack, currency)} ÷ ${formatMoney(blind, currency)} = ${(effectiveStack / blind).toFixed(1)} blinds`,
+    `effective stack: ${formatAmount(effectiveStack, unit)} ÷ ${formatAmount(blind, unit)} = ${(effectiveStack / blind).toFixed(1)} blinds`,
     isUnopenedPot(view)
       ? `equity against ${spellCount(facts.opponents.length, 'random hand')}: ${formatPercent(facts.equity, 1)}`
       : null,
@@ -120,14 +122,12 @@ function listPreflopDetails(view: PreflopView): Lines {
 }
 
 function listPostflopLines(view: PostflopView): Lines {
-  const { action, recommendation, facts } = view;
+  const { action, recommendation } = view;
   const isRecommendationShown = action.rating !== 'good' || action.move !== recommendation.move;
   return [
     describePotOdds(view),
     describeEquity(view),
-    hasRealizationGap(view)
-      ? `allowing for position and later action: ${formatPercent(facts.realizedEquity, 1)}`
-      : null,
+    hasRealizationGap(view) ? `that is worth ${describeRealization(view)}` : null,
     describePassiveEv(view),
     ...listBetLines(view, action),
     ...(isRecommendationShown ? listBetLines(view, recommendation) : []),
@@ -144,13 +144,30 @@ function listPostflopDetails(view: PostflopView): Lines {
   ];
 }
 
-function hasRealizationGap({ facts, potOdds }: PostflopView): boolean {
-  return potOdds !== null && Math.abs(facts.realizedEquity - facts.equity) >= MIN_REALIZATION_GAP;
+/** The EV of a raise has no implied odds, so a call that is compared with one has none either. */
+function getCallShare({
+  facts: { equity, realizedEquity },
+  action,
+  recommendation,
+}: PostflopView): number {
+  const isComparedWithRaise = action.betOutcome !== null || recommendation.betOutcome !== null;
+  return isComparedWithRaise ? Math.min(equity, realizedEquity) : realizedEquity;
 }
 
-function describePotOdds({ situation, potOdds, currency }: DecisionView): string | null {
+function hasRealizationGap(view: PostflopView): boolean {
+  const gap = Math.abs(getCallShare(view) - view.facts.equity);
+  return view.potOdds !== null && gap >= MIN_REALIZATION_GAP;
+}
+
+function describeRealization(view: PostflopView): string {
+  const share = getCallShare(view);
+  const cause = share > view.facts.equity ? 'with implied odds' : 'with action still to come';
+  return `${formatPercent(share, 1)} of the pot ${cause}`;
+}
+
+function describePotOdds({ situation, potOdds, unit }: DecisionView): string | null {
   if (potOdds === null) return null;
-  return `pot odds: ${formatBreakEven(situation.pot, situation.callAmount, currency)}`;
+  return `pot odds: ${formatBreakEven(situation.pot, situation.callAmount, unit)}`;
 }
 
 function describeEquity(view: DecisionView): string {
@@ -161,34 +178,36 @@ function describeStealOdds({
   action,
   recommendation,
   situation,
-  currency,
+  unit,
 }: PreflopView): string | null {
   const raise = [action, recommendation].find(({ move }) => move === 'raise');
   if (!raise) return null;
   const risk = Math.min(raise.amount, situation.effectiveStack) - situation.streetBet;
-  return `folds needed to profit at once: ${formatBreakEven(situation.pot, risk, currency)}`;
+  return `folds needed to profit at once: ${formatBreakEven(situation.pot, risk, unit)}`;
 }
 
-function describePassiveEv({ facts, situation, currency }: PostflopView): string {
+function describePassiveEv(view: PostflopView): string {
+  const { facts, situation, unit } = view;
   const { pot, callAmount } = situation;
   if (callAmount > 0) {
-    return `EV of calling: ${formatCallEv(facts.realizedEquity, pot, callAmount, currency)}`;
+    return `EV of calling: ${formatCallEv(getCallShare(view), pot, callAmount, unit)}`;
   }
-  return `EV if checked down: ${formatPercent(facts.equity, 1)} × ${formatMoney(pot, currency)} = ${formatSignedEstimate(facts.equity * pot, currency)}`;
+  return `EV if checked down: ${formatPercent(facts.equity, 1)} × ${formatAmount(pot, unit)} = ${formatSignedEstimate(facts.equity * pot, unit)}`;
 }
 
 function listBetLines(view: PostflopView, choice: RatedChoice): Lines {
-  const { situation, currency } = view;
+  const { situation, unit } = view;
   if (!choice.betOutcome) return [];
-  const { risk, calledPot, foldShare, equityWhenCalled, ev } = choice.betOutcome;
-  const foldTerm = `${formatPercent(foldShare, 1)} folds × ${formatMoney(situation.pot, currency)}`;
-  const callTerm = `${formatPercent(1 - foldShare, 1)} calls × (${formatPercent(equityWhenCalled, 1)} × ${formatEstimate(calledPot, currency)} − ${formatMoney(risk, currency)})`;
-  return [
-    choice.reason === 'valueBet'
-      ? null
-      : `folds a pure bluff needs: ${formatBreakEven(situation.pot, risk, currency)}`,
-    `EV of ${formatGerund(view, choice)}: ${foldTerm} + ${callTerm} = ${formatSignedEstimate(ev, currency)}`,
-  ];
+  const { risk, foldPot, calledPot, foldShare, equityWhenCalled, ev } = choice.betOutcome;
+  const formatPot = hasAllInOpponent(situation) ? formatEstimate : formatAmount;
+  const foldTerm = `${formatPercent(foldShare, 1)} folds × ${formatPot(foldPot, unit)}`;
+  const callTerm = `${formatPercent(1 - foldShare, 1)} calls × (${formatPercent(equityWhenCalled, 1)} × ${formatEstimate(calledPot, unit)} − ${formatAmount(risk, unit)})`;
+  const evLine = `EV of ${formatGerund(view, choice)}: ${foldTerm} + ${callTerm} = ${formatSignedEstimate(ev, unit)}`;
+  if (hasAllInOpponent(situation)) {
+    return [`pot less the all-in share: ${formatPot(foldPot, unit)}`, evLine];
+  }
+  if (choice.reason === 'valueBet') return [evLine];
+  return [`folds a pure bluff needs: ${formatBreakEven(situation.pot, risk, unit)}`, evLine];
 }
 
 function describeOuts({ facts: { holding, board } }: PostflopView): string | null {
@@ -198,12 +217,12 @@ function describeOuts({ facts: { holding, board } }: PostflopView): string | nul
   return `outs: ${outCount} ÷ ${unseenCount} unseen cards = ${formatPercent(outCount / unseenCount, 1)} to hit on the next card`;
 }
 
-function formatBreakEven(pot: number, risk: number, currency: Currency): string {
-  const riskText = formatMoney(risk, currency);
-  return `${riskText} ÷ (${formatMoney(pot, currency)} + ${riskText}) = ${formatPercent(calculatePotOdds(pot, risk), 1)}`;
+function formatBreakEven(pot: number, risk: number, unit: AmountUnit): string {
+  const riskText = formatAmount(risk, unit);
+  return `${riskText} ÷ (${formatAmount(pot, unit)} + ${riskText}) = ${formatPercent(calculatePotOdds(pot, risk), 1)}`;
 }
 
-function formatCallEv(equity: number, pot: number, callAmount: number, currency: Currency): string {
-  const ev = formatSignedEstimate(calculateCallEv(equity, pot, callAmount), currency);
-  return `${formatPercent(equity, 1)} × ${formatMoney(pot + callAmount, currency)} − ${formatMoney(callAmount, currency)} = ${ev}`;
+function formatCallEv(equity: number, pot: number, callAmount: number, unit: AmountUnit): string {
+  const ev = formatSignedEstimate(calculateCallEv(equity, pot, callAmount), unit);
+  return `${formatPercent(equity, 1)} × ${formatAmount(pot + callAmount, unit)} − ${formatAmount(callAmount, unit)} = ${ev}`;
 }

@@ -6,10 +6,11 @@ import {
   isDrawing,
 } from '../engine/board/holding.ts';
 import type { BetOutcome, RatedChoice } from '../engine/handAnalysis.ts';
-import { isMultiway } from '../engine/situation.ts';
-import { describeHolding } from './holdings.ts';
+import { hasAllInOpponent, isMultiway } from '../engine/situation.ts';
+import { describeHolding, isOvertaken } from './holdings.ts';
 import { describeComparedGroups, sumShares } from './ranges.ts';
 import {
+  findBet,
   formatCard,
   formatShare,
   getMainOpponentName,
@@ -23,6 +24,8 @@ import {
 const MIN_NAMED_SHARE = 0.03;
 /** From this equity, a check or a call is a trap. */
 const TRAPPING_EQUITY = 0.7;
+/** A share that misses its threshold by less than this is close to break-even. */
+const BREAK_EVEN_MARGIN = 0.015;
 
 /** Returns a clause that says why choice is right. */
 export function explainPostflopChoice(view: PostflopView, choice: RatedChoice): string {
@@ -54,11 +57,12 @@ export function explainPostflopChoice(view: PostflopView, choice: RatedChoice): 
 export function describeBlockers({ facts, situation }: PostflopView): string | null {
   if (situation.callAmount === 0 || facts.missedDrawBlockers.length === 0) return null;
   if (!hasPairOrBetter(facts.holding)) return null;
-  return `holding the ${joinList(facts.missedDrawBlockers.map(formatCard))} also leaves them fewer missed flush draws to bluff with`;
+  return `holding the ${joinList(facts.missedDrawBlockers.map(formatCard))} blocks their missed draws`;
 }
 
 export function describeFolds(view: PostflopView, { foldShare }: BetOutcome): string {
-  const subject = isMultiway(view.situation) ? 'everyone' : getMainOpponentName(view);
+  const field = hasAllInOpponent(view.situation) ? 'everyone with chips' : 'everyone';
+  const subject = isMultiway(view.situation) ? field : getMainOpponentName(view);
   return `${subject} folds ${formatShare(foldShare)} of the time`;
 }
 
@@ -70,8 +74,12 @@ function explainBet(view: PostflopView, { reason }: RatedChoice, outcome: BetOut
       return explainValueBet(view, outcome);
     case 'commit':
       return `with ${holding} you have too much equity and too little behind to fold later, so get it in now and deny a cheap card`;
-    case 'semiBluff':
-      return `with ${holding} you can win two ways, as ${folds} and you have ${countOuts(view.facts.holding)} outs when called`;
+    case 'semiBluff': {
+      const outCount = countOuts(view.facts.holding);
+      return view.street === 'flop'
+        ? `with ${holding} you can win two ways, as ${folds} and you have ${outCount} outs when called`
+        : `${folds}, and with ${holding} you still have ${outCount} river cards to hit when called`;
+    }
     case 'continuationBet':
       return `this flop suits your raising range, so even with ${holding} a bet works, as ${folds}`;
     default:
@@ -149,17 +157,27 @@ function explainWeakCheck(view: PostflopView): string {
   return `with ${holding} few worse hands would call, and ${resistance}`;
 }
 
-function describeFoldResistance({ situation, facts }: PostflopView): string {
-  switch (facts.bluffObstacle) {
+function describeFoldResistance(view: PostflopView): string {
+  switch (view.facts.bluffObstacle) {
+    case 'allInOpponent':
+      return 'no bluff can win the main pot from a player who is all-in';
     case 'multiway':
-      return `a bluff has to get through ${spellCount(situation.opponentSeatIndexes.length, 'player')}`;
+      return `a bluff has to get through ${spellCount(view.situation.opponentSeatIndexes.length, 'player')}`;
     case 'weakRange':
       return 'your line represents too few strong hands for a bluff to be believed';
     case 'showdownValue':
-      return 'you have weaker hands than this to bluff with';
+      return describeFoldShortfall(view) ?? 'your range has weaker hands to bluff with';
     case null:
-      return 'too few better hands would fold';
+      return describeFoldShortfall(view) ?? 'too few better hands would fold';
   }
+}
+
+/** Returns null if hero has a draw, or if a bet gets the folds that a pure bluff needs. */
+function describeFoldShortfall(view: PostflopView): string | null {
+  const outcome = findBet(view)?.betOutcome;
+  if (!outcome || isDrawing(view.facts.holding)) return null;
+  if (outcome.foldShare > outcome.breakEvenFoldShare - BREAK_EVEN_MARGIN) return null;
+  return `${describeFolds(view, outcome)} where a pure bluff needs ${formatPercent(outcome.breakEvenFoldShare)}`;
 }
 
 /** Returns prefix and the main hands that beat hero, or '' if almost none does. */
@@ -180,12 +198,12 @@ function explainCall(view: PostflopView): string {
   const { worseHands } = view.facts;
   if (isShortOfOdds(view)) return ', which is close to break-even';
   if (sumShares(worseHands) < MIN_NAMED_SHARE) return '';
-  return `, since you still beat ${describeComparedGroups(worseHands, view.facts.holding, 'worse')}`;
+  return `, and you still beat ${describeComparedGroups(worseHands, view.facts.holding, 'worse')}`;
 }
 
 function explainFold(view: PostflopView): string {
   const { situation, facts, potOdds } = view;
-  if (facts.realizedEquity >= (potOdds ?? 0)) {
+  if (facts.realizedEquity >= (potOdds ?? 0) - BREAK_EVEN_MARGIN) {
     const isDiscounted = facts.realizedEquity < facts.equity;
     return `, which is close to break-even${isDiscounted ? ' once the action still to come is counted' : ''}`;
   }
@@ -200,5 +218,6 @@ function explainFold(view: PostflopView): string {
       ? ', and you will not win enough when you hit to cover the gap'
       : ', and one river bet cannot make up the difference';
   }
-  return describeThreat(view, ', because you are behind');
+  const isThreatNamed = view.isFirstOnStreet && isOvertaken(view);
+  return isThreatNamed ? '' : describeThreat(view, ', and too often run into');
 }

@@ -1,13 +1,13 @@
-import { formatMoney } from '@poker-journal/journal/money';
+import { formatAmount } from '@poker-journal/api/amountUnit';
 import { formatPercent } from '@poker-journal/journal/numberFormat';
 import { RANKS } from '@poker-journal/poker/cards';
 import type { HandClass } from '@poker-journal/poker/ranges/handClasses';
 import type { RatedChoice, Reason } from '../engine/handAnalysis.ts';
-import { getSprAfterCall } from '../engine/situation.ts';
+import { getSprAfterCall, hasAllInOpponent } from '../engine/situation.ts';
 import {
   formatShare,
+  getHeroSeatName,
   getMainOpponentName,
-  getPositionName,
   getRangesName,
   spellCount,
   type PreflopView,
@@ -60,21 +60,24 @@ const HAND_TRAITS: Record<HandKind, { strength: string; weakness: string }> = {
 };
 /** Below this stack-to-pot ratio, a call cannot win enough later to pay for missing most flops. */
 const SHALLOW_SPR = 3;
+const SPECULATIVE_KINDS: HandKind[] = ['smallPair', 'suitedAce', 'suitedConnector'];
 const PREMIUM_PERCENTILE = 0.03;
 
 const REASON_WRITERS: Partial<Record<Reason, (view: PreflopView) => string>> = {
-  open: ({ facts, situation }) =>
-    facts.ranks.raising.percentile < PREMIUM_PERCENTILE
-      ? `${facts.handClass} is a premium hand, so build the pot and thin the field`
-      : `${facts.handClass} is in the ${formatRaiseShare(facts)} of hands worth opening from ${getPositionName(situation.position)}`,
+  open: (view) =>
+    view.facts.ranks.raising.percentile < PREMIUM_PERCENTILE
+      ? `${view.facts.handClass} is a premium hand, so build the pot and thin the field`
+      : `${view.facts.handClass} is in the ${formatRaiseShare(view.facts)} of hands worth opening from ${getHeroSeatName(view)}`,
   isolate: ({ facts, situation }) =>
     `${facts.handClass} is ahead of the hands that limp, so make ${situation.callerCount === 1 ? 'the limper' : `the ${spellCount(situation.callerCount, 'limper')}`} pay to see a flop`,
-  shortStackShove: ({ facts, situation, currency }) =>
-    `with only ${formatMoney(situation.effectiveStack, currency)} in play there is no room to raise and fold, and ${facts.handClass} is in the ${formatRaiseShare(facts)} of hands worth a stack`,
+  shortStackShove: ({ facts, situation, unit }) =>
+    `with only ${formatAmount(situation.effectiveStack, unit)} in play there is no room to raise and fold, and ${facts.handClass} is in the ${formatRaiseShare(facts)} of hands worth a stack`,
   valueReraise: (view) =>
     `${describeEquity(view)}, so ${getReraiseName(view)} for value${view.situation.callerCount > 0 ? ' and thin the field' : ''}`,
   pressureReraise: (view) =>
-    `${view.facts.handClass} plays best as a ${getReraiseName(view)}, which can win ${formatMoney(view.situation.pot, view.currency)} at once and takes the lead when called`,
+    hasAllInOpponent(view.situation)
+      ? `${view.facts.handClass} does best alone against the all-in player, so raise the others out`
+      : `${view.facts.handClass} plays best as a ${getReraiseName(view)}, which can win ${formatAmount(view.situation.pot, view.unit)} at once and takes the lead when called`,
   limp: (view) =>
     `${describeTrait(view, 'strength')}, so it wants a cheap flop behind ${spellCount(view.situation.callerCount, 'limper')}`,
   checkOption: ({ facts, situation }) =>
@@ -88,7 +91,7 @@ const REASON_WRITERS: Partial<Record<Reason, (view: PreflopView) => string>> = {
       ? `${describeTrait(view, 'weakness')}, which is costly in a multiway pot however cheap the flop`
       : `${view.facts.handClass} is outside the ${formatRaiseShare(view.facts)} of hands worth opening with ${spellCount(view.situation.pendingCount, 'player')} still to act`,
   foldToRaise: (view) =>
-    `against ${getMainOpponentName(view)}'s ${getRaiseName(view.situation.raiseCount)}, ${describeTrait(view, 'weakness')}${describeHandicap(view)}`,
+    `against ${getMainOpponentName(view)}’s ${getRaiseName(view.situation.raiseCount)}, ${describeTrait(view, 'weakness')}${describeHandicap(view)}`,
   allInFold: (view) =>
     `${describeEquity(view)}, and you need ${formatPercent(view.facts.breakEvenEquity)} to play for stacks${view.situation.pendingCount > 0 ? ', or more with players still to act' : ''}`,
 };
@@ -118,12 +121,13 @@ function describeEquity(view: PreflopView): string {
   return `${view.facts.handClass} has ${formatPercent(view.facts.equity)} equity against ${getRangesName(view)}`;
 }
 
-function describePrice({ situation, currency }: PreflopView): string {
-  return `${formatMoney(situation.callAmount, currency)} to win ${formatMoney(situation.pot, currency)}`;
+function describePrice({ situation, unit }: PreflopView): string {
+  return `${formatAmount(situation.callAmount, unit)} to win ${formatAmount(situation.pot, unit)}`;
 }
 
-function describeHandicap({ situation }: PreflopView): string {
-  if (getSprAfterCall(situation) < SHALLOW_SPR) {
+function describeHandicap({ situation, facts }: PreflopView): string {
+  const needsImpliedOdds = SPECULATIVE_KINDS.includes(getHandKind(facts.handClass));
+  if (needsImpliedOdds && getSprAfterCall(situation) < SHALLOW_SPR) {
     return ', and the stacks are too short to make up for it';
   }
   if (!situation.isInPosition) return ', and you would play it out of position';
@@ -144,7 +148,7 @@ function getHandKind(handClass: HandClass): HandKind {
   const lowRank = RANKS.findIndex((rank) => rank === handClass[1]);
   const isHigh = lowRank >= RANKS.indexOf('T');
   if (highRank === lowRank) return lowRank >= RANKS.indexOf('9') ? 'bigPair' : 'smallPair';
-  if (isHigh) return 'highCards';
+  if (isHigh && handClass !== 'JTs') return 'highCards';
   if (handClass.endsWith('o')) return highRank - lowRank === 1 ? 'offsuitConnector' : 'weakOffsuit';
   if (handClass.startsWith('A')) return 'suitedAce';
   return highRank - lowRank <= 2 ? 'suitedConnector' : 'weakSuited';

@@ -61,7 +61,11 @@ export function describeComparedGroups(
 ): string {
   const heroGroup = getHoldingGroup(holding);
   const noun = COMPARED_GROUP_NAMES[heroGroup] ?? GROUP_NAMES[heroGroup];
-  return describeMainGroups(groups, { ...GROUP_NAMES, [heroGroup]: `${comparison} ${noun}` });
+  return describeMainGroups(groups, {
+    ...GROUP_NAMES,
+    unpaired: 'unpaired hands',
+    [heroGroup]: `${comparison} ${noun}`,
+  });
 }
 
 export function describeRange(range: PreflopRange | GroupShare[]): string {

@@ -48,10 +48,16 @@ function getPreflopHabit({ situation }: DecisionAnalysis, deviation: Deviation):
   }
 }
 
-function getPostflopHabit({ street, facts }: DecisionAnalysis, deviation: Deviation): string {
+function getPostflopHabit(
+  { street, facts, situation }: DecisionAnalysis,
+  deviation: Deviation,
+): string {
   switch (deviation) {
     case 'looseCall':
       if (street === 'river') return 'before a big river call, name three bluffs you beat';
+      if (situation.stackBehind === 0) {
+        return 'before you call an all-in, take ten seconds and name the hands you beat';
+      }
       return facts.kind === 'postflop' && hasDraw(facts.holding)
         ? 'before calling with a draw, count 2% for each out and compare that with the price'
         : 'before you call, decide whether you could call the next bet too, and fold now if not';

@@ -1,21 +1,26 @@
+import { formatAmount, type AmountUnit } from '@poker-journal/api/amountUnit';
 import type { Choice } from '@poker-journal/api/analysis';
-import type { Currency } from '@poker-journal/journal/currency';
-import { formatMoney, formatSignedMoney, roundToMajorUnit } from '@poker-journal/journal/money';
-import { formatPercent } from '@poker-journal/journal/numberFormat';
+import { roundToMajorUnit } from '@poker-journal/journal/money';
+import { formatPercent, getSignPrefix } from '@poker-journal/journal/numberFormat';
 import { isAggressiveMove, type Move } from '@poker-journal/poker/betting/legalActions';
 import { getRank, getSuit, type Card, type Suit } from '@poker-journal/poker/cards';
 import type { Street } from '@poker-journal/poker/hand/hand';
 import type { Position } from '@poker-journal/poker/hand/positions';
-import type { DecisionAnalysis, PostflopFacts, PreflopFacts } from '../engine/handAnalysis.ts';
+import type {
+  DecisionAnalysis,
+  PostflopFacts,
+  PreflopFacts,
+  RatedChoice,
+} from '../engine/handAnalysis.ts';
 
 /** A decision with what its text depends on. */
 export interface DecisionView<
   Facts = PreflopFacts | PostflopFacts,
 > extends DecisionAnalysis<Facts> {
-  currency: Currency;
+  unit: AmountUnit;
   /** Whether the street's text starts with this decision. */
   isFirstOnStreet: boolean;
-  /** The latest earlier street on which hero made the same error, if any. */
+  /** The first earlier postflop street on which hero made the same error, if any. */
   sameErrorStreet: Street | null;
 }
 
@@ -106,16 +111,21 @@ export function formatShare(share: number): string {
   return share < 0.005 ? 'under 1%' : formatPercent(share);
 }
 
-export function formatEstimate(amount: number, currency: Currency): string {
-  return formatMoney(roundEstimate(amount, currency), currency);
+export function formatEstimate(amount: number, unit: AmountUnit): string {
+  return formatAmount(roundEstimate(amount, unit), unit);
 }
 
-export function formatSignedEstimate(amount: number, currency: Currency): string {
-  return formatSignedMoney(roundEstimate(amount, currency), currency);
+export function formatSignedEstimate(amount: number, unit: AmountUnit): string {
+  return getSignPrefix(roundEstimate(amount, unit)) + formatEstimate(Math.abs(amount), unit);
 }
 
-export function getPositionName(position: Position): string {
+function getPositionName(position: Position): string {
   return POSITION_NAMES[position] ?? position;
+}
+
+/** Returns "the button" or "the straddle". */
+export function getHeroSeatName({ situation }: DecisionView): string {
+  return situation.hasStraddled ? 'the straddle' : getPositionName(situation.position);
 }
 
 /** Returns "the cutoff", the latest aggressor among the opponents. */
@@ -128,8 +138,8 @@ export function getMainOpponentName({ facts }: DecisionView): string {
 export function getRangesName(view: DecisionView): string {
   const opponentCount = view.facts.opponents.length;
   return opponentCount === 1
-    ? `${getMainOpponentName(view)}'s range`
-    : `${spellCount(opponentCount, 'opponent')}' ranges`;
+    ? `${getMainOpponentName(view)}’s range`
+    : `${spellCount(opponentCount, 'opponent')}’ ranges`;
 }
 
 /** Returns the move's name, which is "limp" for a call in an unraised pot. */
@@ -142,6 +152,26 @@ export function formatImperative(view: DecisionView, choice: Choice): string {
   return formatVerb(view, choice, IMPERATIVES);
 }
 
+/** Returns the imperative of the recommendation. It names no tag, since the text can be shared. */
+export function formatRecommendation(view: DecisionView): string {
+  const imperative = formatImperative(view, view.recommendation);
+  return view.isLeaning ? `given your tags, ${imperative}` : imperative;
+}
+
+/** Returns hero's postflop bet or raise, or else the one that the engine considered. */
+export function findBet({
+  action,
+  recommendation,
+  alternatives,
+}: DecisionView): RatedChoice | undefined {
+  return [action, recommendation, ...alternatives].find(({ betOutcome }) => betOutcome);
+}
+
+/** Returns whether choice leaves no chips to bet once it is called. */
+export function endsBetting({ situation }: DecisionView, { move, amount }: Choice): boolean {
+  return isAggressiveMove(move) ? amount >= situation.effectiveStack : situation.stackBehind === 0;
+}
+
 /** Returns "folding", "calling", "betting $55" or "moving all-in". */
 export function formatGerund(view: DecisionView, choice: Choice): string {
   return formatVerb(view, choice, GERUNDS);
@@ -151,9 +181,10 @@ function formatVerb(view: DecisionView, choice: Choice, verbs: typeof GERUNDS): 
   const verb = verbs[getMoveName(view, choice)];
   if (!isAggressiveMove(choice.move)) return verb;
   const isAllIn = choice.amount >= view.situation.effectiveStack;
-  return isAllIn ? verbs.allIn : `${verb} ${formatMoney(choice.amount, view.currency)}`;
+  return isAllIn ? verbs.allIn : `${verb} ${formatAmount(choice.amount, view.unit)}`;
 }
 
-export function roundEstimate(amount: number, currency: Currency): number {
-  return Math.abs(amount) < MIN_ROUNDED_ESTIMATE ? amount : roundToMajorUnit(amount, currency);
+export function roundEstimate(amount: number, unit: AmountUnit): number {
+  const isRounded = typeof unit === 'string' && Math.abs(amount) >= MIN_ROUNDED_ESTIMATE;
+  return isRounded ? roundToMajorUnit(amount, unit) : Math.round(amount);
 }

@@ -1,3 +1,4 @@
+import { getAmountUnit, type AmountUnit } from '@poker-journal/api/amountUnit';
 import type {
   AnalysisLength,
   AnalysisRequest,
@@ -6,7 +7,6 @@ import type {
   Rating,
 } from '@poker-journal/api/analysis';
 import { formatChoice } from '@poker-journal/api/choice';
-import type { Currency } from '@poker-journal/journal/currency';
 import { formatPercent } from '@poker-journal/journal/numberFormat';
 import { getTag } from '@poker-journal/journal/tags/catalogue';
 import { getVisibleBoard, STREETS, type Street } from '@poker-journal/poker/hand/hand';
@@ -77,18 +77,18 @@ export function listStreetFacts(request: AnalysisRequest, result: AnalysisResult
     if (draft === undefined) return [];
     const decisions = result.analysis.decisions
       .filter((decision) => decision.street === street)
-      .map((decision) => getDecisionFacts(decision, request.currency));
+      .map((decision) => getDecisionFacts(decision, getAmountUnit(request)));
     return { street, board: getVisibleBoard(request.hand.board, street), decisions, draft };
   });
 }
 
-function getDecisionFacts(decision: DecisionAnalysis, currency: Currency): DecisionFacts {
+function getDecisionFacts(decision: DecisionAnalysis, unit: AmountUnit): DecisionFacts {
   const { action, potOdds, mdf, spr } = decision;
   return {
-    action: formatChoice(action, currency),
+    action: formatChoice(action, unit),
     rating: action.rating,
-    cost: action.cost === null ? null : formatEstimate(action.cost, currency),
-    recommendation: formatChoice(decision.recommendation, currency),
+    cost: action.cost === null ? null : formatEstimate(action.cost, unit),
+    recommendation: formatChoice(decision.recommendation, unit),
     equityAgainstRanges: formatPercent(decision.facts.equity, 0),
     potOdds: potOdds === null ? null : formatPercent(potOdds, 1),
     mdf: mdf === null ? null : formatPercent(mdf, 1),

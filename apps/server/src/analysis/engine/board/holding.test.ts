@@ -20,7 +20,8 @@ describe('classifyHolding', () => {
     ['8s8d', 'Kh8c3d', 'set'],
     ['As8s', 'Kh8c8d', 'trips'],
     ['AsQd', 'Kh8c8d', 'aceHigh'],
-    ['3s3d', 'KhKc8d8s2c', 'highCard'],
+    ['3s3d', 'KhKc8d8s2c', 'counterfeitedPair'],
+    ['Qs3d', 'KhKc8d8s2c', 'highCard'],
     ['3s3d', 'AsKdQhJcTs', 'board'],
   ])('classifies %s on %s as %s', (cards, board, expected) => {
     expect(classifyCards(cards, board).madeHand).toBe(expected);
@@ -42,6 +43,15 @@ describe('classifyHolding', () => {
     ['Ks5s', 'As8s3d2cJh', null],
   ])('classifies the flush draw of %s on %s as %s', (cards, board, expected) => {
     expect(classifyCards(cards, board).flushDraw).toBe(expected);
+  });
+
+  it.each([
+    ['QsJs', 'Th9c3d', 'openEnded'],
+    ['5s4d', '3h2cKd', 'openEnded'],
+    ['9s7d', 'Jh8c5d', 'doubleGutshot'],
+    ['AsKd', 'QhJc3d', 'gutshot'],
+  ])('classifies the straight draw of %s on %s as %s', (cards, board, expected) => {
+    expect(classifyCards(cards, board).straightDraw).toBe(expected);
   });
 });
 

@@ -25,13 +25,13 @@ export type MadeHand =
   | 'secondPair'
   | 'lowPair'
   | 'underpair'
+  | 'counterfeitedPair'
   | 'aceHigh'
   | 'board';
 
 export interface Draws {
   flushDraw: 'nut' | 'regular' | 'weak' | 'backdoor' | null;
-  /** A double gutshot counts as 'twoWay'. */
-  straightDraw: 'twoWay' | 'gutshot' | null;
+  straightDraw: 'openEnded' | 'doubleGutshot' | 'gutshot' | null;
 }
 
 export interface Holding extends Draws {
@@ -46,7 +46,7 @@ type CardIndexes = readonly CardIndex[];
 
 const ACE_INDEX = RANKS.indexOf('A');
 const NO_DRAWS: Draws = { flushDraw: null, straightDraw: null };
-const UNPAIRED_HANDS: readonly MadeHand[] = ['aceHigh', 'highCard', 'board'];
+const UNPAIRED_HANDS: readonly MadeHand[] = ['counterfeitedPair', 'aceHigh', 'highCard', 'board'];
 const WEAK_PAIRS: readonly MadeHand[] = ['underpair', 'lowPair', 'secondPair'];
 const MADE_HAND_LEVELS: readonly (readonly MadeHand[])[] = [
   UNPAIRED_HANDS,
@@ -58,6 +58,7 @@ const MADE_HAND_LEVELS: readonly (readonly MadeHand[])[] = [
   ['fullHouse'],
   ['fourOfAKind', 'straightFlush'],
 ];
+const OUT_RANK_COUNTS = { openEnded: 2, doubleGutshot: 2, gutshot: 1 };
 /** A kicker or a one-card flush draw is weak if more unseen ranks than this beat it. */
 const MAX_BETTER_CARD_COUNT = 2;
 
@@ -110,12 +111,13 @@ export function isDrawing(holding: Holding): boolean {
 }
 
 export function hasStrongDraw({ flushDraw, straightDraw }: Draws): boolean {
-  return flushDraw === 'nut' || flushDraw === 'regular' || straightDraw === 'twoWay';
+  const hasTwoOutRanks = straightDraw !== null && straightDraw !== 'gutshot';
+  return flushDraw === 'nut' || flushDraw === 'regular' || hasTwoOutRanks;
 }
 
 /** Returns the number of cards that complete a flush or a straight. */
 export function countOuts(draws: Draws): number {
-  const outRankCount = draws.straightDraw ? { twoWay: 2, gutshot: 1 }[draws.straightDraw] : 0;
+  const outRankCount = draws.straightDraw ? OUT_RANK_COUNTS[draws.straightDraw] : 0;
   // One card of each straight rank is among the nine flush outs.
   return hasFlushDraw(draws) ? 9 + 3 * outRankCount : 4 * outRankCount;
 }
@@ -138,10 +140,9 @@ function classifyMadeHand(combo: Combo, board: CardIndexes): MadeHand {
       if (highRank === lowRank) return 'set';
       return pairedRanks.length > 0 ? 'trips' : unpairedHand;
     case 'pair':
-    case 'twoPair': {
-      const pairRanks = highRank === lowRank ? [highRank] : pairedRanks;
-      return classifyPairs(pairRanks, boardRanks) ?? unpairedHand;
-    }
+    case 'twoPair':
+      if (highRank === lowRank) return classifyPairs([highRank], boardRanks) ?? 'counterfeitedPair';
+      return classifyPairs(pairedRanks, boardRanks) ?? unpairedHand;
     default:
       return category;
   }
@@ -199,7 +200,10 @@ function findFlushDraw(holeCards: CardIndexes, board: CardIndexes): Draws['flush
 }
 
 function findStraightDraw(holeCards: CardIndexes, board: CardIndexes): Draws['straightDraw'] {
-  const outRankCount = listStraightOutRanks(getRankMask(holeCards), getRankMask(board)).length;
-  if (outRankCount === 0) return null;
-  return outRankCount === 1 ? 'gutshot' : 'twoWay';
+  const outRanks = listStraightOutRanks(getRankMask(holeCards), getRankMask(board));
+  if (outRanks.length === 0) return null;
+  if (outRanks.length === 1) return 'gutshot';
+  // The ends of four consecutive ranks are five apart. The remainder makes the ace a low end.
+  const hasBothEnds = outRanks.some((rank) => outRanks.includes((rank + 5) % RANKS.length));
+  return hasBothEnds ? 'openEnded' : 'doubleGutshot';
 }

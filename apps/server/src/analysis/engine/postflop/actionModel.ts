@@ -33,6 +33,8 @@ const RAISE_VALUE_EQUITY = 0.04;
 const RAISE_BLUFF_FACTOR = 0.8;
 /** Each opponent after the first multiplies the bluffs by this. */
 const MULTIWAY_BLUFF_FACTOR = 0.8;
+/** Players who see flops cheaply seldom turn into big bluffers on the turn and river. */
+const LATE_BLUFF_FACTORS = { raisedHeadsUp: 1, loose: 0.6 };
 /** Players act as if they had to beat their number of contenders to this power. */
 const MULTIWAY_EXPONENT = 0.35;
 
@@ -132,6 +134,7 @@ function getBluffRatio(situation: Situation, betSize: number): number {
   return (
     (betSize / (1 + betSize)) *
     getStreetModel(situation).bluffFactor *
+    (situation.street === 'flop' ? 1 : LATE_BLUFF_FACTORS[situation.potType]) *
     RAISE_BLUFF_FACTOR ** situation.raiseCount *
     MULTIWAY_BLUFF_FACTOR ** (situation.opponentSeatIndexes.length - 1)
   );

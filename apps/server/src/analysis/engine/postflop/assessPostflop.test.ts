@@ -50,6 +50,17 @@ describe('heads-up recommendations', () => {
     expect(analyzeOnButton(cards, board, actions).recommendation).toMatchObject({ move, reason });
   });
 
+  it('bets small, and not all-in, on a dry flop with just over a pot behind', () => {
+    const actions = 'f f f f f 15 50 f f 150 c / c';
+    const decision = analyzeLastDecision({
+      position: 'CO',
+      cards: 'AhAc',
+      board: 'Jd6s2c',
+      actions,
+    });
+    expect(decision.recommendation).toMatchObject({ move: 'bet', amount: 12_000 });
+  });
+
   it('checks to the preflop raiser', () => {
     const decision = analyzeLastDecision({
       position: 'BB',
@@ -65,6 +76,34 @@ describe('heads-up recommendations', () => {
     ['Jh9h8c', 2100],
   ])('sizes a bet on %s at %i', (board, amount) => {
     expect(analyzeOnButton('8s8d', board, 'c c').recommendation.amount).toBe(amount);
+  });
+});
+
+describe('side pots', () => {
+  /** UTG is all-in for $40, and the hijack and hero call with $500. */
+  function analyzeWithShortAllIn(cards, board, actions) {
+    const stacks = Array(9).fill(50_000).with(2, 4000);
+    return analyzeLastDecision({
+      position: 'BTN',
+      cards,
+      board,
+      actions: `40 f f f c f c f f / ${actions}`,
+      setup: { stacks },
+    });
+  }
+
+  it('counts the folds of the opponent who has chips', () => {
+    const { action } = analyzeWithShortAllIn('AsQd', '8h6c2d', 'c 80');
+    expect(action.betOutcome.foldShare).toBeGreaterThan(0.1);
+  });
+
+  it('lets a bluff that cannot win a showdown win only the side pot', () => {
+    const { action } = analyzeWithShortAllIn('3s2s', 'KhJc9d7s5h', 'c 80 c / c c / c 200');
+    expect(action.betOutcome.foldPot / 16_000).toBeCloseTo(1, 2);
+  });
+
+  it('does not bluff into an empty side pot', () => {
+    expect(analyzeWithShortAllIn('7s6s', 'KsTs2d', 'c c').recommendation.move).toBe('check');
   });
 });
 
@@ -120,6 +159,22 @@ describe('postflop ratings', () => {
 
   it.each([10, 20, 32])('accepts a value bet of %i dollars into 32', (amount) => {
     expect(analyzeOnButton('AsKd', 'Kh8c3d', `c ${amount}`).action.rating).toBe('good');
+  });
+
+  it('accepts a river value bet of 60% of the pot where all-in earns more', () => {
+    const { action } = analyzeOnButton('5s5d', 'Ac8d5h9sQd', 'c 30 c / c 110 c / c 190');
+    expect(action).toMatchObject({ rating: 'good', deviation: 'undersized' });
+  });
+
+  it('rates paying off a river raise in a limped pot, after the flush arrives, as a mistake', () => {
+    const actions = `${SIX_WAY_LIMP} c 20 c f c f f / 55 c f / 90 300 c`;
+    const decision = analyzeLastDecision({
+      position: 'BB',
+      cards: '9d4c',
+      board: '9h4hKs2cJh',
+      actions,
+    });
+    expect(decision.action.rating).toBe('mistake');
   });
 
   it('rates a token bet with the nuts as undersized', () => {

@@ -7,7 +7,7 @@ import { classifyBoard } from '../board/texture.ts';
 import { listChoices } from '../choices.ts';
 import { listContenders, type PostflopContext } from '../decisionContext.ts';
 import type { BetOutcome } from '../handAnalysis.ts';
-import { calculateHeroEquity } from '../heroEquity.ts';
+import { calculatePotEquity } from '../heroEquity.ts';
 import { averageOverRange, averageRanges } from '../rangeMath.ts';
 import type { Assessment } from '../verdict.ts';
 import { estimateBetOutcome } from './betOutcome.ts';
@@ -45,7 +45,7 @@ function measureHand(context: PostflopContext, hero: Combo): PostflopHand {
   const { situation, board, actor } = context;
   const ranges = listContenders(context).map(({ range }) => range);
   const getStrength = calculateComboStrengths(board, averageRanges(ranges));
-  const equity = calculateHeroEquity(hero, context, ranges);
+  const equity = calculatePotEquity(hero, context);
   const headsUp = getStrength(hero);
   const nutEquity = headsUp.equity > 0 ? (equity * headsUp.nutEquity) / headsUp.equity : 0;
   const realizedEquity = calculateRealizedEquity({ equity, nutEquity }, situation);

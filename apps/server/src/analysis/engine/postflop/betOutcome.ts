@@ -10,6 +10,7 @@ import {
 import type { BetOutcome } from '../handAnalysis.ts';
 import { calculateHeroEquity } from '../heroEquity.ts';
 import { multiplyValues, sumValues } from '../numeric.ts';
+import { listContestedPots } from '../sidePots.ts';
 import { getMatchedAmount } from '../situation.ts';
 import { estimateContinuingRange } from './actionModel.ts';
 import { listWorseHands } from './matchups.ts';
@@ -40,15 +41,17 @@ export function estimateBetOutcome(
   const effectiveRaiseTo = Math.min(raiseTo, situation.effectiveStack);
   const risk = effectiveRaiseTo - situation.streetBet;
   const increment = effectiveRaiseTo - getMatchedAmount(situation);
-  const calledPot = Math.round(situation.pot + risk + (increment * callerCount) / calledShare);
+  const foldPot = situation.pot - estimateAllInWinnings(context, hero);
+  const calledPot = Math.round(foldPot + risk + (increment * callerCount) / calledShare);
   return {
     risk,
+    foldPot,
     calledPot,
     foldShare,
-    breakEvenFoldShare: risk / (situation.pot + risk),
+    breakEvenFoldShare: risk / (Math.max(0, foldPot) + risk),
     equityWhenCalled,
     breakEvenEquity: 1 / (1 + callerCount / calledShare),
-    ev: foldShare * situation.pot + calledShare * (equityWhenCalled * calledPot - risk),
+    ev: foldShare * foldPot + calledShare * (equityWhenCalled * calledPot - risk),
     worseCallingHands: listWorseHands(
       hero,
       context.board,
@@ -57,14 +60,23 @@ export function estimateBetOutcome(
   };
 }
 
+/** Returns the mean amount that all-in opponents win from hero, whatever the others do. */
+function estimateAllInWinnings(context: PostflopContext, hero: Combo): number {
+  const winnings = listContestedPots(context).map(({ amount, seatIndexes }) => {
+    const ranges = context.situation.allInSeatIndexes
+      .filter((seatIndex) => seatIndexes.includes(seatIndex))
+      .map((seatIndex) => getPlayer(context, seatIndex).range);
+    return ranges.length > 0 ? amount * (1 - calculateHeroEquity(hero, context, ranges)) : 0;
+  });
+  return Math.round(sumValues(winnings));
+}
+
+/** Returns one Response for each opponent who is not all-in. */
 function listResponses(context: PostflopContext, hero: Combo, raiseTo: number): Response[] {
-  const continuingRanges = estimateContinuingRanges(context, raiseTo);
   const countLiveCombos = (range: Range): number =>
     countCombos(removeBlockedCombos(range, hero.cards));
-  return context.situation.opponentSeatIndexes.map((seatIndex) => {
+  return [...estimateContinuingRanges(context, raiseTo)].map(([seatIndex, continuingRange]) => {
     const { range } = getPlayer(context, seatIndex);
-    // An opponent who is all-in has no decision, and stays in with the whole range.
-    const continuingRange = continuingRanges.get(seatIndex) ?? range;
     return {
       continuingRange,
       continueShare: countLiveCombos(continuingRange) / countLiveCombos(range),

@@ -6,7 +6,7 @@ import { hasLastCardImproved } from '../board/holding.ts';
 import { classifyBoard } from '../board/texture.ts';
 import { listContenders, type PostflopContext } from '../decisionContext.ts';
 import type { PostflopFacts } from '../handAnalysis.ts';
-import { groupHoldings } from '../rangeSummary.ts';
+import { groupHoldings, mergeSimilarRanges } from '../rangeSummary.ts';
 import { getRangePercentile } from './comboStrength.ts';
 import { listBetterHands, listOvertakingHands, listWorseHands } from './matchups.ts';
 import { findBluffObstacle, type PostflopHand } from './strategy.ts';
@@ -34,7 +34,7 @@ export function collectPostflopFacts(
     hasNuts,
     equity,
     realizedEquity,
-    opponents: contenders.map(({ position, type, range }) => ({
+    opponents: mergeSimilarRanges(contenders).map(({ position, type, range }) => ({
       position,
       type,
       range: groupHoldings(removeBlockedCombos(range, hero.cards), cardIndexes),

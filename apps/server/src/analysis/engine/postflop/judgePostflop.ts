@@ -9,7 +9,7 @@ import {
   isDrawing,
 } from '../board/holding.ts';
 import type { BetOutcome, PostflopReason } from '../handAnalysis.ts';
-import { getPotFraction, isMultiway, type Situation } from '../situation.ts';
+import { getPotFraction, isMultiway, isTokenBet, type Situation } from '../situation.ts';
 import {
   createJudgement,
   judgeAggression,
@@ -23,6 +23,7 @@ import {
 import {
   calculatePassiveEv,
   classifyBluff,
+  getBetSize,
   getCallMargin,
   getValueMargin,
   isLeadIntoAggressor,
@@ -41,11 +42,13 @@ const MISTAKE_FOLD_MARGIN = 0.1;
 /** The value margin at which not betting is a mistake. */
 const MISTAKE_VALUE_MARGIN = 0.3;
 /** The loss, as a share of the pot, at which a bet or its size is a mistake. */
-const MISTAKE_BET_LOSS = 0.25;
+const MISTAKE_BET_LOSS = 0.18;
 const MISTAKE_NATURAL_BLUFF_LOSS = 0.4;
 const MISTAKE_SIZE_LOSS = 0.5;
-/** Fractions of the pot. A size outside them is at best marginal. */
-const SENSIBLE_SIZES = { min: 0.2, max: 3 };
+/** A larger bet is at best marginal. */
+const MAX_POT_FRACTION = 3;
+/** Multiples of getBetSize. The EV estimate is too coarse to fault a size between them. */
+const USUAL_SIZE_RATIO = { min: 0.6, max: 1.5 };
 const STRONG_EQUITY = 0.75;
 const VALUE_EQUITY = 0.55;
 /** Showdown value, as a multiple of an equal share of the pot. */
@@ -59,7 +62,9 @@ export function judgePostflop(
   betOutcome: BetOutcome | null,
 ): Verdict {
   if (betOutcome) {
-    const judgement = bestBet ? judgeSize(hand, bestBet, betOutcome) : judgeBet(hand, betOutcome);
+    const judgement = bestBet
+      ? judgeSize(hand, bestBet, choice, betOutcome)
+      : judgeBet(hand, betOutcome);
     const reason = bestBet?.reason ?? getBetReason(hand);
     return { ...pickWorse(judgement, judgeExtremeSize(hand, choice)), choice, reason, betOutcome };
   }
@@ -68,7 +73,7 @@ export function judgePostflop(
 }
 
 function judgeFold(hand: PostflopHand, bestBet: RecommendedBet | null): Judgement {
-  const cost = Math.max(getCallEv(hand), bestBet?.outcome.ev ?? 0);
+  const cost = bestBet ? Math.max(calculatePassiveEv(hand), bestBet.outcome.ev) : getCallEv(hand);
   const isBlunder = hand.situation.callAmount === 0 || hand.hasNuts;
   if (isBlunder) return createJudgement(SEVERITY.mistake, cost);
   const margin = getCallMargin(hand);
@@ -96,9 +101,18 @@ function judgePassive(hand: PostflopHand, bestBet: RecommendedBet | null): Judge
   return isLastAction(hand.situation) ? judgement : limitSeverity(judgement, SEVERITY.minor);
 }
 
-function judgeSize(hand: PostflopHand, bestBet: RecommendedBet, outcome: BetOutcome): Judgement {
+function judgeSize(
+  hand: PostflopHand,
+  bestBet: RecommendedBet,
+  { amount }: Choice,
+  outcome: BetOutcome,
+): Judgement {
   const loss = Math.max(0, bestBet.outcome.ev - outcome.ev);
   const judgement = createJudgement(loss / hand.situation.pot / MISTAKE_SIZE_LOSS, loss);
+  const sizeRatio = getPotFraction(hand.situation, amount) / getBetSize(hand);
+  if (sizeRatio >= USUAL_SIZE_RATIO.min && sizeRatio <= USUAL_SIZE_RATIO.max) {
+    return limitSeverity(judgement, SEVERITY.acceptable);
+  }
   const beatsPassiveLine = outcome.ev >= calculatePassiveEv(hand);
   return beatsPassiveLine ? limitSeverity(judgement, SEVERITY.minor) : judgement;
 }
@@ -124,9 +138,9 @@ function judgeBet(hand: PostflopHand, outcome: BetOutcome): Judgement {
 }
 
 function judgeExtremeSize({ situation }: PostflopHand, { amount }: Choice): Judgement {
-  const size = getPotFraction(situation, amount);
-  const isTooSmall = size < SENSIBLE_SIZES.min && amount < situation.effectiveStack;
-  const isTooLarge = size > SENSIBLE_SIZES.max && amount > situation.blind;
+  const isTooSmall = isTokenBet(situation, amount);
+  const isTooLarge =
+    getPotFraction(situation, amount) > MAX_POT_FRACTION && amount > situation.blind;
   return createJudgement(isTooSmall || isTooLarge ? SEVERITY.marginal : SEVERITY.best);
 }
 

@@ -9,7 +9,13 @@ import {
 } from '../board/holding.ts';
 import type { BoardTexture } from '../board/texture.ts';
 import type { BetOutcome, BluffObstacle, PostflopReason } from '../handAnalysis.ts';
-import { getMatchedAmount, getSprAfterCall, isMultiway, type Situation } from '../situation.ts';
+import {
+  getMatchedAmount,
+  getSprAfterCall,
+  hasAllInOpponent,
+  isMultiway,
+  type Situation,
+} from '../situation.ts';
 
 /** Hero's hand in one postflop decision. */
 export interface PostflopHand {
@@ -76,6 +82,7 @@ export function findReasonToBet(hand: PostflopHand, outcome: BetOutcome): Postfl
 /** Returns why the hand should not bet as a bluff even if opponents fold often, or null. */
 export function findBluffObstacle(hand: PostflopHand): BluffObstacle | null {
   const { situation, holding, rangeEquity, rangePercentile } = hand;
+  if (hasAllInOpponent(situation)) return 'allInOpponent';
   const isFlop = situation.street === 'flop';
   const isCredible = rangeEquity >= CREDIBLE_RANGE_EQUITY && !isLeadIntoAggressor(situation);
   const isUnpaired = !hasPairOrBetter(holding);
@@ -118,7 +125,8 @@ export function isLeadIntoAggressor({ callAmount, initiative }: Situation): bool
   return callAmount === 0 && initiative === 'pendingOpponent';
 }
 
-function getBetSize({ situation, texture, equity }: PostflopHand): number {
+/** Returns a fraction of the pot, before it is rounded or made all-in. */
+export function getBetSize({ situation, texture, equity }: PostflopHand): number {
   if (situation.callAmount > 0) return BET_SIZES.raise;
   if (situation.street === 'river') {
     const isThin = equity > THIN_VALUE_EQUITY.min && equity < THIN_VALUE_EQUITY.max;

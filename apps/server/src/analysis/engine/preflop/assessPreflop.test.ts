@@ -55,6 +55,25 @@ describe('preflop recommendations', () => {
     expect(decision.recommendation).toMatchObject({ move: 'raise', isAllIn: true });
   });
 
+  it.each([
+    [500, 'raise'],
+    [2500, 'call'],
+  ])('with kings against an early 4-bet, and a stack of $%i, recommends a %s', (stack, move) => {
+    const actions = '15 f f f f 45 f f f 110 f';
+    const decision = analyzeLastDecision({ position: 'CO', cards: 'KsKd', actions, stack });
+    expect(decision.recommendation.move).toBe(move);
+  });
+
+  it('flat-calls a tight early raiser with tens', () => {
+    const decision = analyzeLastDecision({
+      position: 'BTN',
+      cards: 'TsTd',
+      actions: '20 f f f f f f',
+      opponentTypes: { UTG: 'tight' },
+    });
+    expect(decision.recommendation.move).toBe('call');
+  });
+
   it('sizes an open from the straddle', () => {
     const setup = { straddles: [{ seatIndex: 2, amount: 1000 }] };
     const decision = analyzeLastDecision({ position: 'UTG+1', cards: 'AhAd', actions: 'f', setup });
@@ -87,6 +106,9 @@ describe('preflop ratings', () => {
     ['moving all-in for 100 blinds first in', 'mistake', 'UTG', 'AsQs', '500'],
     ['open-limping a hand that should raise', 'marginal', 'UTG', 'AsQs', 'c'],
     ['a live open of five blinds', 'good', 'UTG', 'AsQs', '25'],
+    ['closing a six-way pot with 76s', 'good', 'BB', '7s6s', '20 f c f c f c c c'],
+    ['closing a six-way pot with K4o', 'mistake', 'BB', 'Ks4d', '20 f c f c f c c c'],
+    ['completing the small blind with K6s', 'good', 'SB', 'Kd6d', 'f f f f f f f c'],
   ])('rates %s as %s', (_, rating, position, cards, actions) => {
     expect(analyzeLastDecision({ position, cards, actions }).action.rating).toBe(rating);
   });

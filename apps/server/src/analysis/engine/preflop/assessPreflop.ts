@@ -3,8 +3,8 @@ import { createRange, type Range } from '@poker-journal/poker/ranges/range';
 import { listChoices } from '../choices.ts';
 import { listContenders, type PreflopContext } from '../decisionContext.ts';
 import type { CutoffRank } from '../handAnalysis.ts';
-import { calculateHeroEquity } from '../heroEquity.ts';
-import { summarizePreflopRange } from '../rangeSummary.ts';
+import { calculatePotEquity } from '../heroEquity.ts';
+import { mergeSimilarRanges, summarizePreflopRange } from '../rangeSummary.ts';
 import type { Assessment } from '../verdict.ts';
 import { getCutoffMargin } from './actionModel.ts';
 import { getPercentile } from './handOrders.ts';
@@ -20,16 +20,12 @@ export function assessPreflop(
 ): Assessment {
   const { situation, raiserShare } = context;
   const { handClass } = hero;
-  const contenders = listContenders(context);
+  const contenders = mergeSimilarRanges(listContenders(context));
   const choices = listChoices(context, getPreflopRaiseTo(situation));
   const { raiseCutoff, continueCutoff } = getPreflopStrategy(situation, raiserShare);
   const hand: PreflopHand = {
     situation,
-    equity: calculateHeroEquity(
-      hero,
-      context,
-      contenders.map(({ range }) => range),
-    ),
+    equity: calculatePotEquity(hero, context),
     raiseMargin: getCutoffMargin(handClass, raiseCutoff),
     continueMargin: getCutoffMargin(handClass, continueCutoff),
     raiseTo: choices.find(({ move }) => move === 'raise')?.amount ?? null,

@@ -15,7 +15,7 @@ import type { PreflopHand } from './judgeByRank.ts';
 const COMMITMENT_SPR = 0.6;
 const MISTAKE_EQUITY = 0.05;
 /** The extra equity that a call needs for each opponent who is still to act. */
-const PENDING_OPPONENT_EQUITY = 0.015;
+const PENDING_OPPONENT_EQUITY = 0.005;
 
 export function isCommitting(situation: Situation): boolean {
   return situation.raiseCount > 0 && getSprAfterCall(situation) < COMMITMENT_SPR;

@@ -1,7 +1,7 @@
 import type { Choice } from '@poker-journal/api/analysis';
 import { isAggressiveMove, type Move } from '@poker-journal/poker/betting/legalActions';
 import type { PreflopReason } from '../handAnalysis.ts';
-import type { Situation } from '../situation.ts';
+import { isMultiway, type Situation } from '../situation.ts';
 import {
   createJudgement,
   judgeAggression,
@@ -75,6 +75,10 @@ function judgeLoosePlay(hand: PreflopHand, choice: Choice, shortfall: number): J
 
 function judgeMissedRaise({ situation, raiseMargin, continueMargin }: PreflopHand): Judgement {
   if (isOpenLimp(situation)) return createJudgement(SEVERITY.minor);
+  // Against the big blind alone, the small blind can complete with any hand that it plays.
+  const isBlindLimp =
+    situation.raiseCount === 0 && situation.callAmount > 0 && !isMultiway(situation);
+  if (isBlindLimp && !isShortStacked(situation)) return createJudgement(SEVERITY.acceptable);
   const judgement = pickWorse(
     judgeAggression(raiseMargin, RAISE_OR_CALL_MISTAKE_MARGIN),
     judgeShortfall(-continueMargin, MISTAKE_MARGIN),

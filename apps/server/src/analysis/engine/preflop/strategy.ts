@@ -62,11 +62,21 @@ const BLIND_VERSUS_BLIND_FACTOR = 1.5;
 const COLD_RERAISE_FACTOR = 0.22;
 /** A 4-bet offers a good price, but its range dominates most of the hands that would call. */
 const FOUR_BET_DEFENCE_FACTOR = 0.45;
+/** After a call of a re-raise, each opponent still to act can overcall or raise again. */
+const PENDING_OPPONENT_FACTOR = 0.8;
 /** Callers add dead money to a squeeze, and each adds implied odds to a cold call. */
 const SQUEEZE_BONUS = 0.25;
 const OVERCALL_BONUS = 0.15;
 /** Each caller makes it harder for the weak hands of a wide defence to realize their equity. */
 const MULTIWAY_DEFENCE_FACTOR = 0.8;
+/** A blind or a limper calls a first raise at least this much wider than a cold caller would. */
+const DISCOUNTED_CALL_FACTOR = 1.25;
+/** A re-raising range is at most this share of the range that it raises. */
+const MAX_RERAISE_RATIO = 0.42;
+/** Deep stacks multiply the range that 5-bets, since only the very best hands play on against it. */
+const DEEP_FIVE_BET_FACTOR = 0.35;
+/** AA, which is never folded. */
+const MIN_RERAISE_SHARE = 0.0045;
 
 /** raiserShare is the share of starting hands with which the last raiser would have raised. */
 export function getPreflopStrategy(situation: Situation, raiserShare: number): PreflopStrategy {
@@ -76,6 +86,10 @@ export function getPreflopStrategy(situation: Situation, raiserShare: number): P
 
 export function isShortStacked({ effectiveStack, blind }: Situation): boolean {
   return effectiveStack <= SHORT_STACK_DEPTH * blind;
+}
+
+export function isDeepStacked({ effectiveStack, blind }: Situation): boolean {
+  return effectiveStack >= DEEP_STACK_DEPTH * blind;
 }
 
 function getOpenCutoff(situation: Situation): Cutoff {
@@ -123,35 +137,54 @@ function getDefenceStrategy(situation: Situation, raiserShare: number): PreflopS
     const raiseCutoff: Cutoff = { order, share: raiserWidth * COLD_RERAISE_FACTOR };
     return { raiseCutoff, continueCutoff: raiseCutoff };
   }
-  const continueShare = Math.min(
-    MAX_CONTINUE_SHARE,
-    raiserWidth * getContinueFactor(situation, role),
+  const continueFactor = Math.max(
+    getContinueFactor(situation, role),
+    getMinContinueFactor(situation, role),
   );
+  const continueShare = Math.min(MAX_CONTINUE_SHARE, raiserWidth * continueFactor);
   return {
-    raiseCutoff: { order, share: raiserWidth * getRaiseFactor(situation, role) },
+    raiseCutoff: { order, share: getReraiseShare(situation, role, raiserShare) },
     continueCutoff: { order: getContinueOrder(situation, continueShare), share: continueShare },
   };
 }
 
-function getRaiseFactor(situation: Situation, role: DefenderRole): number {
+function getReraiseShare(situation: Situation, role: DefenderRole, raiserShare: number): number {
   const { raiseCount, callerCount, opponentSeatIndexes } = situation;
   const fieldFactor =
     raiseCount === 1
       ? 1 + SQUEEZE_BONUS * Math.min(1, callerCount)
       : MULTIWAY_DEFENCE_FACTOR ** (opponentSeatIndexes.length - 1);
-  return DEFENCES[role].raiseFactor * fieldFactor * Math.min(1, getPriceRatio(situation, role));
+  const headsUpShare = Math.min(
+    raiserShare * MAX_RERAISE_RATIO,
+    raiserShare ** RAISER_SHARE_EXPONENT * DEFENCES[role].raiseFactor,
+  );
+  const share = multiplyValues([
+    headsUpShare,
+    fieldFactor,
+    Math.min(1, getPriceRatio(situation, role)),
+    raiseCount > 2 && isDeepStacked(situation) ? DEEP_FIVE_BET_FACTOR : 1,
+  ]);
+  return Math.max(MIN_RERAISE_SHARE, share);
+}
+
+/** Callers narrow a wide defence, but never past the hands that gain from a multiway pot. */
+function getMinContinueFactor(situation: Situation, role: DefenderRole): number {
+  const isDiscountedOvercall =
+    role !== 'cold' && situation.raiseCount === 1 && situation.callerCount > 0;
+  return isDiscountedOvercall ? getContinueFactor(situation, 'cold') * DISCOUNTED_CALL_FACTOR : 0;
 }
 
 function getContinueFactor(situation: Situation, role: DefenderRole): number {
-  const { raiseCount, callerCount, effectiveStack, blind } = situation;
+  const { raiseCount, callerCount, pendingCount } = situation;
   const { continueFactor, priceExponent } = DEFENCES[role];
   return multiplyValues([
     continueFactor,
     getPriceRatio(situation, role) ** priceExponent,
     getPositionFactor(situation, role),
     role === 'cold' ? 1 + OVERCALL_BONUS * callerCount : MULTIWAY_DEFENCE_FACTOR ** callerCount,
+    raiseCount > 1 ? PENDING_OPPONENT_FACTOR ** pendingCount : 1,
     raiseCount > 2 ? FOUR_BET_DEFENCE_FACTOR : 1,
-    effectiveStack >= DEEP_STACK_DEPTH * blind ? DEEP_STACK_FACTOR : 1,
+    isDeepStacked(situation) ? DEEP_STACK_FACTOR : 1,
   ]);
 }
 

@@ -43,8 +43,7 @@ export const SCOPES_BY_TAG_LABEL: Partial<Record<string, ErrorTest>> = {
   'Missing 3-bets': (error) => isPreflopDefence(error) && error.deviation !== 'tightFold',
   'Overdefending blinds': isBlindDefence,
   'Giving up my blinds': isBlindDefence,
-  Straddling: ({ situation }) =>
-    !situation.hasActed && situation.streetBet === situation.blind && situation.position !== 'BB',
+  Straddling: (error) => isPreflop(error) && error.situation.hasStraddled,
   'Chasing draws': ({ facts }) => facts.kind === 'postflop' && hasDraw(facts.holding),
   'Hero calling': ({ facts }) => facts.kind === 'postflop' && !hasDraw(facts.holding),
   'Married to a hand': ({ facts }) => facts.kind === 'postflop' && hasPairOrBetter(facts.holding),

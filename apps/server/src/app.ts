@@ -50,6 +50,10 @@ export function createApp(dependencies: CoreDependencies | AppDependencies): Fas
     // During shutdown, a request on an open connection is served and the connection then closes.
     return503OnClosing: false,
   });
+  // Otherwise iOS keeps responses on disk, and may answer a later GET from them.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request) => {
     throw new HttpError(404, 'not_found', `No route matches ${request.method} ${request.url}`);

@@ -17,8 +17,8 @@ function writePendingDeletions({ secureStorage }: SyncContext, vaultIds: VaultId
 
 /** Erases the database and the data key. The vault stays. */
 export async function eraseLocalData(context: SyncContext): Promise<void> {
-  await eraseDatabase(context.store);
   await deleteDataKey(context);
+  await eraseDatabase(context.store);
 }
 
 /** Erases this device now, and leaves the linked vault to completePendingDeletions. */

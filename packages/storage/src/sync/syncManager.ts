@@ -3,7 +3,7 @@ import { saveLocalValue } from '../localValues.ts';
 import { deleteAllData, eraseLocalData } from './deletion.ts';
 import type { PassphraseInput } from './keyRecord.ts';
 import type { SyncContext } from './syncContext.ts';
-import { readLocalState, retryQuarantine, runSync } from './syncRun.ts';
+import { initializeSync, readLocalState, runSync } from './syncRun.ts';
 import {
   getFailureState,
   OFF_STATUS,
@@ -28,7 +28,7 @@ export interface SyncManager {
   subscribe: (listener: () => void) => () => void;
   /** Resolves after a sync that started after this call. Never rejects: see getStatus. */
   syncJournal: () => Promise<void>;
-  /** Call at launch and when the account changes. Also retries the quarantined batches. */
+  /** Call at launch and when the account changes. */
   startSync: () => Promise<void>;
   hasVault: () => Promise<boolean>;
   createVault: (input: PassphraseInput) => Promise<SetupResult>;
@@ -101,7 +101,7 @@ export function createSyncManager(baseContext: SyncContext): SyncManager {
       return () => listeners.delete(listener);
     },
     syncJournal,
-    startSync: () => runCommand(retryQuarantine).catch(() => setStatus('failed')),
+    startSync: () => runCommand(initializeSync).catch(() => setStatus('failed')),
     hasVault: async () => (await enqueueTask(findVault)) !== null,
     createVault: (input) => runCommand((context) => createVault(context, input)),
     unlockVault: (input) => runCommand((context) => unlockVault(context, input)),

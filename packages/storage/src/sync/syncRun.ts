@@ -12,6 +12,7 @@ import {
   findUnlockedVault,
   getVaultLink,
   IS_SYNC_ENABLED,
+  restoreVaultLink,
   scheduleFullSync,
   VAULT_LINK,
 } from './vaultLink.ts';
@@ -28,7 +29,9 @@ export async function readLocalState(context: SyncContext): Promise<SyncState> {
   return (await findUnlockedVault(context, link)) ? 'syncing' : 'locked';
 }
 
-export async function retryQuarantine(context: SyncContext): Promise<void> {
+/** Restores the link after a reinstall, and retries the quarantined batches. */
+export async function initializeSync(context: SyncContext): Promise<void> {
+  await restoreVaultLink(context);
   const link = await readLocalValue(context.store, VAULT_LINK);
   const vault = link && (await findUnlockedVault(context, link));
   if (vault) await retryQuarantinedBatches(context.store, vault);

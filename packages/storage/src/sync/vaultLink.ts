@@ -16,7 +16,7 @@ export interface VaultLink extends Vault {
 }
 
 interface StoredDataKey {
-  generation: string;
+  vault: Vault;
   /** Base64. */
   dataKey: string;
 }
@@ -48,17 +48,21 @@ export async function scheduleFullSync(writer: Writer, vault: Vault): Promise<vo
   await addAllRecordsToOutbox(writer);
 }
 
+async function readStoredDataKey({ secureStorage }: SyncContext): Promise<StoredDataKey | null> {
+  return JSON.parse((await secureStorage.getItem(DATA_KEY_ITEM)) ?? 'null');
+}
+
 /** Returns null if secure storage lacks the data key of the vault's generation. */
 export async function findUnlockedVault(
-  { secureStorage }: SyncContext,
+  context: SyncContext,
   { userId, generation }: VaultId,
 ): Promise<UnlockedVault | null> {
-  const json = await secureStorage.getItem(DATA_KEY_ITEM);
-  const storedKey: StoredDataKey | null = JSON.parse(json ?? 'null');
-  if (storedKey?.generation !== generation) return null;
+  const storedKey = await readStoredDataKey(context);
+  if (storedKey?.vault.generation !== generation) return null;
   return { userId, generation, dataKey: toByteArray(storedKey.dataKey) };
 }
 
+/** Call it before removing the link, which restoreVaultLink would otherwise recreate. */
 export function deleteDataKey({ secureStorage }: SyncContext): Promise<void> {
   return secureStorage.deleteItem(DATA_KEY_ITEM);
 }
@@ -69,10 +73,7 @@ export async function linkVault(
   vault: Vault,
   dataKey: Uint8Array,
 ): Promise<void> {
-  const storedKey: StoredDataKey = {
-    generation: vault.generation,
-    dataKey: fromByteArray(dataKey),
-  };
+  const storedKey: StoredDataKey = { vault, dataKey: fromByteArray(dataKey) };
   await secureStorage.setItem(DATA_KEY_ITEM, JSON.stringify(storedKey));
   await store.write(async (writer) => {
     await scheduleFullSync(writer, vault);
@@ -80,12 +81,22 @@ export async function linkVault(
   });
 }
 
+/**
+ * A reinstall deletes the database and keeps secure storage. This links the new database to the
+ * vault of the stored data key, and leaves sync off.
+ */
+export async function restoreVaultLink(context: SyncContext): Promise<void> {
+  if (await readLocalValue(context.store, VAULT_LINK)) return;
+  const storedKey = await readStoredDataKey(context);
+  if (storedKey) await context.store.write((writer) => scheduleFullSync(writer, storedKey.vault));
+}
+
 /** Turns sync off and discards the link and the data key. The journal and the vault stay. */
 export async function unlinkVault(context: SyncContext): Promise<void> {
+  await deleteDataKey(context);
   await context.store.write(async (writer) => {
     await writeLocalValue(writer, VAULT_LINK, null);
     await writeLocalValue(writer, IS_SYNC_ENABLED, false);
     await clearQuarantine(writer);
   });
-  await deleteDataKey(context);
 }

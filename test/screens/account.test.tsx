@@ -1,10 +1,12 @@
 import { DELETE_ACCOUNT } from '@poker-journal/api/accounts';
 import { DAY_MS } from '@poker-journal/journal/time/duration';
 import { startSession } from '@poker-journal/storage/sessions/sessions';
+import { deleteAllData } from '@poker-journal/storage/sync/deletion';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { createErrorResponse } from '../../dev/fakes/fakeServer.ts';
 import { advanceTime, openTab, pressButton, typeText } from '../support/screens/actions.ts';
 import { createTestDevice } from '../support/screens/testDevice.tsx';
+import { createSyncedDevice } from '../support/screens/testVault.ts';
 import { buildLiveSession } from '../support/sessionBuilders.ts';
 
 const EXPIRY_TIME = new Date(2028, 2, 15, 12).getTime();
@@ -122,7 +124,25 @@ describe('Account', () => {
   });
 });
 
+test('Sign out warns that the cloud data is still waiting to be deleted', async () => {
+  const { launchApp, network, services, store } = await createSyncedDevice();
+  await deleteAllData({ store, secureStorage: services.secureStorage });
+  network.setOnline(false);
+  await launchApp('/account');
+  await advanceTime(1);
+  await pressButton('Sign out');
+  expect(await screen.findByText(/^Your cloud data hasn’t been deleted yet/)).toBeVisible();
+});
+
 describe('Delete account', () => {
+  test('turns sync off', async () => {
+    await (await createSyncedDevice()).launchApp('/account');
+    await pressButton('Delete account');
+    await pressButton('Delete');
+    await screen.findByText(/^Your account has been deleted/);
+    expect(await screen.findByRole('switch', { name: 'Cloud sync', checked: false })).toBeVisible();
+  });
+
   test('warns a subscriber that billing continues', async () => {
     await openAccount({ status: 'renewing' });
     await pressButton('Delete account');

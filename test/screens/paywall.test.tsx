@@ -91,7 +91,7 @@ describe('signed in', () => {
 
   test('returns to Settings, which shows the renewal date', async () => {
     await pressButton('Get Pro');
-    await pressButton('Done');
+    await pressButton('Not now');
     expect(await screen.findByRole('button', { name: /^Poker Journal Pro, Renews/ })).toBeVisible();
   });
 

@@ -1,9 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { DELETE_VAULT, PULL_BATCHES, PUSH_BATCH, UPDATE_VAULT } from '@poker-journal/api/sync';
+import {
+  DELETE_VAULT,
+  GET_VAULT,
+  PULL_BATCHES,
+  PUSH_BATCH,
+  UPDATE_VAULT,
+} from '@poker-journal/api/sync';
+import { eraseDatabase } from '@poker-journal/storage/database/eraseDatabase';
+import { saveLocalValue } from '@poker-journal/storage/localValues';
+import { DEFAULT_CURRENCY } from '@poker-journal/storage/preferences';
 import { listAllRecords } from '@poker-journal/storage/records/journalRecord';
 import { mergeRecords } from '@poker-journal/storage/records/merge';
 import { addPastSession, startSession } from '@poker-journal/storage/sessions/sessions';
 import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
+import { deleteAllData } from '@poker-journal/storage/sync/deletion';
 import { WRITE_DEBOUNCE_MS } from '@poker-journal/storage/sync/syncTriggers';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createFakeSecureStorage } from '../../dev/fakes/fakeSecureStorage.ts';
@@ -13,7 +23,7 @@ import { createTestDevice } from '../support/screens/testDevice.tsx';
 import { createProDevice, createSyncedDevice } from '../support/screens/testVault.ts';
 import { buildEndedSession, buildLiveSession } from '../support/sessionBuilders.ts';
 import { createTestStore } from '../support/testStore.ts';
-import { TEST_PASSPHRASE } from '../support/testSyncCrypto.ts';
+import { TEST_PASSPHRASE, TEST_SYNC_CRYPTO } from '../support/testSyncCrypto.ts';
 
 async function setSyncToggle(isOn) {
   await fireEvent(await screen.findByRole('switch', { name: 'Cloud sync' }), 'valueChange', isOn);
@@ -69,6 +79,36 @@ describe('the sync toggle', () => {
     await act(() => device.network.setOnline(true));
     await pressButton('Try again');
     expect(await screen.findByText('Choose a passphrase')).toBeOnTheScreen();
+  });
+});
+
+describe('shortcuts to sync', () => {
+  it('leads from the purchase confirmation to the passphrase', async () => {
+    const device = await createTestDevice();
+    device.server.setHandler(GET_VAULT, () => ({ vault: null }));
+    await device.account.manager.signIn();
+    await openSetup(device);
+    await pressButton('Get Pro');
+    await pressButton('Start syncing');
+    expect(await screen.findByText('Choose a passphrase')).toBeOnTheScreen();
+  });
+
+  it('leads from the empty Home of a new phone to the passphrase', async () => {
+    const device = await createProDevice();
+    await setUpOtherDevice(device);
+    await device.launchApp();
+    await pressButton('Restore from cloud sync');
+    expect(await screen.findByText('Unlock your journal')).toBeOnTheScreen();
+  });
+
+  it('syncs from the empty Home after a reinstall, without the passphrase', async () => {
+    const { launchApp, store } = await createSyncedDevice();
+    await eraseDatabase(store);
+    await saveLocalValue(store, DEFAULT_CURRENCY, 'USD');
+    await launchApp();
+    await advanceTime(1);
+    await pressButton('Restore from cloud sync');
+    expect(await screen.findByText('Synced')).toBeOnTheScreen();
   });
 });
 
@@ -206,8 +246,11 @@ describe('a stopped sync', () => {
     expect(await screen.findByText('Unlock your journal')).toBeOnTheScreen();
   });
 
-  it('offers to erase the device after a reset on another device', async () => {
-    const { store } = await launchWithRefusal(409, 'generation_mismatch');
+  it.each([
+    [409, 'generation_mismatch'],
+    [403, 'user_mismatch'],
+  ])('offers to erase the device after %i %s', async (status, code) => {
+    const { store } = await launchWithRefusal(status, code);
     await pressButton('Erase this device');
     await pressButton('Erase');
     await screen.findByText('Know why you win.');
@@ -238,6 +281,37 @@ describe('Delete all data', () => {
   it('deletes nothing if the player cancels', async () => {
     const { store } = await requestDeletion(await createTestDevice(), 'Cancel');
     expect(await listSessions(store)).toHaveLength(1);
+  });
+
+  it('keeps the cloud data of an unlock that finishes after the confirmation', async () => {
+    const device = await createProDevice();
+    const { promise: derivationAllowed, resolve: allowDerivation } = Promise.withResolvers();
+    device.services.deriveKey = async (...parameters) => {
+      await derivationAllowed;
+      return TEST_SYNC_CRYPTO.deriveKey(...parameters);
+    };
+    await setUpOtherDevice(device);
+    await openSetup(device);
+    await typeText('Passphrase', TEST_PASSPHRASE);
+    for (const label of ['Unlock', 'Go back', 'Delete all data', 'Delete everything', 'Delete']) {
+      await pressButton(label);
+    }
+
+    allowDerivation();
+    await screen.findByText('Know why you win.');
+    await advanceTime(1);
+
+    expect(device.server.countRequests(DELETE_VAULT)).toBe(0);
+  });
+
+  it('stops mentioning cloud data once a pending deletion completes', async () => {
+    const { launchApp, network, services, store } = await createSyncedDevice();
+    await deleteAllData({ store, secureStorage: services.secureStorage });
+    network.setOnline(false);
+    await launchApp('/sync');
+    await screen.findByText('Waiting to delete');
+    await act(() => network.setOnline(true));
+    expect(await screen.findByText(/^Your journal stays on this device/)).toBeOnTheScreen();
   });
 
   it('deletes the cloud data of a synced journal', async () => {

@@ -1,4 +1,4 @@
-import { buyPro } from '../support/browser/accountActions.ts';
+import { buyPro, signIn } from '../support/browser/accountActions.ts';
 import { openTab, pressButton } from '../support/browser/actions.ts';
 import { captureScreen, test } from '../support/browser/screenshots.ts';
 import {
@@ -99,4 +99,20 @@ test('interrupted sync', async ({ browser }) => {
   await submitPassphrase(page, 'not my passphrase');
   await captureScreen(page, 'sync-unlock-invalid', /^That’s not your passphrase/);
   await page.close();
+});
+
+test('another account', async ({ page }) => {
+  await openSignedInSettings(page, 'Sam Okafor', 'empty');
+  await buyPro(page);
+  await openTab(page, 'Home');
+  await captureScreen(page, 'sync-home-restore', 'Restore from cloud sync');
+  await pressButton(page, 'Restore from cloud sync');
+  await submitNewPassphrase(page);
+  await openTab(page, 'Settings');
+  await pressButton(page, /^Sam Okafor/);
+  await pressButton(page, 'Sign out');
+  await page.getByLabel('Sign out?').getByRole('button', { name: 'Sign out' }).click();
+  await signIn(page, 'Ria Santos');
+  await pressButton(page, 'Different account');
+  await captureScreen(page, 'sync-other-account', 'Upload to this account');
 });

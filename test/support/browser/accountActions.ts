@@ -22,5 +22,5 @@ export async function buyPro(page: Page) {
   await pressButton(page, /^Poker Journal Pro/);
   await pressButton(page, 'Get Pro');
   await pressButton(page, 'Subscribe');
-  await pressButton(page, 'Done');
+  await pressButton(page, 'Not now');
 }

@@ -16,6 +16,12 @@ export function useDeleteAllData(hasCloudData: boolean): Action<[]> {
   const syncManager = useOptionalSyncManager();
   const showToast = useShowToast();
 
+  function deleteConfirmedData(): Promise<void> {
+    if (!syncManager) return eraseDatabase(store);
+    // A running unlock can still link a vault that the confirmation did not mention.
+    return hasCloudData ? syncManager.deleteAllData() : syncManager.eraseLocalData();
+  }
+
   async function deleteAllData(): Promise<void> {
     const locations = hasCloudData ? 'this device and from the cloud' : 'this device';
     const isConfirmed = await confirmAction({
@@ -25,7 +31,7 @@ export function useDeleteAllData(hasCloudData: boolean): Action<[]> {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await (syncManager ? syncManager.deleteAllData() : eraseDatabase(store));
+    await deleteConfirmedData();
     playHaptic('success');
     showToast({ message: 'Everything on this device is deleted' });
     router.dismissAll();

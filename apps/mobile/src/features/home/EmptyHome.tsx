@@ -6,6 +6,7 @@ import { TextButton } from '../../ui/controls/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
 import { createStyles, radius } from '../../ui/theme.ts';
+import { CloudRestoreButton } from '../sync/CloudRestoreButton.tsx';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
 import { useSyncRefreshControl } from '../sync/useSyncRefreshControl.tsx';
 import { PendingReviews } from '../voice/PendingReviews.tsx';
@@ -36,10 +37,13 @@ export function EmptyHome(): ReactNode {
         title="No sessions yet"
         message="Start one when you sit down. The clock runs while your phone is locked."
       >
-        <TextButton
-          label="Import from another tracker"
-          onPress={() => router.navigate('/import')}
-        />
+        <View>
+          <CloudRestoreButton />
+          <TextButton
+            label="Import from another tracker"
+            onPress={() => router.navigate('/import')}
+          />
+        </View>
       </EmptyState>
     </Screen>
   );

@@ -1,19 +1,15 @@
-import type { ProEntitlement } from '@poker-journal/api/entitlements';
 import type { SubscriptionPeriod } from '@poker-journal/api/subscriptionProducts';
-import Check from 'lucide-react-native/icons/check';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Crown from 'lucide-react-native/icons/crown';
 import { useState, type ReactNode } from 'react';
 import { useServices } from '../../services/services.ts';
 import { Button } from '../../ui/controls/Button.tsx';
-import { useClose } from '../../ui/layout/useClose.ts';
 import { Notice } from '../../ui/Notice.tsx';
-import { formatProStatus } from '../account/accountText.ts';
 import { useActivePro } from '../account/useAccount.ts';
 import { PaywallFooter } from './PaywallFooter.tsx';
 import { PaywallLayout } from './PaywallLayout.tsx';
 import { PlanPicker, PlanPickerSkeleton } from './PlanPicker.tsx';
+import { ProConfirmation } from './ProConfirmation.tsx';
 import { usePlans } from './usePlans.ts';
 import { usePurchaseFlow } from './usePurchaseFlow.tsx';
 
@@ -56,24 +52,6 @@ function ProOffer(): ReactNode {
           <Button label="Try again" size="small" onPress={reloadPlans} />
         </Notice>
       )}
-    </PaywallLayout>
-  );
-}
-
-function ProConfirmation({ pro }: { pro: ProEntitlement }): ReactNode {
-  const closeScreen = useClose();
-  return (
-    <PaywallLayout
-      icon={Crown}
-      title="Welcome to Pro"
-      footer={<Button label="Done" onPress={closeScreen} />}
-    >
-      <Notice
-        icon={Check}
-        color="profit"
-        title={formatProStatus(pro)}
-        message="Turn on Cloud sync in Settings to start."
-      />
     </PaywallLayout>
   );
 }

@@ -44,7 +44,8 @@ function EraseDeviceButton(): ReactNode {
   const eraseAction = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: 'Erase this device?',
-      message: 'Every session, hand and setting on this device is deleted. This can’t be undone.',
+      message:
+        'Every session, hand and setting on this device is deleted. Anything that is only on this device is lost for good.',
       confirmLabel: 'Erase',
       isDestructive: true,
     });
@@ -69,7 +70,12 @@ export function SyncFooter({ state }: { state: SyncState }): ReactNode {
     case 'locked':
       return <Button label="Enter passphrase" onPress={() => router.navigate('/sync/setup')} />;
     case 'otherAccount':
-      return <UploadJournalButton label="Upload to this account" />;
+      return (
+        <>
+          <UploadJournalButton label="Upload to this account" />
+          <EraseDeviceButton />
+        </>
+      );
     case 'cloudReset':
       return (
         <>

@@ -10,8 +10,9 @@ import { Row } from '../../ui/layout/Row.tsx';
 import { ProgressBar } from '../../ui/Meter.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { radius, spacing, useTheme, type ColorName } from '../../ui/theme.ts';
-import { formatSyncDetail, STATE_DESCRIPTIONS } from './syncText.ts';
+import { formatSyncDetail, STATE_DESCRIPTIONS, UNLINKED_MESSAGE } from './syncText.ts';
 import type { SyncSummary } from './useSync.ts';
+import { useVaultOwnership } from './useVaultOwnership.ts';
 
 const DOT_OPACITIES = [0.35, 0.8, 0.35];
 
@@ -36,6 +37,7 @@ function JournalCountBadges(): ReactNode {
 export function SyncStatusHero({ summary }: { summary: SyncSummary }): ReactNode {
   const { icon, color, title, message } = STATE_DESCRIPTIONS[summary.state];
   const detail = formatSyncDetail(summary);
+  const ownership = useVaultOwnership();
   return (
     <View style={styles.hero}>
       <Row style={styles.diagram}>
@@ -49,7 +51,7 @@ export function SyncStatusHero({ summary }: { summary: SyncSummary }): ReactNode
         {title}
       </Text>
       <Text color="textSecondary" align="center" style={styles.column}>
-        {message}
+        {summary.state === 'off' && ownership === 'unlinked' ? UNLINKED_MESSAGE : message}
       </Text>
       {summary.progress && (
         <View style={styles.column}>

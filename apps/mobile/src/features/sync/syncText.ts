@@ -13,6 +13,9 @@ import type { SyncSummary } from './useSync.ts';
 export const CONNECTION_FAILURE_MESSAGE =
   'Couldn’t reach your cloud data. Check your connection and try again.';
 
+/** Replaces the message of `off` while no vault is linked, as after a deletion completes. */
+export const UNLINKED_MESSAGE = 'Your journal stays on this device until you turn sync on.';
+
 interface StateDescription {
   icon: LucideIcon;
   color: ColorName;

@@ -17,6 +17,8 @@ export function usePassphraseFields(isPending: boolean): PassphraseFields {
     inputProps: {
       secureTextEntry: !isVisible,
       readOnly: isPending,
+      // The keyboard of a hidden field. The default one would replace ' with ’ in a visible field.
+      keyboardType: 'ascii-capable',
       autoCapitalize: 'none',
       autoCorrect: false,
       spellCheck: false,

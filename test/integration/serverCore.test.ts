@@ -28,6 +28,14 @@ it('issues a different token to each installation', async () => {
   expect(first.installationToken).not.toBe(second.installationToken);
 });
 
+it.each(['/v1/analyses/provider', '/v1/unknown'])(
+  'forbids caching the response of %s',
+  async (url) => {
+    const response = await server.app.inject(url);
+    expect(response.headers['cache-control']).toBe('no-store');
+  },
+);
+
 it('sends snake_case keys', async () => {
   const response = await postInstallation('{}');
   expect(Object.keys(response.json())).toEqual(['installation_token']);

@@ -7,6 +7,10 @@ function parseRow(headers, cells, settings) {
   return parseCompleteCsv(`Date,${headers}\n2026-03-14,${cells}`, settings);
 }
 
+function listProfits(headers, rows) {
+  return parseRow(headers, rows.join('\n2026-03-14,')).sessions.map(({ profit }) => profit);
+}
+
 describe('profit', () => {
   it.each([
     ['Buy-in,Cash out', '200,500', 300],
@@ -31,8 +35,36 @@ describe('profit', () => {
     ['W/L,Amount', 'L,120', -120],
     ['Total profit,Profit (bb),Profit,$/hr', '9000,60,120,30', 120],
     ['Buyin,Cashed Out,Net', '200,500,', 300],
+    ['Buy-in 1,Buy-in 2,Buy-in #3,Cash out', '200,200,50,500', 50],
+    ['Buy-in,Rebuy,Cash out', '$10,$4,$30', 16],
+    ['Buy-in,Fee,Prize,Bounties', '200,20,450,100', 330],
+    ['Buy-in,Entry fee,Prize', '200,200,450', 250],
+    ['Buy-in,Cash out', ' 200.00 , -   ', -200],
+    ['Type,Amount', 'Loss,120', -120],
+    ['Won?,Amount', 'No,120', -120],
+    ['輸贏,金額', '輸,120', -120],
+    ['Result', 'Won 120', 120],
+    ['Result', 'Lost $120', -120],
+    ['Profit (k)', '1.2', 1200],
+    ['Profit (k)', '1.2k', 1200],
+    ['Profit ($000)', '3', 3000],
+    ['buy_in_cents,cash_out_cents', '20000,50000', 300],
   ])('under %s with %s is $%d', (headers, cells, expected) => {
     expect(parseRow(headers, cells).sessions[0].profit).toBe(expected * 100);
+  });
+
+  it.each([
+    ['a running total', 'Result,Net', ['100,100', '-300,-200', '500,300']],
+    ['a running total, newest first', 'Result,Net', ['100,300', '-300,200', '500,500']],
+    ['a running total of the amounts', 'In,Out,Net', ['200,300,100', '300,0,-200', '200,700,300']],
+    ['a blank prize', 'Buy-in,Prize', ['200,300', '300,', '200,700']],
+    ['an outcome beside signed amounts', 'Won?,Profit', ['No,100', 'No,-300', 'Yes,500']],
+  ])('is that of each session in a file with %s', (_name, headers, rows) => {
+    expect(listProfits(headers, rows)).toEqual([10_000, -30_000, 50_000]);
+  });
+
+  it('is derived from a Result column that holds the cash-out', () => {
+    expect(listProfits('Buy-in,Result', ['2,5', '3,0', '2,0'])).toEqual([300, -300, -200]);
   });
 
   it('is stored as imported where it disagrees with the amounts', () => {
@@ -69,12 +101,21 @@ describe('time played', () => {
     ['Start,End,Hours', '21:00,02:40,5.7', 340],
     ['Start time,End date,End time', '21:00,2026-03-16,03:00', 1800],
     ['Duration (min)', '20', 20],
+    ['Duration', '0.1875', 270],
+    ['Hours,Minutes', '4,30', 270],
+    ['Hours,Minutes', '4,240', 240],
+    ['Start,End,Break,Duration', '21:00,02:30,0:30,5:30', 300],
     ['Time', '4:30', 270],
     ['Time,Hours', '19:30,4', 240],
     ['Time,Hours', '7:30,4', 240],
   ])('under %s with %s is %d minutes', (headers, cells, expected) => {
     const [session] = parseRow(`${headers},Profit`, `${cells},5`).sessions;
     expect(session.durationMs).toBe(expected * MINUTE_MS);
+  });
+
+  it('comes from a date range', () => {
+    const text = 'Date,Profit\n"March 14, 2026 7:00 PM → March 15, 2026 1:00 AM",5';
+    expect(parseCompleteCsv(text).sessions[0].durationMs).toBe(360 * MINUTE_MS);
   });
 
   it('is not guessed from 12-hour times without AM or PM', () => {
@@ -100,6 +141,7 @@ describe('currency', () => {
     ['Profit', '$5', 'EUR', 'USD'],
     ['Profit', '$5', 'HKD', 'HKD'],
     ['Profit', '₩5', 'USD', 'KRW'],
+    ['손익(만원)', '5', 'USD', 'KRW'],
     ['Profit (NT$)', '5', 'USD', 'TWD'],
     ['Profit,Currency', '5,eur', 'USD', 'EUR'],
     ['Profit,Currency', '$5,HKD', 'USD', 'HKD'],
@@ -116,6 +158,16 @@ describe('currency', () => {
   it('is not taken from a converted profit column', () => {
     const [session] = parseRow('Currency,Profit (USD),Profit', 'JPY,100,15000').sessions;
     expect(session).toMatchObject({ currency: 'JPY', profit: 15_000 });
+  });
+
+  it('is that of the amounts if the only profit column is converted', () => {
+    const [session] = parseRow('Currency,In,Out,Profit (USD)', 'JPY,5000,20000,100').sessions;
+    expect(session).toMatchObject({ currency: 'JPY', profit: 15_000 });
+  });
+
+  it('is preselected from a code in the title', () => {
+    const { sessions } = parseCompleteCsv('Poker 2026 (HKD)\nDate,Profit\n2026-03-14,5');
+    expect(sessions[0]).toMatchObject({ currency: 'HKD', isCurrencyAssumed: true });
   });
 
   it('is not guessed where the header and the currency column disagree', () => {
@@ -180,6 +232,11 @@ describe('a file that needs an answer', () => {
     ['Date,Buy-in\n2026-03-04,5', { status: 'missingColumn', field: 'profit' }],
   ])('%j gives no session', (text, expected) => {
     expect(parseCsv(text)).toMatchObject(expected);
+  });
+
+  it('takes the date order from a session that ends on the next day', () => {
+    const text = 'Start,End,Profit\n03/04/2026 19:00,03/05/2026 01:00,5';
+    expect(parseCompleteCsv(text).sessions[0].writtenStart).toBe(Date.UTC(2026, 2, 4, 19));
   });
 
   it('takes the date order from the header', () => {

@@ -19,6 +19,8 @@ const NOT_CSV_MESSAGE =
 
 export interface CsvTable {
   delimiter: string;
+  /** The text above the header. */
+  title: string;
   headers: string[];
   /** The rows below the header, without blank ones. */
   rows: CsvRow[];
@@ -88,7 +90,10 @@ function mergeHeaders(headers: string[], sectionHeader: CsvRow): number[] {
 }
 
 /** Some trackers write cash games and tournaments as sections, each with its own header. */
-function mergeSections(header: CsvRow, bodyRows: readonly CsvRow[]): Omit<CsvTable, 'delimiter'> {
+function mergeSections(
+  header: CsvRow,
+  bodyRows: readonly CsvRow[],
+): Pick<CsvTable, 'headers' | 'rows'> {
   const headers: string[] = [];
   let columnIndexes = mergeHeaders(headers, header);
   const sectionRows: { row: CsvRow; columnIndexes: number[] }[] = [];
@@ -131,7 +136,11 @@ export function parseCsvTable(fileText: string): CsvTable {
       `This file has more than ${formatCount(MAX_CSV_ROW_COUNT, 'row')}. Split it and import each part.`,
     );
   }
-  return { delimiter, ...mergeSections(headerRow, bodyRows) };
+  const title = allRows
+    .slice(0, rowIndex)
+    .flatMap(({ cells }) => cells)
+    .join(' ');
+  return { delimiter, title, ...mergeSections(headerRow, bodyRows) };
 }
 
 export async function readCsvTable(file: InputFile): Promise<CsvTable> {

@@ -3,9 +3,15 @@ import { HOUR_MS } from '../time/duration.ts';
 import type { DateOrder } from './cells/dates.ts';
 import { inferDurationUnit } from './cells/durations.ts';
 import { detectDecimalSeparator, parseNumber, type DecimalSeparator } from './cells/numbers.ts';
-import { detectDateOrder } from './cells/timestamps.ts';
+import { normalizeCell } from './cells/text.ts';
+import { detectDateOrder, type CellPair } from './cells/timestamps.ts';
 import { listColumnCells, type CsvTable } from './csvTable.ts';
-import { findHeaderCurrency, findHeaderDateOrder, findHeaderDurationUnit } from './headers.ts';
+import {
+  findHeaderCurrency,
+  findHeaderDateOrder,
+  findHeaderDurationUnit,
+  getHeaderScale,
+} from './headers.ts';
 import { RESULT_FIELDS, type ColumnMapping, type ImportField } from './importFields.ts';
 
 /** What the player can change in the preview. */
@@ -29,6 +35,8 @@ export interface FileFormat extends Required<ImportSettings> {
   columnIndexes: Partial<Record<ImportField, number[]>>;
   /** By column index. */
   headerCurrencyCodes: (string | undefined)[];
+  /** The result of getHeaderScale for each of RESULT_FIELDS. */
+  amountScales: ReadonlyMap<ImportField, number>;
   durationUnitMs: number;
   breakUnitMs: number;
 }
@@ -36,6 +44,16 @@ export interface FileFormat extends Required<ImportSettings> {
 const TIMESTAMP_FIELDS: readonly ImportField[] = ['date', 'start', 'endDate', 'end'];
 const MAX_MEDIAN_DURATION_MS = 24 * HOUR_MS;
 const MAX_MEDIAN_BREAK_MS = 3 * HOUR_MS;
+
+/** Returns the cells that hold the start date and the end date of each row. */
+function listSessionSpans(table: CsvTable, mapping: ColumnMapping): CellPair[] {
+  const startIndex = mapping.indexOf(mapping.includes('date') ? 'date' : 'start');
+  const endIndex = mapping.indexOf(mapping.includes('endDate') ? 'endDate' : 'end');
+  return table.rows.map(({ cells }) => [
+    normalizeCell(cells[startIndex] ?? ''),
+    normalizeCell(cells[endIndex] ?? ''),
+  ]);
+}
 
 /** Returns the format of table, or the first question that settings does not answer. */
 export function detectFileFormat(
@@ -45,25 +63,28 @@ export function detectFileFormat(
   const columnIndexes: FileFormat['columnIndexes'] = {};
   settings.mapping.forEach((field, index) => field && (columnIndexes[field] ??= []).push(index));
 
-  function listIndexes(fields: readonly ImportField[]): number[] {
-    return fields.flatMap((field) => columnIndexes[field] ?? []);
-  }
   function listCells(fields: readonly ImportField[]): string[] {
-    return listIndexes(fields).flatMap((index) => listColumnCells(table, index));
+    return fields
+      .flatMap((field) => columnIndexes[field] ?? [])
+      .flatMap((index) => listColumnCells(table, index));
   }
-  function listHeaders(fields: readonly ImportField[]): string[] {
-    return listIndexes(fields).map((index) => table.headers[index] ?? '');
+  function getHeader(field: ImportField): string {
+    return table.headers[settings.mapping.indexOf(field)] ?? '';
   }
   function detectUnit(field: ImportField, maxMedianMs: number): number {
-    const [header = ''] = listHeaders([field]);
-    return findHeaderDurationUnit(header) ?? inferDurationUnit(listCells([field]), maxMedianMs);
+    return (
+      findHeaderDurationUnit(getHeader(field)) ?? inferDurationUnit(listCells([field]), maxMedianMs)
+    );
   }
 
-  const dates = detectDateOrder(listCells(TIMESTAMP_FIELDS));
+  const dates = detectDateOrder(
+    listCells(TIMESTAMP_FIELDS),
+    listSessionSpans(table, settings.mapping),
+  );
   const dateOrder =
     settings.dateOrder ??
     dates.dateOrder ??
-    listHeaders(TIMESTAMP_FIELDS).map(findHeaderDateOrder).find(Boolean);
+    TIMESTAMP_FIELDS.map(getHeader).map(findHeaderDateOrder).find(Boolean);
   if (!dateOrder) return { setting: 'dateOrder', exampleCell: dates.exampleCell };
 
   const amountCells = listCells(RESULT_FIELDS);
@@ -82,6 +103,7 @@ export function detectFileFormat(
     decimalSeparator,
     columnIndexes,
     headerCurrencyCodes: table.headers.map(findHeaderCurrency),
+    amountScales: new Map(RESULT_FIELDS.map((field) => [field, getHeaderScale(getHeader(field))])),
     durationUnitMs: detectUnit('duration', MAX_MEDIAN_DURATION_MS),
     breakUnitMs: detectUnit('breaks', MAX_MEDIAN_BREAK_MS),
   };

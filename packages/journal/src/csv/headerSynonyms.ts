@@ -2,7 +2,7 @@ import type { ImportField } from './importFields.ts';
 
 /**
  * The header names of each field, as normalizeHeader returns them, best first. A name under several
- * fields, such as "in" or "rebuys", is resolved from the column's values in columnDetection.ts.
+ * fields, such as "in" or "rebuys", is resolved from the column's values by VALUE_CHECKS.
  */
 export const HEADER_SYNONYMS: Record<ImportField, string> = {
   date: `date startdate dateplayed playedon playedat playdate gamedate datestarted datestart
@@ -24,6 +24,7 @@ export const HEADER_SYNONYMS: Record<ImportField, string> = {
     minutes mins min seconds counthours played time dauer spielzeit spieldauer stunden std minuten
     duree heures duracion duracao horas tiempo durata ore duur uren 時長 时长 時數 时数 小時 小时
     プレイ時間 플레이시간 時間 时间 시간`,
+  extraMinutes: 'minutes mins min minuten',
   breaks: `breakminutes breaktime breakduration breaklength break breaks totalbreak pause pauses
     pausetime pauseduration paused pausen pausa 休息 休憩 휴식`,
   venue: `venue location venuename locationname casino casinoname cardroom pokerroom room club
@@ -34,7 +35,7 @@ export const HEADER_SYNONYMS: Record<ImportField, string> = {
   limit: 'limit limittype bettingstructure',
   type: `type format gameformat variant gametype category kind mode entrytype cashtournament
     cashortournament cashmtt typ art tipo 類型 类型 種類 유형`,
-  isTournament: 'istournament tournament tourney mtt turnier',
+  isTournament: 'istournament tournament tourney mtt turnier tournamentname entrants',
   stakes: `stakes stake blinds blind sbbb blindlevel level limit limits gamestakes stakesgame
     limite limites ciegas bui 盲注 級別 级别 ブラインド レート ステークス 블라인드`,
   smallBlind: 'smallblind sb 小盲',
@@ -49,23 +50,27 @@ export const HEADER_SYNONYMS: Record<ImportField, string> = {
   buyInCount: 'buyincount countbuyins countofbuyins numberofbuyins noofbuyins bullets buyins',
   rebuyTotal: `rebuytotal rebuystotal totalrebuys totalrebuy rebuycosts rebuycost rebuyamount
     rebuysamount rebuys rebuy rebuysaddons rebuyaddon addoncosts addoncost addonamount addons
-    addon topups topup reloads reload additionalbuyin additionalbuyins reentries reentry nachkauf
+    addon topups topup reloads reload additionalbuyin additionalbuyins extrabuyin extrabuyins
+    secondbuyin thirdbuyin reentries reentry nachkauf
     recave recaves recompra recompras 補碼 补码 加買 リバイ 리바이`,
   totalBuyIn: `totalbuyin totalbuyins buyintotal totalinvestment totalinvested totalin totalcost
     amountinvested invested investment 總買入 总买入`,
+  fee: 'fee fees entryfee',
   cashOut: `cashout cashedout cashoutamount totalcashout cashouts totalout moneyout amountout
     chipsout outfor out endingstack endstack finalstack leftwith cashed return auszahlung sortie
     salida retiro saida uitbetaling 兌現 兑现 買出 买出 帶走 結算 结算 キャッシュアウト 캐시아웃`,
   prize: 'prize prizemoney prizewon payout tournamentwinnings preisgeld premio 獎金 奖金 賞金 상금',
+  bounties: 'bounties bountieswon bountywinnings',
   profit: `netprofit netresult net netprofitloss netwinloss netwin netwon netwinnings netgain
     netpl netpnl netamount profit profitloss profitorloss profitandloss profits pl pnl pandl
     result results winloss winlose wonlost wonloss winslosses gainloss wl plusminus updown
     grossprofit winnings amountwon won win wins gain gains earnings totalprofit totalprofitloss
     totalwinloss totalpl amount gewinnverlust ergebnis gewinn netto resultat benefice resultado
     ganancia beneficio lucro risultato profitto resultaat winst 盈虧 盈亏 盈利 輸贏 输赢 損益 利潤
-    利润 収支 수익 손익`,
+    利润 収支 수익 손익 金額 金额 금액`,
   loss: 'loss losses lost amountlost verlust perte perdida',
-  outcome: 'outcome result winloss winlose wonlost winorloss wl',
+  outcome:
+    'outcome result winloss winlose wonlost winorloss wl won win type status 輸贏 输赢 勝敗 승패',
   tags: 'tags labels',
   notes: `notes note comments comment remarks memo description notizen notiz kommentar bemerkung
     commentaire commentaires notas comentarios 備註 备注 メモ 備考 메모 비고`,

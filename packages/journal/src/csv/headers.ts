@@ -9,7 +9,12 @@ const BRACKETS_PATTERN = /[([][^)\]]*[)\]]/g;
 const DERIVED_PATTERN = /%|\/ ?(h|hr|hour)\b|\bper\b|[([].*\b(bbs?|big blinds|cum\w*|running)\b/i;
 /** In a header these are English words, not currencies. */
 const NON_CURRENCY_WORDS = ['all', 'top', 'won', 'p'];
-const FILLER_WORDS = ['session', 'poker', 'amount', 'amt', 'my', 'of', 'the', 'local'];
+const FILLER_WORDS = ['session', 'poker', 'amount', 'amt', 'my', 'of', 'the', 'local', 'cents'];
+const SCALE_PATTERNS: [scale: number, pattern: RegExp][] = [
+  [0.01, /cents\)?$/i],
+  [1000, /[([]\W*k\W*[)\]]|\D000s?[)\]]|thousands|[([][千천]/i],
+  [10_000, /[([][万萬만]/],
+];
 const MAX_HEADER_LENGTH = 80;
 
 export function listSynonyms(field: ImportField): string[] {
@@ -27,6 +32,7 @@ function splitWords(header: string): string[] {
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
     .replace(/\+ ?\/? ?[-−]|±/, ' plusminus ')
+    .replace(/#\d|\d(st|nd|rd|th)\b/, ' ')
     .replace('#', ' count ')
     .replace(/(\b(nt|hk|mop|us|ca?|au?|nz|s|r))?[$€£¥₩₱]/g, ' $& ')
     .split(/[\s\d_\-–/\\.,:;&+*?'()[\]]+/)
@@ -59,6 +65,12 @@ export function normalizeHeader(header: string): string {
 /** Returns the currency code in a header such as "Profit (€)". */
 export function findHeaderCurrency(header: string): string | undefined {
   return splitWords(header).map(findWordCurrency).find(Boolean);
+}
+
+/** Returns the major units in one unit of a header such as "Profit (k)" or "buy_in_cents". */
+export function getHeaderScale(header: string): number {
+  const text = header.normalize('NFKC');
+  return SCALE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 1;
 }
 
 /** Returns the milliseconds in the unit of a header such as "Duration (min)" or "breakminutes". */

@@ -12,8 +12,8 @@ const ALIASES_BY_CODE = {
   TWD: 'nt ntd taiwandollar 台幣 新台幣',
   HKD: 'hk 港幣 港币 港元',
   MOP: 'pataca patacas 澳門元',
-  JPY: 'jp¥ yen 円',
-  KRW: 'won koreanwon 원',
+  JPY: 'jp¥ yen 円 千円 万円',
+  KRW: 'won koreanwon 원 천원 만원',
   PHP: 'p',
   MYR: 'ringgit',
   GBP: '£',
@@ -55,6 +55,8 @@ const CODES_BY_ALIAS = indexCodesByAlias();
 export function findCurrencyCode(text: string): string | undefined {
   const alias = normalizeAlias(text);
   const isoCode = /\b[a-z]{3}\b/i.exec(text)?.[0].toLowerCase() ?? '';
-  const hasSymbolAndCode = CODES_BY_ALIAS.has(alias.replace(isoCode, '').replace('-', ''));
+  const hasSymbolAndCode =
+    isoCode.toUpperCase() in isoCurrencies &&
+    CODES_BY_ALIAS.has(alias.replace(isoCode, '').replace('-', ''));
   return CODES_BY_ALIAS.get(alias) ?? (hasSymbolAndCode ? CODES_BY_ALIAS.get(isoCode) : undefined);
 }

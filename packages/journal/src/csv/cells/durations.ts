@@ -52,6 +52,9 @@ export function parseDuration(text: string, defaultUnitMs: number): number | nul
 /** Returns the largest unit in which the median bare number of cells is at most maxMedianMs. */
 export function inferDurationUnit(cells: readonly string[], maxMedianMs: number): number {
   const values = cells.map(parseDecimal).filter((value) => value > 0);
+  // A spreadsheet's difference of two times is a fraction of a day, such as 0.1875.
+  const hasLongFraction = cells.some((cell) => /^0[.,]\d\d0*[1-9]/.test(cell));
+  if (hasLongFraction && values.every((value) => value * DAY_MS < maxMedianMs)) return DAY_MS;
   const median = values.sort((a, b) => a - b)[Math.floor((values.length - 1) / 2)] ?? 0;
   return [HOUR_MS, MINUTE_MS, SECOND_MS].find((unitMs) => median * unitMs <= maxMedianMs) ?? 1;
 }

@@ -6,6 +6,6 @@ export const TRANSACTION_PATTERN =
   /^(deposit|withdraw|payout|transfer|transaction|bonus|rakeback|expense|costs|adjustment|bankroll|jackpot|einzahlung|auszahlung)/i;
 export const TOTALS_PATTERN =
   /^((grand |sub-?)?totals?|sum|summe|gesamt|average|avg|overall)\b|\btotals?:?$|^(合計|合计|總計|总计|합계)/i;
-export const WIN_PATTERN = /^(w|win|won|up|profit)$/i;
-export const LOSS_PATTERN = /^(l|loss|lose|lost|down)$/i;
+export const WIN_PATTERN = /^(w|win|won|up|profit|yes|y|true|贏|赢|勝ち?|승)$/i;
+export const LOSS_PATTERN = /^(l|loss|lose|lost|down|no|n|false|輸|输|負け?|패)$/i;
 export const FALSE_PATTERN = /^(false|falsch|faux|falso|f|no|nein|non|n|0(\.0+)?|cash.*)\.?$/i;

@@ -25,21 +25,25 @@ function parseDigits(digits: string, separator: DecimalSeparator): string | null
 }
 
 function normalizeSigns(text: string): string {
-  const signedText = text.replace(/[−–—‒▲△]/g, '-');
+  const signedText = text
+    .replace(/[−–—‒▲△]|^(lost|loss|down)\b/gi, '-')
+    .replace(/^(won|win|up)\b/i, '+');
   // The accounting format writes zero as "$ -", and "200,-" is a positive whole amount.
-  return /\d/.test(text) ? signedText.replace(/(\d)[.,]-+/, '$1') : signedText.replace('-', '0');
+  return /\d/.test(text) ? signedText.replace(/(\d)[.,]-+/, '$1') : text.replace(/[-−–—]/, '0');
 }
 
 /**
  * Parses "1,240.50", "1.240,50 €", "($640)", "640-" or "1.2k". decimalSeparator applies only to
- * text that is valid with either separator, such as "1.240".
+ * text that is valid with either separator, such as "1.240", and defaultScale only to text without
+ * a multiplier.
  */
 export function parseNumber(
   text: string,
   decimalSeparator: DecimalSeparator = '.',
+  defaultScale = 1,
 ): CellNumber | null {
   if (text.length > MAX_NUMBER_LENGTH) return null;
-  if (/^-?\d+(\.\d\d?)?$/.test(text)) return { value: Number(text) };
+  if (/^-?\d+(\.\d\d?)?$/.test(text)) return { value: Number(text) * defaultScale };
   const match = NUMBER_PATTERN.exec(normalizeSigns(text));
   if (!match) return null;
 
@@ -52,7 +56,7 @@ export function parseNumber(
   if (decimalText === null || (symbol !== '' && !currencyCode)) return null;
 
   const isNegative = affixes.includes('-') || (prefix.includes('(') && suffix.includes(')'));
-  const scale = MULTIPLIERS[multiplier.toLowerCase()] ?? 1;
+  const scale = MULTIPLIERS[multiplier.toLowerCase()] ?? defaultScale;
   const magnitude = Number(decimalText + exponent) * scale;
   return { value: isNegative ? -magnitude : magnitude, currencyCode };
 }

@@ -1,6 +1,8 @@
 /** Includes leading apostrophes, so that escaping can be reversed for every text. */
 const FORMULA_PATTERN = /^['\s]*[=+\-@＝＋－＠\t\r]/;
 const BLANK_PATTERN = /^([-–—?]*|n\/?a|none|null|nil|unknown)$/i;
+/** Excel's accounting format without a currency symbol writes zero as a padded dash. */
+const ACCOUNTING_ZERO = ' -   ';
 const MAX_DISPLAY_LENGTH = 40;
 
 /** Prefixes an apostrophe to text that a spreadsheet would evaluate. */
@@ -14,6 +16,7 @@ export function unescapeFormula(text: string): string {
 
 /** Returns cell trimmed and in NFKC, or an empty string for a placeholder such as "n/a". */
 export function normalizeCell(cell: string): string {
+  if (cell === ACCOUNTING_ZERO) return '0';
   const text = cell.normalize('NFKC').trim();
   return BLANK_PATTERN.test(text) ? '' : text;
 }

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time/duration.ts';
 import type { LocalTime } from '../../time/localTime.ts';
-import { parseDate, type DateOrder } from './dates.ts';
+import { DATE_ORDERS, parseDate, type DateOrder } from './dates.ts';
 
 /** A date, a time of day or both, as a cell states them. */
 export interface Timestamp {
@@ -11,9 +11,12 @@ export interface Timestamp {
   zone: number | 'utc' | null;
 }
 
+export type CellPair = readonly [startCell: string, endCell: string];
+
 /** Day 0 of spreadsheet serial dates. */
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
 const MAX_TIMESTAMP_LENGTH = 80;
+const RANGE_SEPARATOR = ' → ';
 /** Groups: text before the time, hours, minutes, seconds, "a" or "p", text after the time. */
 const TIME_PATTERN = /^(|.*?[\st,@_])(\d\d?):(\d\d)(?::(\d\d)(?:[.,]\d+)?)? ?(?:([ap])m?\b)?(.*)$/;
 
@@ -83,9 +86,26 @@ function parseTextTimestamp(text: string, dateOrder: DateOrder): Timestamp | nul
   return date === null ? null : { date, timeOfDayMs, zone };
 }
 
-export function parseTimestamp(text: string, dateOrder: DateOrder): Timestamp | null {
+/** Returns the start if cell is a range. */
+export function parseTimestamp(cell: string, dateOrder: DateOrder): Timestamp | null {
+  const [text = ''] = cell.split(RANGE_SEPARATOR);
   if (text.length > MAX_TIMESTAMP_LENGTH) return null;
   return parseNumericTimestamp(text) ?? parseTextTimestamp(text, dateOrder);
+}
+
+/** Returns the end of "Mar 14, 2026 7:00 PM → 11:00 PM", or null if cell is not a range. */
+export function parseRangeEnd(cell: string, dateOrder: DateOrder): Timestamp | null {
+  const [, text] = cell.split(RANGE_SEPARATOR);
+  return text ? parseTimestamp(text, dateOrder) : null;
+}
+
+/** Returns the order in which endCell is the day after startCell. In the other, a month passes. */
+function findOvernightOrder([startCell, endCell]: CellPair): DateOrder | undefined {
+  const orders = DATE_ORDERS.filter((order) => {
+    const startDate = parseTimestamp(startCell, order)?.date ?? NaN;
+    return parseTimestamp(endCell, order)?.date === startDate + DAY_MS;
+  });
+  return orders.length === 1 ? orders[0] : undefined;
 }
 
 export interface DateOrderDetection {
@@ -95,7 +115,11 @@ export interface DateOrderDetection {
   exampleCell: string;
 }
 
-export function detectDateOrder(cells: readonly string[]): DateOrderDetection {
+/** An order is proven by a day above 12 in cells or, failing that, by an overnight session. */
+export function detectDateOrder(
+  cells: readonly string[],
+  sessionSpans: readonly CellPair[] = [],
+): DateOrderDetection {
   const provenOrders = new Set<DateOrder>();
   let exampleCell = '';
   for (const cell of new Set(cells)) {
@@ -106,6 +130,9 @@ export function detectDateOrder(cells: readonly string[]): DateOrderDetection {
     exampleCell ||= cell;
     if (monthFirstDate === undefined) provenOrders.add('dayFirst');
     if (dayFirstDate === undefined) provenOrders.add('monthFirst');
+  }
+  if (exampleCell !== '' && provenOrders.size === 0) {
+    for (const order of sessionSpans.map(findOvernightOrder)) if (order) provenOrders.add(order);
   }
   const [dateOrder = 'dayFirst'] = provenOrders;
   const isAmbiguous = exampleCell !== '' && provenOrders.size !== 1;

@@ -6,7 +6,7 @@ import { calculateProfit } from '../../sessions/profit.ts';
 import type { SessionValues } from '../../sessions/session.ts';
 import { FALSE_PATTERN, LOSS_PATTERN } from '../cells/keywords.ts';
 import { parseNumber } from '../cells/numbers.ts';
-import { hasAnyField, type ImportField } from '../importFields.ts';
+import type { ImportField } from '../importFields.ts';
 import { createCellError, type RowReader } from './rowReader.ts';
 
 export interface RowAmounts extends Pick<SessionValues, 'buyIn' | 'cashOut' | 'importedProfit'> {
@@ -20,7 +20,9 @@ interface StatedAmounts {
   totalBuyIn: number | null;
   rebuyCount: number;
   rebuyTotal: number;
+  fee: number;
   cashOut: number | null;
+  bounties: number;
   profit: number | null;
 }
 
@@ -50,17 +52,18 @@ function parseCount(cell: string): number | null {
 }
 
 function readStatedAmounts(row: RowReader, currency: Currency): StatedAmounts {
-  function parseAmount(cell: string): number | null {
-    const number = parseNumber(cell, row.format.decimalSeparator);
+  const { decimalSeparator, amountScales } = row.format;
+  function parseAmount(cell: string, field: ImportField): number | null {
+    const number = parseNumber(cell, decimalSeparator, amountScales.get(field));
     return number && toMinorUnits(number.value, currency);
   }
   /** A ledger writes money paid as a negative amount. */
-  function parseCost(cell: string): number | null {
-    const amount = parseAmount(cell);
+  function parseCost(cell: string, field: ImportField): number | null {
+    const amount = parseAmount(cell, field);
     return amount && Math.abs(amount);
   }
-  function parseCashOut(cell: string): number | null {
-    const amount = parseAmount(cell);
+  function parseCashOut(cell: string, field: ImportField): number | null {
+    const amount = parseAmount(cell, field);
     return amount !== null && amount >= 0 ? amount : null;
   }
 
@@ -77,7 +80,7 @@ function readStatedAmounts(row: RowReader, currency: Currency): StatedAmounts {
       : row.readOptionalValue(field, parseCell);
   }
   const rebuyTotal = row.listCells('rebuyTotal').reduce((total, cell) => {
-    const amount = parseCost(cell);
+    const amount = parseCost(cell, 'rebuyTotal');
     if (amount === null) throw createCellError('rebuyTotal', cell);
     return total + amount;
   }, 0);
@@ -88,8 +91,22 @@ function readStatedAmounts(row: RowReader, currency: Currency): StatedAmounts {
     totalBuyIn: readOperand('totalBuyIn', parseCost),
     rebuyCount: readOperand('rebuyCount', parseCount) ?? buyInCount - 1,
     rebuyTotal,
+    fee: readOperand('fee', parseCost) ?? 0,
     cashOut: cashOut || (readOperand('prize', parseCashOut) ?? cashOut),
+    bounties: readOperand('bounties', parseCashOut) ?? 0,
     profit,
+  };
+}
+
+/** Completes the operands of a row that states no profit. */
+function completeOperands(stated: StatedAmounts, isBlankCashOutZero: boolean): StatedAmounts {
+  const { buyIn, fee, bounties } = stated;
+  const cashOut = stated.cashOut ?? (isBlankCashOutZero ? 0 : null);
+  return {
+    ...stated,
+    // Some trackers repeat the whole buy-in as the entry fee.
+    buyIn: buyIn !== null && fee < buyIn / 2 ? buyIn + fee : buyIn,
+    cashOut: cashOut === null ? null : cashOut + bounties,
   };
 }
 
@@ -123,12 +140,14 @@ function splitRebuys(total: number, rebuyCount: number): number[] {
 }
 
 export function readAmounts(row: RowReader, currency: Currency, isTournament: boolean): RowAmounts {
-  const stated = readStatedAmounts(row, currency);
+  const { mapping } = row.format;
+  // A tournament log leaves the prize blank when there was none.
+  const isBlankCashOutZero = mapping.includes('cashOut') ? isTournament : mapping.includes('prize');
+  const amounts = readStatedAmounts(row, currency);
+  const stated = amounts.profit === null ? completeOperands(amounts, isBlankCashOutZero) : amounts;
+  const { cashOut } = stated;
   const { buyIn, rebuyTotal } = resolveInvestment(stated, isTournament);
   assertAmountInRange(rebuyTotal, currency);
-  // A tournament log leaves the prize blank when there was none.
-  const hasPrizeColumn = isTournament && hasAnyField(row.format.mapping, 'cashOut', 'prize');
-  const cashOut = stated.cashOut ?? (hasPrizeColumn && stated.profit === null ? 0 : null);
   const derivedProfit = calculateProfit({ buyIn, cashOut, importedProfit: null }, rebuyTotal);
   const profit = stated.profit ?? derivedProfit;
   if (profit === null) {

@@ -3,7 +3,7 @@ import { normalizeCell, truncateCell, unescapeFormula } from '../cells/text.ts';
 import type { FileFormat } from '../fileFormat.ts';
 import { FIELD_LABELS, type ImportField } from '../importFields.ts';
 
-type CellParser<Value> = (cell: string) => Value | null;
+type CellParser<Value> = (cell: string, field: ImportField) => Value | null;
 
 function describeCell(field: ImportField, cell: string): string {
   return `${FIELD_LABELS[field]} “${truncateCell(cell)}”`;
@@ -50,7 +50,7 @@ export class RowReader {
   readValue<Value>(field: ImportField, parseCell: CellParser<Value>): Value | null {
     const cell = this.getCell(field);
     if (cell === '') return null;
-    const value = parseCell(cell);
+    const value = parseCell(cell, field);
     if (value === null) throw createCellError(field, cell);
     return value;
   }
@@ -59,7 +59,7 @@ export class RowReader {
   readOptionalValue<Value>(field: ImportField, parseCell: CellParser<Value>): Value | null {
     const cell = this.getCell(field);
     if (cell === '') return null;
-    const value = parseCell(cell);
+    const value = parseCell(cell, field);
     if (value === null) this.warnings.push(`${describeCell(field, cell)} can’t be read.`);
     return value;
   }

@@ -9,7 +9,12 @@ import {
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/duration.ts';
 import { fromDeviceLocalTime, toLocalTime, type LocalTime } from '../../time/localTime.ts';
 import { parseDuration } from '../cells/durations.ts';
-import { parseTimestamp, parseUtcOffset, type Timestamp } from '../cells/timestamps.ts';
+import {
+  parseRangeEnd,
+  parseTimestamp,
+  parseUtcOffset,
+  type Timestamp,
+} from '../cells/timestamps.ts';
 import type { ImportField } from '../importFields.ts';
 import { createCellError, type RowReader } from './rowReader.ts';
 
@@ -40,6 +45,14 @@ function readMinutes(row: RowReader, field: ImportField, unitMs: number): number
   return Math.round((durationMs ?? 0) / MINUTE_MS);
 }
 
+/** A file can have whole hours in one column and the remaining minutes in another. */
+function readStatedMinutes(row: RowReader): number {
+  const { durationUnitMs } = row.format;
+  const isWholeHours = durationUnitMs === HOUR_MS && /^\d*$/.test(row.getCell('duration'));
+  const extraMinutes = isWholeHours ? readMinutes(row, 'extraMinutes', MINUTE_MS) : 0;
+  return readMinutes(row, 'duration', durationUnitMs) + extraMinutes;
+}
+
 function toSessionStart(writtenTime: LocalTime, zone: Timestamp['zone']): SessionStart {
   if (zone === null) return createDeviceStart(fromDeviceLocalTime(writtenTime));
   if (zone === 'utc') return createDeviceStart(writtenTime);
@@ -66,7 +79,8 @@ export function readStart(row: RowReader): RowStart {
 }
 
 function readEnd(row: RowReader, start: RowStart): number | null {
-  const day = readTimestamp(row, 'endDate');
+  const day =
+    readTimestamp(row, 'endDate') ?? parseRangeEnd(row.getCell('date'), row.format.dateOrder);
   const end = readTimestamp(row, 'end');
   const timeOfDayMs = end?.timeOfDayMs ?? day?.timeOfDayMs ?? null;
   if (timeOfDayMs === null || !start.hasStartTime) return null;
@@ -92,14 +106,18 @@ function readEnd(row: RowReader, start: RowStart): number | null {
 export function readPlayTime(row: RowReader, start: RowStart): PlayTime {
   const { durationUnitMs, breakUnitMs } = row.format;
   const endedAt = readEnd(row, start);
-  const statedMinutes = readMinutes(row, 'duration', durationUnitMs) || null;
+  const statedMinutes = readStatedMinutes(row) || null;
   if (endedAt === null) return { endedAt, statedMinutes, breakMinutes: 0 };
 
   const elapsedMinutes = (endedAt - start.startedAt) / MINUTE_MS;
   const isRounded = durationUnitMs === HOUR_MS && /^\d+[.,]\d$/.test(row.getCell('duration'));
   const tolerance = isRounded ? HOURS_TOLERANCE_MINUTES : MINUTES_TOLERANCE_MINUTES;
   let breakMinutes = readMinutes(row, 'breaks', breakUnitMs);
-  if (statedMinutes && Math.abs(elapsedMinutes - breakMinutes - statedMinutes) > tolerance) {
+  // A duration is consistent with the times either with or without the break.
+  const isConsistent = [elapsedMinutes, elapsedMinutes - breakMinutes].some(
+    (minutes) => Math.abs(minutes - (statedMinutes ?? 0)) <= tolerance,
+  );
+  if (statedMinutes && !isConsistent) {
     breakMinutes = Math.round(elapsedMinutes) - statedMinutes;
   }
   if (breakMinutes < 0) {

@@ -1,15 +1,17 @@
 import { listAllRecords } from '@poker-journal/storage/records/journalRecord';
 import { countOutboxEntries } from '@poker-journal/storage/records/outbox';
+import { mergeRecords } from '@poker-journal/storage/records/merge';
 import { isJournalRecord } from '@poker-journal/storage/records/recordValidation';
 import { deleteSession } from '@poker-journal/storage/sessions/deletedSessions';
 import { getSession } from '@poker-journal/storage/sessions/sessionDetail';
 import { updateSession } from '@poker-journal/storage/sessions/sessions';
 import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
-import { listVenues } from '@poker-journal/storage/sessions/venues';
+import { listVenues, renameVenue } from '@poker-journal/storage/sessions/venues';
 import { importSessions } from '@poker-journal/storage/transfer/sessionImport';
 import * as fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { parseCompleteCsv } from '../../support/inputFiles.ts';
+import { TEST_NOW } from '../../support/sessionBuilders.ts';
 import { createTestStore } from '../../support/testStore.ts';
 
 const HEADER = 'Date,Venue,Buy-in,Rebuy amount,Cash-out,Tags';
@@ -20,8 +22,12 @@ beforeEach(async () => {
   store = await createTestStore();
 });
 
+function parseRows(rows) {
+  return parseCompleteCsv([HEADER, ...rows].join('\n')).sessions;
+}
+
 function importRows(rows, onProgress) {
-  return importSessions(store, parseCompleteCsv([HEADER, ...rows].join('\n')).sessions, onProgress);
+  return importSessions(store, parseRows(rows), onProgress);
 }
 
 describe('importSessions', () => {
@@ -71,6 +77,13 @@ describe('importSessions', () => {
     expect(await importRows([ROW])).toBe(0);
   });
 
+  it('adds a new row to its venue after the venue is renamed', async () => {
+    await importRows([ROW]);
+    await renameVenue(store, (await listVenues(store))[0].id, 'Pier Nine');
+    await importRows([ROW, ROW]);
+    expect(await listVenues(store)).toMatchObject([{ name: 'Pier Nine', sessionCount: 2 }]);
+  });
+
   it('reports progress after each chunk', async () => {
     const fractions = [];
     await importRows(Array(1000).fill(ROW), (fraction) => fractions.push(fraction));
@@ -116,5 +129,34 @@ describe('importSessions', () => {
     );
     expect(addedCount).toBeGreaterThan(100);
     expect((await listAllRecords(store)).filter((record) => !isJournalRecord(record))).toEqual([]);
+  });
+});
+
+describe('a later import of the same file on another device', () => {
+  async function mergeLaterImport(rows) {
+    const tablet = await createTestStore({ deviceId: 'tablet', getNow: () => TEST_NOW + 60_000 });
+    await importSessions(tablet, parseRows(rows));
+    const records = await listAllRecords(tablet);
+    await store.write((writer) => mergeRecords(writer, records));
+  }
+
+  it('duplicates no session, rebuy, tag or venue', async () => {
+    await importRows([ROW, ROW]);
+    await mergeLaterImport([ROW, ROW]);
+    expect(await listAllRecords(store)).toHaveLength(7);
+  });
+
+  it('keeps an edit', async () => {
+    await importRows([ROW]);
+    await updateSession(store, (await listSessions(store))[0].id, { cashOut: 0 });
+    await mergeLaterImport([ROW]);
+    expect(await listSessions(store)).toMatchObject([{ profit: -30_000 }]);
+  });
+
+  it('keeps a session deleted', async () => {
+    await importRows([ROW]);
+    await deleteSession(store, (await listSessions(store))[0].id);
+    await mergeLaterImport([ROW]);
+    expect(await listSessions(store)).toEqual([]);
   });
 });

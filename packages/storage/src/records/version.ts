@@ -16,6 +16,11 @@ export function formatVersion(logicalTime: number, deviceId: string): Version {
   return `${logicalTime.toString(TIME_RADIX).padStart(TIME_WIDTH, '0')}-${deviceId}`;
 }
 
+/** Returns a version of time 0, which every edit exceeds. Such versions keep their order. */
+export function toBaseVersion(version: Version): Version {
+  return formatVersion(0, version);
+}
+
 /** Returns the logical time: epoch milliseconds, never below a time that its device had seen. */
 export function getVersionTime(version: Version): number {
   return parseInt(version.slice(0, TIME_WIDTH), TIME_RADIX);

@@ -7,7 +7,7 @@ import type { JournalTableName, RecordColumns, Schema } from '../database/schema
 import { getFieldColumns, type RecordValues } from './fields.ts';
 import type { ColumnValues } from './journalRecord.ts';
 import { addToOutbox } from './outbox.ts';
-import { parseFieldVersions, type Version } from './version.ts';
+import { parseFieldVersions, toBaseVersion, type Version } from './version.ts';
 
 /** An open write transaction; see Store.write. */
 export interface Writer {
@@ -85,14 +85,15 @@ async function restoreParentSessions(writer: Writer, rows: readonly ColumnValues
   }
 }
 
-/** Stamps no parent session: for records whose session is inserted in the same transaction. */
-export async function insertVersionedRows<Table extends JournalTableName>(
+/** A record whose ID is already stored keeps its stored values. */
+async function insertVersionedRows<Table extends JournalTableName>(
   writer: Writer,
   table: Table,
   records: readonly NewRecord<Table>[],
+  version: Version,
 ): Promise<void> {
   const fieldNames = Object.keys(getFieldColumns(table));
-  const versions = Object.fromEntries(fieldNames.map((fieldName) => [fieldName, writer.version]));
+  const versions = Object.fromEntries(fieldNames.map((fieldName) => [fieldName, version]));
   const metadata = { deleted: 0, updated_at: JSON.stringify(versions) } as const;
   // Kysely cannot relate a generic table to its row type; NewRecord<Table> has checked the columns.
   const database = writer.database.$extendTables<Record<string, ColumnValues>>();
@@ -101,6 +102,7 @@ export async function insertVersionedRows<Table extends JournalTableName>(
     await database
       .insertInto(tableName)
       .values(chunk.map((record) => ({ ...record, ...metadata })))
+      .onConflict((conflict) => conflict.column('id').doNothing())
       .execute();
   }
   await addToOutbox(
@@ -109,12 +111,24 @@ export async function insertVersionedRows<Table extends JournalTableName>(
   );
 }
 
+/**
+ * For records whose IDs come from a file, so that another device can insert them too. They never
+ * replace that device's edits or deletes, even earlier ones.
+ */
+export function insertImportedRecords<Table extends JournalTableName>(
+  writer: Writer,
+  table: Table,
+  records: readonly NewRecord<Table>[],
+): Promise<void> {
+  return insertVersionedRows(writer, table, records, toBaseVersion(writer.version));
+}
+
 export async function insertRecords<Table extends JournalTableName>(
   writer: Writer,
   table: Table,
   records: readonly NewRecord<Table>[],
 ): Promise<void> {
-  await insertVersionedRows(writer, table, records);
+  await insertVersionedRows(writer, table, records, writer.version);
   await restoreParentSessions(writer, records);
 }
 

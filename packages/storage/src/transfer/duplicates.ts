@@ -8,7 +8,15 @@ import { listSessions } from '../sessions/sessionSummaries.ts';
 import type { Reader } from '../store.ts';
 
 export interface NewSession extends ImportedSession {
-  /** Equal for sessions with the same start minute, venue, game, currency and profit. */
+  /**
+   * Derived from the row, so two devices that import it create one record. It starts with the
+   * row's fingerprint, so the row is still recognized after the session is edited.
+   */
+  id: string;
+}
+
+interface FingerprintedRow {
+  session: ImportedSession;
   fingerprint: string;
 }
 
@@ -20,20 +28,18 @@ type Identity = Pick<
 const ID_SEPARATOR = '_';
 const NAME_HASH_LENGTH = 12;
 
-/**
- * An imported session's ID starts with its row's fingerprint, so the row is still recognized after
- * the session is edited or its venue is renamed.
- */
-export function formatImportedId({ fingerprint }: NewSession, randomId: string): string {
-  return fingerprint + ID_SEPARATOR + randomId;
+export function hashName(name: string): string {
+  return bytesToHex(sha256(utf8ToBytes(name))).slice(0, NAME_HASH_LENGTH);
 }
 
-/** nameHashes caches the hash of each venue and game. */
+/**
+ * The result is equal for sessions with the same start minute, venue, game, currency and profit.
+ * nameHashes caches the hash of each venue and game.
+ */
 function createFingerprint(identity: Identity, nameHashes: Map<string, string>): string {
   const { writtenStart, venueName, game, currency, profit } = identity;
   const names = `${normalizeVenueName(venueName)}\n${game.toLowerCase()}`;
-  const nameHash =
-    nameHashes.get(names) ?? bytesToHex(sha256(utf8ToBytes(names))).slice(0, NAME_HASH_LENGTH);
+  const nameHash = nameHashes.get(names) ?? hashName(names);
   nameHashes.set(names, nameHash);
   return `${Math.floor(writtenStart / MINUTE_MS)}-${nameHash}-${currency}${profit}`;
 }
@@ -44,8 +50,8 @@ async function indexStoredSessions(
   nameHashes: Map<string, string>,
 ): Promise<Map<string, string[]>> {
   const storedSessions = [
-    ...(await listSessions(reader, { status: 'ended' })),
-    ...(await listSessions(reader, { status: 'ended', isDeleted: true })),
+    ...(await listSessions(reader)),
+    ...(await listSessions(reader, { isDeleted: true })),
   ];
   const idsByFingerprint = new Map<string, string[]>();
   for (const session of storedSessions) {
@@ -68,6 +74,23 @@ async function indexStoredSessions(
   return idsByFingerprint;
 }
 
+/** Gives each session the first ID of its row that is not in storedIds or already assigned. */
+function assignIds(
+  rows: readonly FingerprintedRow[],
+  storedIds: ReadonlySet<string>,
+): NewSession[] {
+  const nextIndexes = new Map<string, number>();
+  return rows.map(({ session, fingerprint }) => {
+    // Rebuys are separate records, so merging rows that differ in them would change the profit.
+    const rebuyTotal = session.rebuyAmounts.reduce((total, amount) => total + amount, 0);
+    const prefix = [fingerprint, session.rebuyAmounts.length, rebuyTotal, ''].join(ID_SEPARATOR);
+    let index = nextIndexes.get(prefix) ?? 0;
+    while (storedIds.has(prefix + index)) index += 1;
+    nextIndexes.set(prefix, index + 1);
+    return { ...session, id: prefix + index };
+  });
+}
+
 /**
  * Returns the sessions that the journal lacks, deleted sessions counting as present. A stored
  * session matches at most one row, so equal rows within a file are all kept.
@@ -79,14 +102,14 @@ export async function selectNewSessions(
   const nameHashes = new Map<string, string>();
   const idsByFingerprint = await indexStoredSessions(reader, nameHashes);
   const matchedIds = new Set<string>();
-  const newSessions: NewSession[] = [];
+  const newRows: FingerprintedRow[] = [];
   for (const session of sessions) {
     const fingerprint = createFingerprint(session, nameHashes);
     const candidateIds = idsByFingerprint.get(fingerprint) ?? [];
     let id = candidateIds.pop();
     while (id !== undefined && matchedIds.has(id)) id = candidateIds.pop();
-    if (id === undefined) newSessions.push({ ...session, fingerprint });
+    if (id === undefined) newRows.push({ session, fingerprint });
     else matchedIds.add(id);
   }
-  return newSessions;
+  return assignIds(newRows, new Set([...idsByFingerprint.values()].flat()));
 }

@@ -1,11 +1,11 @@
 import type { ImportedSession } from '@poker-journal/journal/csv/rows/rowSession';
 import { normalizeVenueName, type Venue } from '@poker-journal/journal/venue';
 import { splitIntoChunks } from '../database/chunks.ts';
-import { insertVersionedRows, type Writer } from '../records/writer.ts';
+import { insertImportedRecords, type Writer } from '../records/writer.ts';
 import { toSessionColumns } from '../sessions/sessionColumns.ts';
 import { readVenuesById } from '../sessions/venues.ts';
 import type { Store } from '../store.ts';
-import { formatImportedId, selectNewSessions, type NewSession } from './duplicates.ts';
+import { hashName, selectNewSessions, type NewSession } from './duplicates.ts';
 
 /** Inserts the venues that the journal lacks, and returns every venue's ID by normalized name. */
 async function resolveVenueIds(
@@ -17,11 +17,11 @@ async function resolveVenueIds(
   const newVenues: Venue[] = [];
   for (const name of new Set(sessions.map(({ venueName }) => venueName))) {
     if (name === '' || venueIds.has(normalizeVenueName(name))) continue;
-    const id = writer.createId();
+    const id = `venue_${hashName(normalizeVenueName(name))}`;
     venueIds.set(normalizeVenueName(name), id);
     newVenues.push({ id, name });
   }
-  await insertVersionedRows(writer, 'venues', newVenues);
+  await insertImportedRecords(writer, 'venues', newVenues);
   return venueIds;
 }
 
@@ -31,38 +31,38 @@ async function insertSessions(
   venueIds: ReadonlyMap<string, string>,
 ): Promise<void> {
   const records = sessions.map((session) => {
-    const id = formatImportedId(session, writer.createId());
+    const { id } = session;
     const venueId = venueIds.get(normalizeVenueName(session.venueName)) ?? null;
     const entry = { session_id: id, at: null };
     return {
       session: { ...toSessionColumns(session, venueId), id, source: 'import' as const },
-      rebuys: session.rebuyAmounts.map((amount) => ({
+      rebuys: session.rebuyAmounts.map((amount, index) => ({
         ...entry,
-        id: writer.createId(),
+        id: `${id}_rebuy${index}`,
         amount,
         stack_after: null,
         currency: session.currency,
       })),
       tags: session.tagIds.map((tagId) => ({
         ...entry,
-        id: writer.createId(),
+        id: `${id}_tag${tagId}`,
         tag_id: tagId,
         hand_id: null,
       })),
     };
   });
   // Sessions enter the outbox last, so that no device shows one before its rebuys.
-  await insertVersionedRows(
+  await insertImportedRecords(
     writer,
     'rebuys',
     records.flatMap(({ rebuys }) => rebuys),
   );
-  await insertVersionedRows(
+  await insertImportedRecords(
     writer,
     'tag_events',
     records.flatMap(({ tags }) => tags),
   );
-  await insertVersionedRows(
+  await insertImportedRecords(
     writer,
     'sessions',
     records.map(({ session }) => session),

@@ -9,7 +9,6 @@ import {
 import { eraseDatabase } from '@poker-journal/storage/database/eraseDatabase';
 import { saveLocalValue } from '@poker-journal/storage/localValues';
 import { DEFAULT_CURRENCY } from '@poker-journal/storage/preferences';
-import { listAllRecords } from '@poker-journal/storage/records/journalRecord';
 import { mergeRecords } from '@poker-journal/storage/records/merge';
 import { addPastSession, startSession } from '@poker-journal/storage/sessions/sessions';
 import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
@@ -18,6 +17,7 @@ import { WRITE_DEBOUNCE_MS } from '@poker-journal/storage/sync/syncTriggers';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createFakeSecureStorage } from '../../dev/fakes/fakeSecureStorage.ts';
 import { createErrorResponse } from '../../dev/fakes/fakeServer.ts';
+import { listAllRecords } from '../support/journalRecords.ts';
 import { advanceTime, pressButton, typeText } from '../support/screens/actions.ts';
 import { createTestDevice } from '../support/screens/testDevice.tsx';
 import { createProDevice, createSyncedDevice } from '../support/screens/testVault.ts';

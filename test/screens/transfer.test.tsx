@@ -56,6 +56,12 @@ describe('import', () => {
     expect(await screen.findByText('Jun 5, 2026')).toBeVisible();
   });
 
+  it('asks for an ambiguous decimal separator', async () => {
+    await openPreview('Date,Profit\n2026-03-14,€1.275\n2026-03-15,€25');
+    await pressButton(/Decimal comma/);
+    expect(await screen.findByText('+€1,300')).toBeVisible();
+  });
+
   it('lets the player map an unknown column', async () => {
     await openPreview('Date,Damage\n2026-03-14,-75');
     await pressButton('Damage, e.g. -75, Left out');
@@ -72,7 +78,7 @@ describe('import', () => {
 
   it('offers nothing to import from a file that is already imported', async () => {
     const device = await createTestDevice();
-    await importSessions(device.store, parseCompleteCsv(CSV_TEXT).sessions);
+    await importSessions(device.store, (await parseCompleteCsv(CSV_TEXT)).sessions);
     await device.launchApp('/import');
     await chooseCsv(device, CSV_TEXT);
     expect(await screen.findByText('You already have 2 sessions from this file')).toBeVisible();

@@ -52,6 +52,13 @@ test('mapping a column', async ({ page }) => {
   await captureScreen(page, 'import-currencies', 'Import 2 sessions');
 });
 
+test('choosing the decimal separator', async ({ page }) => {
+  await page.goto('/import?sample=empty');
+  const text = 'Date,Profit\n2026-03-14,€1.275';
+  await chooseFile(page, 'Choose a CSV file', { name: 'Vienna.csv', text });
+  await captureScreen(page, 'import-decimal-separator', 'How much is');
+});
+
 test('importing a large file', async ({ page }) => {
   await page.goto('/import?sample=empty');
   const text = `Date,Profit${'\n2026-03-14,5'.repeat(50_000)}`;

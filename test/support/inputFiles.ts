@@ -14,14 +14,17 @@ export function createInputFile(content: string | Uint8Array, name = 'sessions.c
 }
 
 /** Parses text with the detected mapping and USD as the default currency. */
-export function parseCsv(text: string, settings: Partial<ImportSettings> = {}): CsvImport {
+export function parseCsv(text: string, settings: Partial<ImportSettings> = {}): Promise<CsvImport> {
   const table = parseCsvTable(text);
   return parseSessions(table, { ...detectImportSettings(table, 'USD'), ...settings });
 }
 
 /** Like parseCsv, but throws if the importer needs an answer from the player. */
-export function parseCompleteCsv(text: string, settings?: Partial<ImportSettings>): ParsedSessions {
-  const result = parseCsv(text, settings);
+export async function parseCompleteCsv(
+  text: string,
+  settings?: Partial<ImportSettings>,
+): Promise<ParsedSessions> {
+  const result = await parseCsv(text, settings);
   if (result.status !== 'parsed') throw new Error(`status (${result.status}) must be "parsed"`);
   return result;
 }

@@ -1,7 +1,7 @@
 import { JOURNAL_TABLE_NAMES } from '@poker-journal/storage/records/fields';
-import { listAllRecords } from '@poker-journal/storage/records/journalRecord';
 import { describe, expect } from 'vitest';
 import { fillJournal, PRIVATE_TEXT } from '../../support/fullJournal.ts';
+import { listAllRecords } from '../../support/journalRecords.ts';
 import { listStoredBatches } from '../../support/serverVaults.ts';
 import { syncDevices } from '../../support/syncDevice.ts';
 import { TEST_PASSPHRASE } from '../../support/testSyncCrypto.ts';

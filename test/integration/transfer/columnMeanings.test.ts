@@ -7,8 +7,8 @@ function parseRow(headers, cells, settings) {
   return parseCompleteCsv(`Date,${headers}\n2026-03-14,${cells}`, settings);
 }
 
-function listProfits(headers, rows) {
-  return parseRow(headers, rows.join('\n2026-03-14,')).sessions.map(({ profit }) => profit);
+async function listProfits(headers, rows) {
+  return (await parseRow(headers, rows.join('\n2026-03-14,'))).sessions.map(({ profit }) => profit);
 }
 
 describe('profit', () => {
@@ -49,8 +49,8 @@ describe('profit', () => {
     ['Profit (k)', '1.2k', 1200],
     ['Profit ($000)', '3', 3000],
     ['buy_in_cents,cash_out_cents', '20000,50000', 300],
-  ])('under %s with %s is $%d', (headers, cells, expected) => {
-    expect(parseRow(headers, cells).sessions[0].profit).toBe(expected * 100);
+  ])('under %s with %s is $%d', async (headers, cells, expected) => {
+    expect((await parseRow(headers, cells)).sessions[0].profit).toBe(expected * 100);
   });
 
   it.each([
@@ -59,25 +59,27 @@ describe('profit', () => {
     ['a running total of the amounts', 'In,Out,Net', ['200,300,100', '300,0,-200', '200,700,300']],
     ['a blank prize', 'Buy-in,Prize', ['200,300', '300,', '200,700']],
     ['an outcome beside signed amounts', 'Won?,Profit', ['No,100', 'No,-300', 'Yes,500']],
-  ])('is that of each session in a file with %s', (_name, headers, rows) => {
-    expect(listProfits(headers, rows)).toEqual([10_000, -30_000, 50_000]);
+  ])('is that of each session in a file with %s', async (_name, headers, rows) => {
+    expect(await listProfits(headers, rows)).toEqual([10_000, -30_000, 50_000]);
   });
 
-  it('is derived from a Result column that holds the cash-out', () => {
-    expect(listProfits('Buy-in,Result', ['2,5', '3,0', '2,0'])).toEqual([300, -300, -200]);
+  it('is derived from a Result column that holds the cash-out', async () => {
+    expect(await listProfits('Buy-in,Result', ['2,5', '3,0', '2,0'])).toEqual([300, -300, -200]);
   });
 
-  it('is stored as imported where it disagrees with the amounts', () => {
-    const [session] = parseRow('Buy-in,Cash out,Profit', '200,500,280').sessions;
+  it('is stored as imported where it disagrees with the amounts', async () => {
+    const [session] = (await parseRow('Buy-in,Cash out,Profit', '200,500,280')).sessions;
     expect(session).toMatchObject({ buyIn: 20_000, cashOut: 50_000, importedProfit: 28_000 });
   });
 
-  it('is derived where it agrees with the amounts', () => {
-    expect(parseRow('Buy-in,Cash out,Profit', '200,500,300').sessions[0].importedProfit).toBeNull();
+  it('is derived where it agrees with the amounts', async () => {
+    expect(
+      (await parseRow('Buy-in,Cash out,Profit', '200,500,300')).sessions[0].importedProfit,
+    ).toBeNull();
   });
 
-  it('shows that a buy-in includes the rebuys', () => {
-    const [session] = parseRow('Buy-in,Rebuy,Cash out,Profit', '300,100,500,200').sessions;
+  it('shows that a buy-in includes the rebuys', async () => {
+    const [session] = (await parseRow('Buy-in,Rebuy,Cash out,Profit', '300,100,500,200')).sessions;
     expect(session).toMatchObject({ buyIn: 20_000, rebuyAmounts: [10_000], importedProfit: null });
   });
 
@@ -85,8 +87,8 @@ describe('profit', () => {
     ['Buy-in,Rebuys,Cash out', '200,1,500', 'counts rebuys'],
     ['Buy-in,Rebuy amount,Cash out', '200,lots,500', 'Rebuy amount “lots”'],
     ['Buy-in,Cash out', '€200,$500', 'mixes EUR and $'],
-  ])('is not guessed under %s with %s', (headers, cells, reason) => {
-    expect(parseRow(headers, cells).skippedRows[0].reason).toContain(reason);
+  ])('is not guessed under %s with %s', async (headers, cells, reason) => {
+    expect((await parseRow(headers, cells)).skippedRows[0].reason).toContain(reason);
   });
 });
 
@@ -108,26 +110,26 @@ describe('time played', () => {
     ['Time', '4:30', 270],
     ['Time,Hours', '19:30,4', 240],
     ['Time,Hours', '7:30,4', 240],
-  ])('under %s with %s is %d minutes', (headers, cells, expected) => {
-    const [session] = parseRow(`${headers},Profit`, `${cells},5`).sessions;
+  ])('under %s with %s is %d minutes', async (headers, cells, expected) => {
+    const [session] = (await parseRow(`${headers},Profit`, `${cells},5`)).sessions;
     expect(session.durationMs).toBe(expected * MINUTE_MS);
   });
 
-  it('comes from a date range', () => {
+  it('comes from a date range', async () => {
     const text = 'Date,Profit\n"March 14, 2026 7:00 PM → March 15, 2026 1:00 AM",5';
-    expect(parseCompleteCsv(text).sessions[0].durationMs).toBe(360 * MINUTE_MS);
+    expect((await parseCompleteCsv(text)).sessions[0].durationMs).toBe(360 * MINUTE_MS);
   });
 
-  it('is not guessed from 12-hour times without AM or PM', () => {
-    const [session] = parseRow('Start,End,Profit', '7:00,1:00,5').sessions;
+  it('is not guessed from 12-hour times without AM or PM', async () => {
+    const [session] = (await parseRow('Start,End,Profit', '7:00,1:00,5')).sessions;
     expect(session).toMatchObject({
       durationMs: null,
       warnings: ['The start and end need AM or PM.'],
     });
   });
 
-  it('is left out with a warning if its cell is invalid', () => {
-    const result = parseCompleteCsv('Date,Hours,Profit\n2026-03-14,4,5\n2026-03-15,ages,7');
+  it('is left out with a warning if its cell is invalid', async () => {
+    const result = await parseCompleteCsv('Date,Hours,Profit\n2026-03-14,4,5\n2026-03-15,ages,7');
     expect(result.sessions[1]).toMatchObject({ durationMs: null, profit: 700 });
     expect(result.incompleteRows).toEqual([
       { lineNumber: 3, reason: 'Time played “ages” can’t be read.' },
@@ -146,32 +148,33 @@ describe('currency', () => {
     ['Profit,Currency', '5,eur', 'USD', 'EUR'],
     ['Profit,Currency', '$5,HKD', 'USD', 'HKD'],
     ['Profit,Stakes', '5,€1/€2', 'USD', 'EUR'],
-  ])('under %s with %s and default %s is %s', (headers, cells, currency, expected) => {
-    expect(parseRow(headers, cells, { currency }).sessions[0].currency).toBe(expected);
+  ])('under %s with %s and default %s is %s', async (headers, cells, currency, expected) => {
+    expect((await parseRow(headers, cells, { currency })).sessions[0].currency).toBe(expected);
   });
 
-  it('of a row without a symbol is the one that at least half of the rows name', () => {
-    const { sessions } = parseCompleteCsv('Date,Profit\n2026-03-14,€50\n2026-03-15,0');
+  it('of a row without a symbol is the one that at least half of the rows name', async () => {
+    const { sessions } = await parseCompleteCsv('Date,Profit\n2026-03-14,€50\n2026-03-15,0');
     expect(sessions.map(({ currency }) => currency)).toEqual(['EUR', 'EUR']);
   });
 
-  it('is not taken from a converted profit column', () => {
-    const [session] = parseRow('Currency,Profit (USD),Profit', 'JPY,100,15000').sessions;
+  it('is not taken from a converted profit column', async () => {
+    const [session] = (await parseRow('Currency,Profit (USD),Profit', 'JPY,100,15000')).sessions;
     expect(session).toMatchObject({ currency: 'JPY', profit: 15_000 });
   });
 
-  it('is that of the amounts if the only profit column is converted', () => {
-    const [session] = parseRow('Currency,In,Out,Profit (USD)', 'JPY,5000,20000,100').sessions;
+  it('is that of the amounts if the only profit column is converted', async () => {
+    const [session] = (await parseRow('Currency,In,Out,Profit (USD)', 'JPY,5000,20000,100'))
+      .sessions;
     expect(session).toMatchObject({ currency: 'JPY', profit: 15_000 });
   });
 
-  it('is preselected from a code in the title', () => {
-    const { sessions } = parseCompleteCsv('Poker 2026 (HKD)\nDate,Profit\n2026-03-14,5');
+  it('is preselected from a code in the title', async () => {
+    const { sessions } = await parseCompleteCsv('Poker 2026 (HKD)\nDate,Profit\n2026-03-14,5');
     expect(sessions[0]).toMatchObject({ currency: 'HKD', isCurrencyAssumed: true });
   });
 
-  it('is not guessed where the header and the currency column disagree', () => {
-    expect(parseRow('Currency,Profit (USD)', 'JPY,100').skippedRows[0].reason).toBe(
+  it('is not guessed where the header and the currency column disagree', async () => {
+    expect((await parseRow('Currency,Profit (USD)', 'JPY,100')).skippedRows[0].reason).toBe(
       'It mixes JPY and USD.',
     );
   });
@@ -186,31 +189,32 @@ describe('game and blinds', () => {
     ['BB', '2', { smallBlind: null, bigBlind: 200 }],
     ['Game,Tournament,Stakes', 'NLH,true,150', { game: 'Tournament', bigBlind: null }],
     ['Game,Tournament', 'NLH,false', { game: 'NLH' }],
-  ])('under %s with %s', (headers, cells, expected) => {
-    expect(parseRow(`${headers},Profit`, `${cells},5`).sessions[0]).toMatchObject(expected);
+  ])('under %s with %s', async (headers, cells, expected) => {
+    expect((await parseRow(`${headers},Profit`, `${cells},5`)).sessions[0]).toMatchObject(expected);
   });
 
-  it('skips a deposit', () => {
-    expect(parseRow('Type,Profit', 'Deposit,500').skippedRows[0].reason).toBe(
+  it('skips a deposit', async () => {
+    expect((await parseRow('Type,Profit', 'Deposit,500')).skippedRows[0].reason).toBe(
       '“Deposit” isn’t a session.',
     );
   });
 });
 
 describe('a file without a Date column', () => {
-  it('takes the times from Start Date and End Date', () => {
+  it('takes the times from Start Date and End Date', async () => {
     const text =
       'Start Date,End Date,Buyin,Cashed Out\n03/14/2026 21:00:00,03/15/2026 01:00:00,200,260';
-    expect(parseCompleteCsv(text).sessions[0].durationMs).toBe(240 * MINUTE_MS);
+    expect((await parseCompleteCsv(text)).sessions[0].durationMs).toBe(240 * MINUTE_MS);
   });
 
-  it('finds the dates under an unknown name', () => {
-    const [session] = parseCompleteCsv('Night,Profit\n2026-03-14,5').sessions;
+  it('finds the dates under an unknown name', async () => {
+    const [session] = (await parseCompleteCsv('Night,Profit\n2026-03-14,5')).sessions;
     expect(session.writtenStart).toBe(Date.UTC(2026, 2, 14));
   });
 
-  it('keeps the offset of an ISO time', () => {
-    const [session] = parseCompleteCsv('start;profit\n2026-03-14T21:00:00+08:00;5').sessions;
+  it('keeps the offset of an ISO time', async () => {
+    const [session] = (await parseCompleteCsv('start;profit\n2026-03-14T21:00:00+08:00;5'))
+      .sessions;
     expect(session).toMatchObject({
       startedAt: Date.parse('2026-03-14T13:00Z'),
       utcOffsetMinutes: 480,
@@ -230,17 +234,17 @@ describe('a file that needs an answer', () => {
     ],
     ['Venue,Profit\nOak,5', { status: 'missingColumn', field: 'date' }],
     ['Date,Buy-in\n2026-03-04,5', { status: 'missingColumn', field: 'profit' }],
-  ])('%j gives no session', (text, expected) => {
-    expect(parseCsv(text)).toMatchObject(expected);
+  ])('%j gives no session', async (text, expected) => {
+    expect(await parseCsv(text)).toMatchObject(expected);
   });
 
-  it('takes the date order from a session that ends on the next day', () => {
+  it('takes the date order from a session that ends on the next day', async () => {
     const text = 'Start,End,Profit\n03/04/2026 19:00,03/05/2026 01:00,5';
-    expect(parseCompleteCsv(text).sessions[0].writtenStart).toBe(Date.UTC(2026, 2, 4, 19));
+    expect((await parseCompleteCsv(text)).sessions[0].writtenStart).toBe(Date.UTC(2026, 2, 4, 19));
   });
 
-  it('takes the date order from the header', () => {
-    const [session] = parseCompleteCsv('Date (dd/mm/yyyy),Profit\n03/04/2026,5').sessions;
+  it('takes the date order from the header', async () => {
+    const [session] = (await parseCompleteCsv('Date (dd/mm/yyyy),Profit\n03/04/2026,5')).sessions;
     expect(session.writtenStart).toBe(Date.UTC(2026, 3, 3));
   });
 });

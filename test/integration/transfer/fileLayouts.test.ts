@@ -26,8 +26,8 @@ describe('a file as people save it', () => {
       'German notation',
       'Datum;Ort;Gewinn\n14.03.2026;Oak, Upstairs;1.200,50\n21.03.2026;Pier 9;−80',
     ],
-  ])('with %s gives the sessions of the clean file', (_name, text) => {
-    expect(parseCompleteCsv(text)).toEqual(parseCompleteCsv(CLEAN_FILE));
+  ])('with %s gives the sessions of the clean file', async (_name, text) => {
+    expect(await parseCompleteCsv(text)).toEqual(await parseCompleteCsv(CLEAN_FILE));
   });
 
   it('ignores a byte order mark', async () => {
@@ -48,15 +48,15 @@ describe('a skipped row', () => {
     ['2026-04-01,Pier 9,1e15', 'Amounts go up to $10,000,000,000.'],
     ['2026-04-01,Pier 9,1,200', expect.stringContaining('more values than there are columns')],
     [`2026-04-01,${'x'.repeat(81)},5`, 'Venue can have up to 80 characters.'],
-  ])('%s has its line and reason', (row, reason) => {
-    expect(parseCompleteCsv(`${CLEAN_FILE}\n${row}`).skippedRows).toEqual([
+  ])('%s has its line and reason', async (row, reason) => {
+    expect((await parseCompleteCsv(`${CLEAN_FILE}\n${row}`)).skippedRows).toEqual([
       { lineNumber: 4, reason },
     ]);
   });
 
-  it('is numbered by the lines of the file, blank ones and those within a cell included', () => {
+  it('is numbered by the lines of the file, blank ones and those within a cell included', async () => {
     const text = 'Title\n\nDate,Profit,Notes\n2026-03-14,5,"one\ntwo"\nsoon,5,';
-    expect(parseCompleteCsv(text).skippedRows[0].lineNumber).toBe(6);
+    expect((await parseCompleteCsv(text)).skippedRows[0].lineNumber).toBe(6);
   });
 });
 

@@ -3,7 +3,6 @@ import { parseCsvTable } from '@poker-journal/journal/csv/csvTable';
 import { getLocalStartTime } from '@poker-journal/journal/sessions/session';
 import { DAY_MS, MINUTE_MS } from '@poker-journal/journal/time/duration';
 import { toLocalDate } from '@poker-journal/journal/time/localTime';
-import { listAllRecords } from '@poker-journal/storage/records/journalRecord';
 import { deleteSession } from '@poker-journal/storage/sessions/deletedSessions';
 import { saveRebuy, saveTagEvent } from '@poker-journal/storage/sessions/entries';
 import { getSession } from '@poker-journal/storage/sessions/sessionDetail';
@@ -17,6 +16,7 @@ import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { fillJournal } from '../../support/fullJournal.ts';
 import { createInputFile, parseCompleteCsv } from '../../support/inputFiles.ts';
+import { listAllRecords } from '../../support/journalRecords.ts';
 import { TEST_NOW } from '../../support/sessionBuilders.ts';
 import { createTestStore } from '../../support/testStore.ts';
 
@@ -103,7 +103,7 @@ async function listFigures(store) {
 
 async function importExport(sourceStore, targetStore) {
   const file = await exportSessions(sourceStore);
-  return importSessions(targetStore, parseCompleteCsv(file.text).sessions);
+  return importSessions(targetStore, (await parseCompleteCsv(file.text)).sessions);
 }
 
 describe('a CSV export', () => {

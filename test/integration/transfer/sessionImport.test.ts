@@ -1,4 +1,3 @@
-import { listAllRecords } from '@poker-journal/storage/records/journalRecord';
 import { countOutboxEntries } from '@poker-journal/storage/records/outbox';
 import { mergeRecords } from '@poker-journal/storage/records/merge';
 import { isJournalRecord } from '@poker-journal/storage/records/recordValidation';
@@ -11,6 +10,7 @@ import { importSessions } from '@poker-journal/storage/transfer/sessionImport';
 import * as fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { parseCompleteCsv } from '../../support/inputFiles.ts';
+import { listAllRecords } from '../../support/journalRecords.ts';
 import { TEST_NOW } from '../../support/sessionBuilders.ts';
 import { createTestStore } from '../../support/testStore.ts';
 
@@ -22,12 +22,12 @@ beforeEach(async () => {
   store = await createTestStore();
 });
 
-function parseRows(rows) {
-  return parseCompleteCsv([HEADER, ...rows].join('\n')).sessions;
+async function parseRows(rows) {
+  return (await parseCompleteCsv([HEADER, ...rows].join('\n'))).sessions;
 }
 
-function importRows(rows, onProgress) {
-  return importSessions(store, parseRows(rows), onProgress);
+async function importRows(rows, onProgress) {
+  return importSessions(store, await parseRows(rows), onProgress);
 }
 
 describe('importSessions', () => {
@@ -125,17 +125,17 @@ describe('importSessions', () => {
       'Date,Start,End,Hours,Break,SB,BB,Buy-in,Rebuy count,Rebuy total,Total buy-in,Cash-out,Profit';
     const addedCount = await importSessions(
       store,
-      parseCompleteCsv([header, ...rows].join('\n')).sessions,
+      (await parseCompleteCsv([header, ...rows].join('\n'))).sessions,
     );
     expect(addedCount).toBeGreaterThan(100);
     expect((await listAllRecords(store)).filter((record) => !isJournalRecord(record))).toEqual([]);
   });
 });
 
-describe('a later import of the same file on another device', () => {
+describe('a later import of the same file on another device', async () => {
   async function mergeLaterImport(rows) {
     const tablet = await createTestStore({ deviceId: 'tablet', getNow: () => TEST_NOW + 60_000 });
-    await importSessions(tablet, parseRows(rows));
+    await importSessions(tablet, await parseRows(rows));
     const records = await listAllRecords(tablet);
     await store.write((writer) => mergeRecords(writer, records));
   }

@@ -5,6 +5,7 @@ import type { SessionSummary } from '../sessions/session.ts';
 import { getTag } from '../tags/catalogue.ts';
 import { MINUTE_MS, padTwoDigits } from '../time/duration.ts';
 import { toLocalTime } from '../time/localTime.ts';
+import { mapInTimeSlices } from '../timeSlicing.ts';
 import { escapeFormula } from './cells/text.ts';
 
 export interface ExportedSession extends SessionSummary {
@@ -60,8 +61,9 @@ function toCsvRecord(session: ExportedSession): Record<string, string | number |
   };
 }
 
-export function formatSessionsCsv(sessions: readonly ExportedSession[]): string {
+export async function formatSessionsCsv(sessions: readonly ExportedSession[]): Promise<string> {
+  const records = await mapInTimeSlices(sessions, toCsvRecord);
   // Some regional settings split at semicolons or tabs, which would start a cell inside a text.
-  const csv = Papa.unparse(sessions.map(toCsvRecord), { quotes: (value) => /[;\t]/.test(value) });
+  const csv = Papa.unparse(records, { quotes: (value) => /[;\t]/.test(value) });
   return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }

@@ -1,4 +1,5 @@
 import { RuleError } from '../ruleError.ts';
+import { mapInTimeSlices } from '../timeSlicing.ts';
 import type { CsvTable } from './csvTable.ts';
 import { detectFileFormat, type ImportQuestion, type ImportSettings } from './fileFormat.ts';
 import { canDeriveProfit, hasAnyField, type ColumnMapping } from './importFields.ts';
@@ -29,7 +30,7 @@ function findMissingField(mapping: ColumnMapping): 'date' | 'profit' | null {
 }
 
 /** Every row of table becomes either a session or a skipped row. */
-export function parseSessions(table: CsvTable, settings: ImportSettings): CsvImport {
+export async function parseSessions(table: CsvTable, settings: ImportSettings): Promise<CsvImport> {
   const missingField = findMissingField(settings.mapping);
   if (missingField) return { status: 'missingColumn', field: missingField };
   const format = detectFileFormat(table, settings);
@@ -38,7 +39,7 @@ export function parseSessions(table: CsvTable, settings: ImportSettings): CsvImp
   const sessions: ImportedSession[] = [];
   const skippedRows: RowIssue[] = [];
   const incompleteRows: RowIssue[] = [];
-  for (const { lineNumber, cells } of table.rows) {
+  await mapInTimeSlices(table.rows, ({ lineNumber, cells }) => {
     try {
       const session = readSession(cells, format);
       sessions.push(session);
@@ -48,7 +49,7 @@ export function parseSessions(table: CsvTable, settings: ImportSettings): CsvImp
       if (!(error instanceof RuleError)) throw error;
       skippedRows.push({ lineNumber, reason: error.userMessage });
     }
-  }
+  });
   return { status: 'parsed', sessions, skippedRows, incompleteRows };
 }
 

@@ -1,7 +1,8 @@
+import { sql, type RawBuilder } from 'kysely';
 import type { JournalTableName, RecordColumns } from '../database/schema.ts';
 import { splitIntoChunks } from '../database/chunks.ts';
 import type { Reader } from '../store.ts';
-import { JOURNAL_TABLE_NAMES } from './fields.ts';
+import { getFieldColumns, JOURNAL_TABLE_NAMES } from './fields.ts';
 import { parseFieldVersions, type FieldVersions } from './version.ts';
 
 export type ColumnValues = Record<string, unknown>;
@@ -51,12 +52,22 @@ export async function readRecordsById(
   return recordsById;
 }
 
-/** Returns the whole journal, tombstones included. Pass a Writer for a consistent snapshot. */
-export async function listAllRecords({ database }: Reader): Promise<JournalRecord[]> {
-  const records: JournalRecord[] = [];
-  for (const table of JOURNAL_TABLE_NAMES) {
-    const rows = await database.selectFrom(table).selectAll().execute();
-    for (const row of rows) records.push(toJournalRecord(table, row));
-  }
-  return records;
+function selectRecordsAsJson(table: JournalTableName): RawBuilder<unknown> {
+  const columns = Object.values(getFieldColumns(table)).flat();
+  const values = columns.map((column) => `'${column}', "${column}"`).join(', ');
+  return sql.raw(`select json_object(
+    'table', '${table}', 'id', id, 'versions', json(updated_at), 'values', json_object(${values})
+  ) as record_json from ${table}`);
+}
+
+/**
+ * Returns a JSON array of every JournalRecord, tombstones included. One SQLite statement builds it,
+ * so it is a consistent snapshot and no record occupies the JavaScript thread or heap.
+ */
+export async function serializeAllRecords({ database }: Reader): Promise<string> {
+  const selections = sql.join(JOURNAL_TABLE_NAMES.map(selectRecordsAsJson), sql` union all `);
+  const { rows } = await sql<{ records_json: string | null }>`
+    select group_concat(record_json, ',') as records_json from (${selections})
+  `.execute(database);
+  return `[${rows[0]?.records_json ?? ''}]`;
 }

@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { insertSampleData } from '../../../../dev/sampleData/datasets.ts';
+import { listAllRecords } from '../../../../test/support/journalRecords.ts';
 import { buildEndedSession } from '../../../../test/support/sessionBuilders.ts';
 import { createTestStore } from '../../../../test/support/testStore.ts';
 import { addPastSession } from '../sessions/sessions.ts';
-import { listAllRecords } from './journalRecord.ts';
 import { isJournalRecord } from './recordValidation.ts';
 import { insertRecord } from './writer.ts';
 

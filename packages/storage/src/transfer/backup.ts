@@ -1,7 +1,8 @@
 import { RuleError } from '@poker-journal/journal/ruleError';
 import { readTextFile, type InputFile, type OutputFile } from '@poker-journal/journal/textFile';
+import { mapInTimeSlices } from '@poker-journal/journal/timeSlicing';
 import Joi from 'joi';
-import { listAllRecords, type JournalRecord } from '../records/journalRecord.ts';
+import { serializeAllRecords, type JournalRecord } from '../records/journalRecord.ts';
 import { isJournalRecord } from '../records/recordValidation.ts';
 import type { Store } from '../store.ts';
 import { formatFileName } from './fileName.ts';
@@ -31,15 +32,9 @@ const contentSchema = Joi.object<{ created_at: Date; records: unknown[] }>({
 /** Returns every record of the journal with its field versions, tombstones included. */
 export async function createBackup(store: Store): Promise<OutputFile> {
   const now = store.getNow();
-  const records = await store.database
-    .transaction()
-    .execute((database) => listAllRecords({ database }));
-  const text = JSON.stringify({
-    format: BACKUP_FORMAT,
-    version: BACKUP_VERSION,
-    created_at: new Date(now).toISOString(),
-    records,
-  });
+  const header = `"format":"${BACKUP_FORMAT}","version":${BACKUP_VERSION}`;
+  const createdAt = new Date(now).toISOString();
+  const text = `{${header},"created_at":"${createdAt}","records":${await serializeAllRecords(store)}}`;
   return { name: formatFileName('backup', now, 'json'), mimeType: 'application/json', text };
 }
 
@@ -62,6 +57,11 @@ function assertSupportedVersion(json: unknown): void {
   }
 }
 
+function validateRecord(record: unknown): JournalRecord {
+  if (isJournalRecord(record)) return record;
+  throw new RuleError('records has an invalid element', DAMAGED_MESSAGE);
+}
+
 /** Throws a RuleError that names the cause unless every record of file is valid. */
 export async function readBackup(file: InputFile): Promise<Backup> {
   const rules = { maxMegabytes: MAX_BACKUP_MEGABYTES, notTextMessage: NOT_BACKUP_MESSAGE };
@@ -70,8 +70,8 @@ export async function readBackup(file: InputFile): Promise<Backup> {
   const content = contentSchema.validate(json);
   if (content.error) throw new RuleError(content.error.message, DAMAGED_MESSAGE);
   const { created_at, records } = content.value;
-  if (!records.every(isJournalRecord)) {
-    throw new RuleError('records has an invalid element', DAMAGED_MESSAGE);
-  }
-  return { createdAt: created_at.getTime(), records };
+  return {
+    createdAt: created_at.getTime(),
+    records: await mapInTimeSlices(records, validateRecord),
+  };
 }

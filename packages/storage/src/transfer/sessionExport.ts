@@ -27,6 +27,6 @@ export async function exportSessions(store: Store): Promise<OutputFile> {
   return {
     name: formatFileName('sessions', store.getNow(), 'csv'),
     mimeType: 'text/csv',
-    text: formatSessionsCsv(sessions),
+    text: await formatSessionsCsv(sessions),
   };
 }

@@ -22,7 +22,7 @@ interface ImportPreviewState extends SettingsProps {
   isParsing: boolean;
 }
 
-/** Lets the spinner appear before a large file occupies the JavaScript thread. */
+/** Lets the spinner appear before detectFileFormat scans a large file. */
 function waitForNextFrame(): Promise<unknown> {
   return new Promise((resolve) => requestAnimationFrame(resolve));
 }
@@ -42,7 +42,7 @@ export function useImportPreview({
     structuralSharing: false,
     async readData(store) {
       await waitForNextFrame();
-      const result = parseSessions(table, settings);
+      const result = await parseSessions(table, settings);
       const sessions = result.status === 'parsed' ? result.sessions : [];
       return { settingsKey, result, newSessions: await selectNewSessions(store, sessions) };
     },

@@ -10,16 +10,16 @@ function sumAmounts(amounts) {
   return amounts.reduce((total, amount) => total + amount, 0);
 }
 
-function assertForRandomHands(assertion) {
+async function assertForRandomHands(assertion) {
   const property = fc.property(historyArbitrary, (history) => {
     assertion({ ...history, ...replayActions(history) });
   });
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  await fc.assert(property, { seed: 1, numRuns: 500 });
 }
 
 describe('random hands', () => {
-  it('accepts every offered action', () => {
-    assertForRandomHands(({ steps }) => {
+  it('accepts every offered action', async () => {
+    await assertForRandomHands(({ steps }) => {
       const errors = steps.flatMap(({ stateBefore }) =>
         listOfferedActions(stateBefore).map((action) => findActionError(stateBefore, action)),
       );
@@ -27,8 +27,8 @@ describe('random hands', () => {
     });
   });
 
-  it('conserves chips after every action', () => {
-    assertForRandomHands(({ setup, steps }) => {
+  it('conserves chips after every action', async () => {
+    await assertForRandomHands(({ setup, steps }) => {
       for (const { stateAfter } of steps) {
         const stacks = stateAfter.seats.map((seat) => seat.stack);
         expect(sumAmounts(stacks) + getPot(stateAfter)).toBe(sumAmounts(setup.stacks));
@@ -36,15 +36,15 @@ describe('random hands', () => {
     });
   });
 
-  it('leaves no stack negative', () => {
-    assertForRandomHands(({ steps }) => {
+  it('leaves no stack negative', async () => {
+    await assertForRandomHands(({ steps }) => {
       const seats = steps.flatMap(({ stateAfter }) => stateAfter.seats);
       expect(seats.filter((seat) => seat.stack < 0)).toEqual([]);
     });
   });
 
-  it('conserves chips when every pot is split', () => {
-    assertForRandomHands(({ setup, finalState }) => {
+  it('conserves chips when every pot is split', async () => {
+    await assertForRandomHands(({ setup, finalState }) => {
       const pots = listPots(finalState).map((pot) => ({
         ...pot,
         winnerSeatIndexes: pot.eligibleSeatIndexes,

@@ -12,6 +12,10 @@ describe('listPlayedStreets', () => {
     ]);
   });
 
+  it('stops at a street whose betting is unfinished, since later pots are unknown', () => {
+    expect(listPlayedStreets(buildPlay('f f f f 1500'))).toMatchObject([{ street: 'preflop' }]);
+  });
+
   it('starts a bomb pot on the flop', () => {
     const play = buildPlay('', { setup: buildSetup({ isBombPot: true, ante: 1000 }) });
     expect(listPlayedStreets(play)[0]).toMatchObject({ street: 'flop', startPot: 8000 });

@@ -23,10 +23,15 @@ export interface ReplayFrame {
   step: ReplayStep | null;
 }
 
-/** Returns each street that was dealt. A bomb pot has no preflop street once its flop is known. */
+/**
+ * Returns each street that was dealt, up to the first with unfinished betting. A bomb pot has no
+ * preflop street once its flop is known.
+ */
 export function listPlayedStreets(play: HandPlay): PlayedStreet[] {
   const { steps, finalState } = replayActions(play);
-  const dealtStreets = STREETS.filter((street) => BOARD_CARD_COUNTS[street] <= play.board.length);
+  const dealtBoard =
+    finalState.actorIndex === null ? play.board : getVisibleBoard(play.board, finalState.street);
+  const dealtStreets = STREETS.filter((street) => BOARD_CARD_COUNTS[street] <= dealtBoard.length);
   const playedStreets = dealtStreets.map((street, streetIndex): PlayedStreet => {
     const streetSteps = steps.filter(({ action }) => action.street === street);
     const startState = streetSteps[0]?.stateBefore ?? finalState;

@@ -26,6 +26,10 @@ describe('listBettingMetrics', () => {
     expect(getLastMetrics('c', [50_000, 50_000])).toMatchObject({ potOdds: 0.3, mdf: null });
   });
 
+  it('leaves out of the pot odds the part of a blind that no opponent can match', () => {
+    expect(getLastMetrics('c', [300, 50_000]).potOdds).toBe(1 / 6);
+  });
+
   it('keeps the SPR of the flop on later streets', () => {
     expect(getLastMetrics('2500 c 5000 c c c', [22_500, 50_000]).spr).toBe(4);
   });

@@ -43,6 +43,7 @@ export type EquityCalculator = (input: {
 }) => Promise<number>;
 
 export interface CallPrice {
+  /** Without the part of a blind that no opponent can match, which is returned uncalled. */
   callAmount: number;
   /** The pot with the bet faced, capped at what the actor can win. */
   potBeforeCall: number;
@@ -50,8 +51,11 @@ export interface CallPrice {
 
 /** Returns what a call costs and wins for state.actorIndex. */
 export function getCallPrice(state: BettingState): CallPrice {
-  const { callAmount } = getLegalActions(state);
-  return { callAmount, potBeforeCall: getCappedPot(state, getContributionAfterCall(state)) };
+  const { seatIndex, callAmount: fullAmount } = getLegalActions(state);
+  const { streetBet, contribution } = getSeat(state, seatIndex);
+  const maxMatchedAmount = Math.max(0, getEffectiveStack(state, seatIndex) - streetBet);
+  const callAmount = Math.min(fullAmount, maxMatchedAmount);
+  return { callAmount, potBeforeCall: getCappedPot(state, contribution + callAmount) };
 }
 
 /** Returns the metrics of each hero decision, in order. */
@@ -96,18 +100,14 @@ function getBettingMetrics(decision: ReplayStep, steps: ReplayStep[]): BettingMe
   };
 }
 
-function getContributionAfterCall(state: BettingState): number {
-  const { seatIndex, callAmount } = getLegalActions(state);
-  return getSeat(state, seatIndex).contribution + callAmount;
-}
-
 function calculateSpr(flopState: BettingState, seatIndex: number): number {
   return getEffectiveStack(flopState, seatIndex) / getPot(flopState);
 }
 
 /** The bet is what the bettor added with that action, capped at what the defender can match. */
 function calculateMdfAgainstBet(betStep: ReplayStep, defenderState: BettingState): number {
-  const maxContribution = getContributionAfterCall(defenderState);
+  const { seatIndex, callAmount } = getLegalActions(defenderState);
+  const maxContribution = getSeat(defenderState, seatIndex).contribution + callAmount;
   const potBeforeBet = getCappedPot(betStep.stateBefore, maxContribution);
   const betAmount = getCappedPot(betStep.stateAfter, maxContribution) - potBeforeBet;
   return calculateMdf(potBeforeBet, betAmount);

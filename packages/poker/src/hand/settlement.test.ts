@@ -55,6 +55,11 @@ describe('settleHand', () => {
     expect(settleHand(THREE_WAY_ALL_IN, showdown).finalStacks).toEqual([30_000, 0, 60_000]);
   });
 
+  it('also pays a side pot to the picked winner of the main pot', () => {
+    const showdown = { ...NO_SHOWDOWN, pickedWinners: [[1]] };
+    expect(settleHand(THREE_WAY_ALL_IN, showdown).finalStacks).toEqual([0, 70_000, 20_000]);
+  });
+
   it('gives the odd chip to the first winner left of the button', () => {
     const { finalStacks } = settleHand(buildPlay(), { ...NO_SHOWDOWN, pickedWinners: [[7, 6]] });
     expect(finalStacks.slice(6)).toEqual([50_400, 50_300]);

@@ -40,9 +40,7 @@ export function settleHand(play: HandPlay, showdown: Showdown): Settlement {
   const { finalState } = replayActions(play);
   const { heroSeatIndex, stacks } = play.setup;
   const isBettingComplete = finalState.actorIndex === null;
-  const pots = (isBettingComplete ? listPots(finalState) : []).map((pot, potIndex) =>
-    settlePot(pot, play, showdown.shownCards, showdown.pickedWinners[potIndex] ?? []),
-  );
+  const pots = isBettingComplete ? settlePots(listPots(finalState), play, showdown) : [];
   const chipUnit = getChipUnit(play.setup);
   const finalStacks = calculateFinalStacks(finalState, pots, { rake: showdown.rake, chipUnit });
   const heroPots = pots.filter((pot) => pot.eligibleSeatIndexes.includes(heroSeatIndex));
@@ -62,18 +60,23 @@ export function listHoleCards(play: HandPlay, shownCards: ShownCards[]): (HoleCa
   );
 }
 
-function settlePot(
-  pot: Pot,
-  play: HandPlay,
-  shownCards: ShownCards[],
-  pickedWinners: number[],
-): SettledPot {
-  const contenders = pot.eligibleSeatIndexes;
-  const derivedWinners = findWinners(contenders, listHoleCards(play, shownCards), play.board);
-  const eligiblePicks = contenders.filter((seatIndex) => pickedWinners.includes(seatIndex));
-  // An assumed card can produce the wrong winner, so the player's pick overrides it.
-  const isDetermined =
-    contenders.length === 1 || (derivedWinners.length > 0 && play.assumedCards.length === 0);
-  const isPickUsed = !isDetermined && eligiblePicks.length > 0;
-  return { ...pot, winnerSeatIndexes: isPickUsed ? eligiblePicks : derivedWinners, isDetermined };
+function settlePots(pots: Pot[], play: HandPlay, showdown: Showdown): SettledPot[] {
+  const holeCards = listHoleCards(play, showdown.shownCards);
+  const settledPots: SettledPot[] = [];
+  for (const [potIndex, pot] of pots.entries()) {
+    const contenders = pot.eligibleSeatIndexes;
+    const filterContenders = (seatIndexes: number[] = []): number[] =>
+      contenders.filter((seatIndex) => seatIndexes.includes(seatIndex));
+    const derivedWinners = findWinners(contenders, holeCards, play.board);
+    // An assumed card can produce the wrong winner, so the player's pick overrides it.
+    const isDetermined =
+      contenders.length === 1 || (derivedWinners.length > 0 && play.assumedCards.length === 0);
+    const ownPicks = filterContenders(showdown.pickedWinners[potIndex]);
+    // A winner of the previous pot has beaten every contender of this one.
+    const picks =
+      ownPicks.length > 0 ? ownPicks : filterContenders(settledPots.at(-1)?.winnerSeatIndexes);
+    const winnerSeatIndexes = isDetermined || picks.length === 0 ? derivedWinners : picks;
+    settledPots.push({ ...pot, winnerSeatIndexes, isDetermined });
+  }
+  return settledPots;
 }

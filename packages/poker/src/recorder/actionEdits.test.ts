@@ -74,7 +74,7 @@ describe('replaceAction', () => {
     expect(replaceAction(draft, 5, createFold(heroState)).board).toEqual([]);
   });
 
-  it('keeps any hand legal after any replacement', () => {
+  it('keeps any hand legal after any replacement', async () => {
     const property = fc.property(historyArbitrary, fc.nat(), (history, choice) => {
       const { steps } = replayActions(history);
       fc.pre(steps.length > 0);
@@ -84,6 +84,6 @@ describe('replaceAction', () => {
         expect(() => replayActions(edited)).not.toThrow();
       }
     });
-    fc.assert(property, { seed: 1, numRuns: 200 });
+    await fc.assert(property, { seed: 1, numRuns: 200 });
   });
 });

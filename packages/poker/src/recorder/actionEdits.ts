@@ -8,6 +8,7 @@ import {
   getMove,
   isAggressiveMove,
 } from '../betting/legalActions.ts';
+import { listPots } from '../betting/pots.ts';
 import { replayActions, type ReplayStep } from '../betting/replay.ts';
 import { getSeat, listActiveSeats, type BettingState } from '../betting/state.ts';
 import { applyAction } from '../betting/transitions.ts';
@@ -43,17 +44,33 @@ function removeUnseenCards(draft: HandDraft): HandDraft {
   };
 }
 
-/** Appends the moves of steps to draft, up to the first that is no longer legal. */
-export function reapplySteps(draft: HandDraft, steps: readonly ReplayStep[]): HandDraft {
-  const actions = [...draft.actions];
-  let state = replayActions(draft).finalState;
-  for (const step of steps) {
+/** Returns a key for the contenders of each pot, or none until betting is complete. */
+function listContenderKeys(draft: HandDraft): string[] {
+  const { finalState } = replayActions(draft);
+  if (finalState.actorIndex !== null) return [];
+  return listPots(finalState).map((pot) => pot.eligibleSeatIndexes.join());
+}
+
+/** Keeps the picked winners only of the pots that have the same contenders as in previous. */
+function removeStalePicks(previous: HandDraft, next: HandDraft): HandDraft {
+  const previousKeys = listContenderKeys(previous);
+  const pickedWinners = listContenderKeys(next).map((key, potIndex) =>
+    key === previousKeys[potIndex] ? (next.pickedWinners[potIndex] ?? []) : [],
+  );
+  return { ...next, pickedWinners };
+}
+
+/** Appends to edited the remaining moves of previous, up to the first that is no longer legal. */
+export function reapplyActions(previous: HandDraft, edited: HandDraft): HandDraft {
+  const actions = [...edited.actions];
+  let state = replayActions(edited).finalState;
+  for (const step of replayActions(previous).steps.slice(actions.length)) {
     const action = repeatMove(state, step);
-    if (!action) return removeUnseenCards({ ...draft, actions, pickedWinners: [] });
+    if (!action) break;
     actions.push(action);
     state = applyAction(state, action);
   }
-  return removeUnseenCards({ ...draft, actions });
+  return removeUnseenCards(removeStalePicks(previous, { ...edited, actions }));
 }
 
 /** Appends legal actions. Once hero folds the rest is optional, so the result comes next. */
@@ -71,9 +88,8 @@ export function replaceAction(
   actionIndex: number,
   action: HandAction,
 ): HandDraft {
-  const laterSteps = replayActions(draft).steps.slice(actionIndex + 1);
   const actions = [...draft.actions.slice(0, actionIndex), action];
-  return reapplySteps({ ...draft, actions }, laterSteps);
+  return reapplyActions(draft, { ...draft, actions });
 }
 
 /** Returns the actions of previous that an edit resulting in next could not keep. */

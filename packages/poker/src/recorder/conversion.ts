@@ -6,16 +6,16 @@ import type { HandDraft } from './draft.ts';
 /** Leaves out an incomplete flop and a single shown card. Throws unless hero has two cards. */
 export function resolveDraft(draft: HandDraft): { play: HandPlay; showdown: Showdown } {
   const { setup, opponentTypes, actions, pickedWinners, rake } = draft;
-  const cards = resolveCards(draft);
-  const holdings = cards.holeCards.flatMap(([first, second], seatIndex): ShownCards[] =>
+  const { holeCards, board, assumedCards } = resolveCards({
+    holeCards: draft.holeCards.map((entries) => (entries.length < 2 ? [] : entries)),
+    board: draft.board.length < BOARD_CARD_COUNTS.flop ? [] : draft.board,
+  });
+  const holdings = holeCards.flatMap(([first, second], seatIndex): ShownCards[] =>
     first && second ? [{ seatIndex, cards: [first, second] }] : [],
   );
   const heroCards = holdings.find(({ seatIndex }) => seatIndex === setup.heroSeatIndex)?.cards;
   if (!heroCards) throw new RangeError('draft.holeCards must hold two cards at heroSeatIndex');
 
-  const board = cards.board.length < BOARD_CARD_COUNTS.flop ? [] : cards.board;
-  const usedCards = [...board, ...holdings.flatMap((holding) => holding.cards)];
-  const assumedCards = cards.assumedCards.filter(({ card }) => usedCards.includes(card));
   const shownCards = holdings.filter(({ seatIndex }) => seatIndex !== setup.heroSeatIndex);
   return {
     play: { setup, heroCards, board, assumedCards, opponentTypes, actions },

@@ -9,6 +9,11 @@ import {
   toggleStraddle,
 } from './setupEdits.ts';
 
+const SHOWDOWN_DRAFT = buildDraft(FULL_SCRIPT, {
+  holeCards: [[], [], [], [], [], [], ['Kh', 'Qd'], ['As', 'Qs']],
+  pickedWinners: [[6]],
+});
+
 describe('setStack', () => {
   it('keeps the actions that the new stack allows', () => {
     const { actions } = setStack(buildDraft(FULL_SCRIPT), 6, 40_000);
@@ -27,6 +32,12 @@ describe('setStack', () => {
       amount: 4000,
     });
   });
+
+  it('clears the picked winner of a pot whose contenders change', () => {
+    const setup = buildSetup({ stacks: [10_000, 30_000, 50_000] });
+    const draft = buildDraft('50000 c c', { setup, pickedWinners: [[0], [2]] });
+    expect(setStack(draft, 0, 40_000).pickedWinners).toEqual([[0], []]);
+  });
 });
 
 describe('setHeroSeat', () => {
@@ -38,6 +49,18 @@ describe('setHeroSeat', () => {
 
   it("moves hero's cards", () => {
     expect(setHeroSeat(draft, 0).holeCards).toEqual([['As', 'Qs'], [], []]);
+  });
+
+  it("drops the actions from the first by hero's previous or new seat", () => {
+    expect(setHeroSeat(SHOWDOWN_DRAFT, 6).actions).toEqual(buildDraft('f f f f').actions);
+  });
+
+  it("does not turn the opponent's picked win into hero's", () => {
+    expect(setHeroSeat(SHOWDOWN_DRAFT, 6).pickedWinners).toEqual([]);
+  });
+
+  it("keeps everything for hero's current seat", () => {
+    expect(setHeroSeat(SHOWDOWN_DRAFT, 7)).toEqual(SHOWDOWN_DRAFT);
   });
 });
 
@@ -60,6 +83,10 @@ describe('setSeatCount', () => {
   it('drops every action', () => {
     expect(setSeatCount(buildDraft(FULL_SCRIPT), 9).actions).toEqual([]);
   });
+
+  it("removes opponents' shown cards", () => {
+    expect(setSeatCount(SHOWDOWN_DRAFT, 9).holeCards.flat()).toEqual(['As', 'Qs']);
+  });
 });
 
 describe('forced bets', () => {
@@ -71,6 +98,11 @@ describe('forced bets', () => {
   it('replaces straddles with an ante in a bomb pot', () => {
     const { setup } = setBombPot(toggleStraddle(buildDraft(), 2), true);
     expect(setup).toMatchObject({ ante: 1000, straddles: [] });
+  });
+
+  it('removes a straddle that no longer exceeds the big blind', () => {
+    const draft = toggleStraddle(toggleStraddle(buildDraft(), 2), 3);
+    expect(setBigBlind(draft, 1000).setup.straddles).toEqual([{ seatIndex: 3, amount: 2000 }]);
   });
 
   it('keeps the small blind within the big blind', () => {

@@ -1,13 +1,13 @@
-import { replayActions } from '../betting/replay.ts';
-import type { ForcedBet, HandSetup } from '../hand/hand.ts';
+import type { Blinds, ForcedBet, HandSetup } from '../hand/hand.ts';
 import {
   getButtonSeatIndex,
   getPosition,
   listPositions,
   listSeatsClockwise,
 } from '../hand/positions.ts';
-import { reapplySteps } from './actionEdits.ts';
-import { setItem, type HandDraft } from './draft.ts';
+import { reapplyActions } from './actionEdits.ts';
+import { getCardEntries } from './cardEdits.ts';
+import { setItem, type CardEntry, type HandDraft } from './draft.ts';
 
 /** Seats 0 and 1 post the blinds at every table size. */
 const BLIND_SEAT_COUNT = 2;
@@ -15,8 +15,7 @@ const DEFAULT_BOMB_POT_BIG_BLINDS = 2;
 
 /** Applies changes and keeps the actions that are still legal. */
 export function updateSetup(draft: HandDraft, changes: Partial<HandSetup>): HandDraft {
-  const { steps } = replayActions(draft);
-  return reapplySteps({ ...draft, setup: { ...draft.setup, ...changes }, actions: [] }, steps);
+  return reapplyActions(draft, { ...draft, setup: { ...draft.setup, ...changes }, actions: [] });
 }
 
 export function setStack(draft: HandDraft, seatIndex: number, stack: number): HandDraft {
@@ -33,16 +32,34 @@ function rotateSeats<Item>(items: Item[], sourceIndex: number, targetIndex: numb
   return [...items.slice(firstIndex), ...items.slice(0, firstIndex)];
 }
 
-/** The button moves and the players do not, so each opponent keeps their distance from hero. */
+/** Returns holeCards with hero's at heroSeatIndex, and without the cards that opponents showed. */
+function moveHeroCards(draft: HandDraft, heroSeatIndex: number, seatCount: number): CardEntry[][] {
+  return Array.from({ length: seatCount }, (_, seatIndex) =>
+    seatIndex === heroSeatIndex ? getCardEntries(draft, draft.setup.heroSeatIndex) : [],
+  );
+}
+
+/**
+ * The button moves and the players do not, so each opponent keeps their distance from hero. Actions
+ * are dropped from the first that would change owner between hero and an opponent.
+ */
 export function setHeroSeat(draft: HandDraft, heroSeatIndex: number): HandDraft {
-  const previousIndex = draft.setup.heroSeatIndex;
-  const rotatedDraft = {
+  const { setup, actions } = draft;
+  const previousIndex = setup.heroSeatIndex;
+  if (heroSeatIndex === previousIndex) return draft;
+
+  const firstDroppedIndex = actions.findIndex(
+    ({ seatIndex }) => seatIndex === previousIndex || seatIndex === heroSeatIndex,
+  );
+  const movedDraft: HandDraft = {
     ...draft,
-    holeCards: rotateSeats(draft.holeCards, previousIndex, heroSeatIndex),
+    holeCards: moveHeroCards(draft, heroSeatIndex, setup.stacks.length),
     opponentTypes: rotateSeats(draft.opponentTypes, previousIndex, heroSeatIndex),
+    actions: firstDroppedIndex === -1 ? actions : actions.slice(0, firstDroppedIndex),
+    pickedWinners: [],
   };
-  const stacks = rotateSeats(draft.setup.stacks, previousIndex, heroSeatIndex);
-  return updateSetup(rotatedDraft, { heroSeatIndex, stacks });
+  const stacks = rotateSeats(setup.stacks, previousIndex, heroSeatIndex);
+  return updateSetup(movedDraft, { heroSeatIndex, stacks });
 }
 
 /**
@@ -77,7 +94,7 @@ export function setSeatCount(draft: HandDraft, seatCount: number): HandDraft {
       straddles: moveBets(setup.straddles),
       posts: moveBets(setup.posts),
     },
-    holeCards: resizeSeats(draft.holeCards, []),
+    holeCards: moveHeroCards(draft, heroSeatIndex, seatCount),
     opponentTypes: resizeSeats(draft.opponentTypes, null),
     actions: [],
     pickedWinners: [],
@@ -117,12 +134,18 @@ export function setBombPot(draft: HandDraft, isBombPot: boolean): HandDraft {
   return updateSetup(draft, { isBombPot, ante, bigBlindAnte: 0, straddles: [], posts: [] });
 }
 
+/** Removes the straddles that do not exceed the new big blind. */
+function setBlinds(draft: HandDraft, blinds: Blinds): HandDraft {
+  const straddles = draft.setup.straddles.filter(({ amount }) => amount > blinds.bigBlind);
+  return updateSetup(draft, { ...blinds, straddles });
+}
+
 /** Lowers the small blind where it would exceed bigBlind. */
 export function setBigBlind(draft: HandDraft, bigBlind: number): HandDraft {
-  return updateSetup(draft, { bigBlind, smallBlind: Math.min(draft.setup.smallBlind, bigBlind) });
+  return setBlinds(draft, { bigBlind, smallBlind: Math.min(draft.setup.smallBlind, bigBlind) });
 }
 
 /** Raises the big blind where it would be below smallBlind. */
 export function setSmallBlind(draft: HandDraft, smallBlind: number): HandDraft {
-  return updateSetup(draft, { smallBlind, bigBlind: Math.max(draft.setup.bigBlind, smallBlind) });
+  return setBlinds(draft, { smallBlind, bigBlind: Math.max(draft.setup.bigBlind, smallBlind) });
 }

@@ -10,11 +10,12 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../ui/controls/Button.tsx';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl.tsx';
+import { FittedText } from '../../ui/FittedText.tsx';
 import { Fill, Row } from '../../ui/layout/Row.tsx';
 import { useIsWideLayout } from '../../ui/layout/SplitView.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { spacing } from '../../ui/theme.ts';
-import { describeResult, describeStep, STREET_NAMES } from '../hands/descriptions.ts';
+import { getProfitColor, spacing } from '../../ui/theme.ts';
+import { describeStep, STREET_NAMES } from '../hands/descriptions.ts';
 import type { HandFormat } from '../hands/handFormat.ts';
 import { PokerTable } from '../hands/table/PokerTable.tsx';
 import { TableCenter } from '../hands/table/TableCenter.tsx';
@@ -26,17 +27,35 @@ interface HandReplayProps {
   format: HandFormat;
 }
 
+interface FrameProps extends HandReplayProps {
+  /** Undefined at the end of the hand, which shows the result, shown cards and winners. */
+  frame: ReplayFrame | undefined;
+}
+
 function describeFrame({ street, step }: ReplayFrame, format: HandFormat): string {
   if (step) return describeStep(step, format);
   return street === 'preflop' ? 'The cards are dealt' : `The ${street} is dealt`;
 }
 
-/** Without a frame it shows the end of the hand, with shown cards and winners. */
-function ReplayTable({
-  hand,
-  format,
-  frame,
-}: HandReplayProps & { frame?: ReplayFrame }): ReactNode {
+function ReplayCaption({ hand, format, frame }: FrameProps): ReactNode {
+  const { result } = hand.outcome;
+  return frame ? (
+    <Text weight="semibold" align="center" aria-live="polite">
+      {describeFrame(frame, format)}
+    </Text>
+  ) : (
+    <FittedText
+      variant="largeTitle"
+      align="center"
+      color={getProfitColor(result)}
+      aria-live="polite"
+    >
+      {format.formatResult(result)}
+    </FittedText>
+  );
+}
+
+function ReplayTable({ hand, format, frame }: FrameProps): ReactNode {
   const isWideLayout = useIsWideLayout();
   const { play, outcome } = hand;
   const state = frame?.state ?? replayActions(play).finalState;
@@ -81,9 +100,7 @@ export function HandReplay({ hand, format }: HandReplayProps): ReactNode {
           onPress={() => setFrameIndex(frameIndex - 1)}
         />
         <Fill>
-          <Text weight="semibold" align="center" aria-live="polite">
-            {frame ? describeFrame(frame, format) : describeResult(hand.outcome.result, format)}
-          </Text>
+          <ReplayCaption hand={hand} format={format} frame={frame} />
         </Fill>
         <IconButton
           isFilled

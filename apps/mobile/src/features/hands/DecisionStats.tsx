@@ -19,8 +19,9 @@ function formatShare(share: number | null): string | null {
 
 /** The four metrics of one decision. Facing a bet, a meter compares equity with the pot odds. */
 export function DecisionStats({ metrics, isNeutral = false }: DecisionStatsProps): ReactNode {
-  const { equity, potOdds, mdf, spr } = metrics;
+  const { street, equity, potOdds, mdf, spr } = metrics;
   const isBelowPotOdds = equity !== undefined && potOdds !== null && equity < potOdds;
+  const isAfterFlop = street === 'turn' || street === 'river';
   const verdictColor = isBelowPotOdds ? 'loss' : 'profit';
   return (
     <View style={styles.stats}>
@@ -34,7 +35,7 @@ export function DecisionStats({ metrics, isNeutral = false }: DecisionStatsProps
           },
           { label: 'Pot odds', value: formatShare(potOdds) },
           { label: 'MDF', value: formatShare(mdf) },
-          { label: 'SPR', value: spr?.toFixed(1) ?? null },
+          { label: isAfterFlop ? 'Flop SPR' : 'SPR', value: spr?.toFixed(1) ?? null },
         ]}
       />
       {potOdds !== null && (

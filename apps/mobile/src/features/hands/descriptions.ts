@@ -108,17 +108,17 @@ export function describeResult(result: number, format: HandFormat): string {
 }
 
 /** Returns "2/5 · 8 players · Straddle $10". */
-export function describeTable({ setup, currency, formatAmount }: HandFormat): string {
+export function describeTable({ setup, currency, formatAmount, getSeatName }: HandFormat): string {
   const { stacks, isBombPot, ante, bigBlindAnte, straddles, posts } = setup;
   const extraBets = [
     { name: isBombPot ? 'Bomb pot' : 'Ante', amount: ante },
     { name: 'Big-blind ante', amount: bigBlindAnte },
     ...straddles.map(({ seatIndex, amount }) => ({
-      name: `${getPosition(seatIndex, stacks.length)} straddle`,
+      name: `${getSeatName(seatIndex)} straddle`,
       amount,
     })),
     ...posts.map(({ seatIndex, amount }) => ({
-      name: `${getPosition(seatIndex, stacks.length)} post`,
+      name: `${getSeatName(seatIndex)} post`,
       amount,
     })),
   ];

@@ -6,8 +6,6 @@ import { getPosition, type Position } from '@poker-journal/poker/hand/positions'
 import type { DisplaySettings } from '@poker-journal/storage/hands/displaySettings';
 import { useDisplaySettings } from './displaySettings.tsx';
 
-const MAX_SHORT_AMOUNT_LENGTH = 7;
-
 /** How one hand's amounts and seats read under the hand history settings. */
 export interface HandFormat {
   setup: HandSetup;
@@ -17,8 +15,8 @@ export interface HandFormat {
   heroPosition: Position | null;
   /** Returns "$110" or "22 bb". */
   formatAmount: (amount: number) => string;
-  /** Like formatAmount, but abbreviates a long amount: "₩1.2M". */
-  formatShortAmount: (amount: number) => string;
+  /** Like formatAmount, but abbreviates a text longer than maxLength: "₩1.2M". */
+  formatShortAmount: (amount: number, maxLength: number) => string;
   /** Like formatAmount, with a sign. */
   formatResult: (amount: number) => string;
   /** Returns "You", "CO", or without positions "Player 2", counted clockwise from hero. */
@@ -37,9 +35,9 @@ export function createHandFormat(
     return formatBigBlinds(amount, bigBlind);
   }
 
-  function formatShortAmount(amount: number): string {
+  function formatShortAmount(amount: number, maxLength: number): string {
     const text = formatAmount(amount);
-    const isTooLong = settings.units === 'money' && text.length > MAX_SHORT_AMOUNT_LENGTH;
+    const isTooLong = settings.units === 'money' && text.length > maxLength;
     return isTooLong ? formatCompactMoney(amount, currency) : text;
   }
 

@@ -1,5 +1,5 @@
 import { RANK_NAMES } from '@poker-journal/poker/cardNames';
-import type { Rank } from '@poker-journal/poker/cards';
+import { SUITS, type Rank } from '@poker-journal/poker/cards';
 import { findAssumedPart } from '@poker-journal/poker/hand/hand';
 import { resolveCards } from '@poker-journal/poker/recorder/assumedCards';
 import {
@@ -48,7 +48,7 @@ export function CardEntryPanel({
   onChange,
 }: CardEntryProps): ReactNode {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const [pendingRank, setPendingRank] = useState<Rank | null>(null);
+  const [selectedRank, setSelectedRank] = useState<Rank | null>(null);
   const slotWidth = useSlotWidth(slotCount);
   const { board, holeCards, assumedCards } = resolveCards(draft);
   const cards = owner === 'board' ? board : (holeCards[owner] ?? []);
@@ -56,12 +56,18 @@ export function CardEntryPanel({
     owner,
     index: Math.min(selectedIndex ?? cards.length, cards.length, slotCount - 1),
   };
+  const unavailableCards = listUnavailableCards(draft, slot);
+  // Selecting another slot, or Undo, can leave selectedRank without an available suit.
+  const pendingRank =
+    selectedRank && SUITS.some((suit) => !unavailableCards.includes(`${selectedRank}${suit}`))
+      ? selectedRank
+      : null;
   // A hole card needs at least its rank; a board card can be forgotten entirely.
   const forgottenEntry = pendingRank ?? (owner === 'board' ? 'unknown' : null);
 
   function enterCard(entry: CardEntry): void {
     setSelectedIndex(null);
-    setPendingRank(null);
+    setSelectedRank(null);
     onChange(setCard(draft, slot, entry));
   }
 
@@ -103,9 +109,9 @@ export function CardEntryPanel({
         </View>
       </FeltPanel>
       <CardPicker
-        usedCards={listUnavailableCards(draft, slot)}
+        usedCards={unavailableCards}
         pendingRank={pendingRank}
-        onRankChange={setPendingRank}
+        onRankChange={setSelectedRank}
         onPick={enterCard}
         onDelete={deleteCard}
       />

@@ -14,12 +14,26 @@ import { Chip, ChipScroller } from '../../../ui/controls/Chip.tsx';
 import { ListPanel } from '../../../ui/lists/ListPanel.tsx';
 import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
 import { SwitchRow } from '../../../ui/lists/SwitchRow.tsx';
-import { AmountField } from '../AmountField.tsx';
+import { AmountField, findZeroAmountError } from '../AmountField.tsx';
 import type { StepProps } from '../useRecorder.ts';
 
+function findStraddleError(amount: number, bigBlind: number): string | undefined {
+  return amount <= bigBlind ? 'A straddle has to be more than the big blind.' : undefined;
+}
+
 const SEAT_BET_KINDS = {
-  straddles: { title: 'Straddles', noun: 'straddle', toggleSeat: toggleStraddle },
-  posts: { title: 'Posted blinds', noun: 'post', toggleSeat: togglePost },
+  straddles: {
+    title: 'Straddles',
+    noun: 'straddle',
+    toggleSeat: toggleStraddle,
+    findError: findStraddleError,
+  },
+  posts: {
+    title: 'Posted blinds',
+    noun: 'post',
+    toggleSeat: togglePost,
+    findError: findZeroAmountError,
+  },
 };
 
 /** A chip for each seat that can make the bet, and an amount for each that does. */
@@ -28,7 +42,7 @@ function SeatBets({
   kind,
 }: StepProps & { kind: keyof typeof SEAT_BET_KINDS }): ReactNode {
   const { draft, format, changeDraft } = recorder;
-  const { title, noun, toggleSeat } = SEAT_BET_KINDS[kind];
+  const { title, noun, toggleSeat, findError } = SEAT_BET_KINDS[kind];
   const bets = draft.setup[kind];
   const seatIndexes = listNonBlindSeats(draft.setup);
   const getSeatLabel = (seatIndex: number): string =>
@@ -57,6 +71,7 @@ function SeatBets({
             label={`${getSeatLabel(bet.seatIndex)} ${noun}`}
             amount={bet.amount}
             currency={format.currency}
+            findError={(amount) => findError(amount, draft.setup.bigBlind)}
             onChange={(amount) =>
               changeDraft(updateSetup(draft, { [kind]: setItem(bets, index, { ...bet, amount }) }))
             }

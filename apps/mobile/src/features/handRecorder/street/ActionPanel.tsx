@@ -22,6 +22,8 @@ import { spacing } from '../../../ui/theme.ts';
 import type { HandFormat } from '../../hands/handFormat.ts';
 import { ActionButton, PRESET_HEIGHT, PresetButton } from './ActionButtons.tsx';
 
+const MAX_PRESET_TEXT_LENGTH = 9;
+
 interface ActionPanelProps {
   state: BettingState;
   format: HandFormat;
@@ -31,8 +33,9 @@ interface ActionPanelProps {
 
 function getTitle(seatIndex: number, format: HandFormat, isEditing: boolean): string {
   const name = format.getSeatName(seatIndex);
-  if (seatIndex === format.setup.heroSeatIndex)
+  if (seatIndex === format.setup.heroSeatIndex) {
     return isEditing ? 'Change your action' : 'Your action';
+  }
   return isEditing ? `Change ${name}’s action` : `${name} to act`;
 }
 
@@ -86,7 +89,7 @@ export function ActionPanel({ state, format, isEditing, onAction }: ActionPanelP
           <PresetButton
             key={label}
             caption={label}
-            amountText={formatAmount(raiseTo)}
+            amountText={format.formatShortAmount(raiseTo, MAX_PRESET_TEXT_LENGTH)}
             accessibilityLabel={`${raisePrefix} ${formatAmount(raiseTo)}, ${label}`}
             onPress={() => onAction(createBetOrRaise(state, raiseTo))}
           />

@@ -11,7 +11,10 @@ import type { HandFormat } from '../handFormat.ts';
 import { listSeatPoints } from './seatLayout.ts';
 import { SEAT_HEIGHT, SEAT_WIDTH, TableSeat } from './TableSeat.tsx';
 
-export type SeatView = Pick<SeatState, 'stack' | 'streetBet' | 'hasFolded'>;
+const MAX_STACK_TEXT_LENGTH = 9;
+const MAX_BET_TEXT_LENGTH = 7;
+
+type SeatView = Pick<SeatState, 'stack' | 'streetBet' | 'hasFolded'>;
 
 interface PokerTableProps {
   format: HandFormat;
@@ -32,7 +35,11 @@ interface PokerTableProps {
 
 function getSeatStatus({ stack, hasFolded }: SeatView, format: HandFormat): string {
   if (hasFolded) return 'Folded';
-  return stack === 0 ? 'All-in' : format.formatAmount(stack);
+  return stack === 0 ? 'All-in' : format.formatShortAmount(stack, MAX_STACK_TEXT_LENGTH);
+}
+
+function getBetText({ streetBet }: SeatView, format: HandFormat): string | null {
+  return streetBet > 0 ? format.formatShortAmount(streetBet, MAX_BET_TEXT_LENGTH) : null;
 }
 
 /** A table seen from hero's seat, which is at the bottom. It looks the same in both themes. */
@@ -69,7 +76,7 @@ export function PokerTable({
                   point={point}
                   name={joinParts(format.getSeatName(seatIndex), isHero && format.heroPosition)}
                   status={getSeatStatus(seat, format)}
-                  betText={seat.streetBet > 0 ? format.formatShortAmount(seat.streetBet) : null}
+                  betText={getBetText(seat, format)}
                   cards={isHero || isShowdown ? (holeCards[seatIndex] ?? []) : []}
                   assumedCards={assumedCards}
                   isHero={isHero}

@@ -71,6 +71,19 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  {
+    files: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ExpressionStatement > CallExpression[callee.object.name="fc"][callee.property.name="assert"]',
+          message: 'fc.assert returns a promise. Without await, the test ends before its property.',
+        },
+      ],
+    },
+  },
   restrictImports(['apps/**'], []),
   restrictImports(['packages/**'], [FRAMEWORK_IMPORTS]),
   restrictImports(['packages/{poker,journal}/**'], [FRAMEWORK_IMPORTS, WORKSPACE_IMPORTS]),

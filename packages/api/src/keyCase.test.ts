@@ -9,14 +9,14 @@ it('converts nested keys and leaves values unchanged', () => {
   });
 });
 
-it('restores any value with camelCase keys', () => {
+it('restores any value with camelCase keys', async () => {
   const keyArbitrary = fc.stringMatching(/^[a-z][a-zA-Z0-9]{0,12}$/);
   const leafArbitrary = fc.oneof(fc.string(), fc.integer(), fc.constant(null));
   const valueArbitrary = fc.dictionary(
     keyArbitrary,
     fc.array(fc.dictionary(keyArbitrary, leafArbitrary)),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(valueArbitrary, (value) => {
       expect(convertKeysToCamelCase(convertKeysToSnakeCase(value))).toEqual(value);
     }),

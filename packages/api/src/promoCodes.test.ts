@@ -15,10 +15,10 @@ it('formats a code in groups of four', () => {
   expect(formatPromoCode('7K2M9QXD4HBW')).toBe('7K2M-9QXD-4HBW');
 });
 
-it('normalizes any formatted code to itself', () => {
+it('normalizes any formatted code to itself', async () => {
   const unit = fc.constantFrom(...PROMO_CODE_ALPHABET);
   const property = fc.property(fc.string({ unit, minLength: 12, maxLength: 12 }), (code) => {
     expect(normalizePromoCode(formatPromoCode(code))).toBe(code);
   });
-  fc.assert(property, { seed: 8 });
+  await fc.assert(property, { seed: 8 });
 });

@@ -75,8 +75,8 @@ describe('parseAmount', () => {
     expect(parseAmount(text, currency)).toBe(expectedAmount);
   });
 
-  it('inverts formatAmount in every currency', () => {
-    fc.assert(
+  it('inverts formatAmount in every currency', async () => {
+    await fc.assert(
       fc.property(
         fc.integer({ min: -MAX_AMOUNT, max: MAX_AMOUNT }),
         fc.constantFrom(...CURRENCIES),

@@ -10,12 +10,12 @@ import { historyArbitrary } from '../../../../test/support/handArbitraries.ts';
 import { buildPlay } from '../../../../test/support/handBuilders.ts';
 import { runAnalysis } from './analysisWorker.ts';
 
-it("answers any legal hand with a response that passes the app's validation", () => {
+it("answers any legal hand with a response that passes the app's validation", async () => {
   const styleArbitrary = fc.record({
     perspective: fc.constantFrom(...PERSPECTIVES),
     length: fc.constantFrom(...ANALYSIS_LENGTHS),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(historyArbitrary, styleArbitrary, (history, style) => {
       const request = buildAnalysisRequest({ ...style, hand: buildPlay('', history) });
       expect(analysisResponseSchema.validate(runAnalysis(request).response).error).toBeUndefined();

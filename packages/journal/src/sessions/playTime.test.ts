@@ -11,12 +11,12 @@ describe('calculatePlayTime', () => {
     expect(calculatePlayTime(0, 100, [{ startedAt: 20, endedAt: null }])).toBe(20);
   });
 
-  it('equals the number of instants outside every break, however they overlap', () => {
+  it('equals the number of instants outside every break, however they overlap', async () => {
     const breakArbitrary = fc
       .tuple(fc.nat(60), fc.nat(20))
       .map(([startedAt, length]) => ({ startedAt, endedAt: startedAt + length }));
     const instants = Array.from({ length: 40 }, (_, index) => 10 + index);
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(breakArbitrary, { maxLength: 5 }), (breaks) => {
         const playedInstants = instants.filter(
           (at) => !breaks.some(({ startedAt, endedAt }) => startedAt <= at && at < endedAt),

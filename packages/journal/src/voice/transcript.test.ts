@@ -18,9 +18,9 @@ it('marks the recognized phrases', () => {
   ]);
 });
 
-it('keeps the whole transcript for any ranges', () => {
+it('keeps the whole transcript for any ranges', async () => {
   const rangesArbitrary = fc.array(fc.record({ start: fc.nat(20), end: fc.nat(20) }));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.string(), rangesArbitrary, (transcript, ranges) => {
       const texts = splitTranscript(transcript, ranges).map(({ text }) => text);
       expect(texts.join('')).toBe(transcript);

@@ -36,7 +36,8 @@ test('a hand recorded through all eight steps shows its metrics', async () => {
   expect(await screen.findByLabelText('Equity: 79%')).toBeVisible();
   expect(screen.getByLabelText('Pot odds: 28.3%')).toBeVisible();
   expect(screen.getByLabelText('MDF: 60.5%')).toBeVisible();
-  expect(screen.getAllByLabelText('SPR: 4.2')).toHaveLength(3);
+  expect(screen.getByLabelText('SPR: 4.2')).toBeVisible();
+  expect(screen.getAllByLabelText('Flop SPR: 4.2')).toHaveLength(2);
 });
 
 test('a draft continues at the same decision after a restart', async () => {

@@ -27,20 +27,21 @@ export function ActionButton({
 interface PresetButtonProps {
   caption: string;
   amountText: string;
-  accessibilityLabel: string;
+  /** "Bet" or "Raise to", for screen readers. */
+  actionText: string;
   onPress: () => void;
 }
 
 export function PresetButton({
   caption,
   amountText,
-  accessibilityLabel,
+  actionText,
   onPress,
 }: PresetButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
-      label={accessibilityLabel}
+      label={`${actionText} ${amountText}, ${caption}`}
       onPress={() => onPress()}
       style={[styles.button, styles.preset]}
     >

@@ -90,7 +90,7 @@ export function ActionPanel({ state, format, isEditing, onAction }: ActionPanelP
             key={label}
             caption={label}
             amountText={format.formatShortAmount(raiseTo, MAX_PRESET_TEXT_LENGTH)}
-            accessibilityLabel={`${raisePrefix} ${formatAmount(raiseTo)}, ${label}`}
+            actionText={raisePrefix}
             onPress={() => onAction(createBetOrRaise(state, raiseTo))}
           />
         ))}

@@ -144,6 +144,17 @@ test('a failed write shows an error and keeps the typed note', async () => {
   expect(screen.getByDisplayValue('Seat 4 never bluffs')).toBeVisible();
 });
 
+test('an entry cannot be moved into the future', async () => {
+  await openLiveSession();
+  await pressButton('Add tag Tilted');
+  await pressButton('Tilted, 11:00 PM');
+  await pressButton('Time, 11:00 PM');
+
+  await typeText('Time', '2027-01-23T22:00');
+
+  expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
+});
+
 test('updating the stack shows the running profit', async () => {
   await openLiveSession();
 

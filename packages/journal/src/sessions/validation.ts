@@ -13,7 +13,7 @@ import {
   MAX_VENUE_NAME_LENGTH,
 } from '../limits.ts';
 import { formatMoney } from '../money.ts';
-import type { FieldErrors } from '../ruleError.ts';
+import type { FieldErrors, RuleError } from '../ruleError.ts';
 import { DAY_MS, MINUTE_MS } from '../time/duration.ts';
 import { toLocalTime } from '../time/localTime.ts';
 import { TOURNAMENT_GAME } from './game.ts';
@@ -145,6 +145,12 @@ export function findRebuyErrors(input: RebuyInput, currency: Currency): FieldErr
       userMessage: `Your stack includes the new chips, so it has to be at least ${formatMoney(input.amount, currency)}.`,
     },
   ]);
+}
+
+export function findFutureTimeError(instant: number, now: number): RuleError | undefined {
+  const schema = Joi.number().max(now + MINUTE_MS);
+  const userMessage = 'That time is in the future. Check the date.';
+  return findFieldErrors({ instant }, [{ field: 'instant', schema, userMessage }]).instant;
 }
 
 export function findBreakErrors(input: BreakInput): FieldErrors<BreakInput> {

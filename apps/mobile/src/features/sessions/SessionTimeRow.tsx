@@ -1,3 +1,4 @@
+import { findFutureTimeError } from '@poker-journal/journal/sessions/validation';
 import {
   fromWallClockTime,
   toWallClockTime,
@@ -30,11 +31,15 @@ export function SessionTimeSheet({
   onChange,
   ...sheetProps
 }: SessionTimeSheetProps): ReactNode {
+  const { getNow } = useServices();
   return (
     <DateTimeSheet
       {...sheetProps}
       mode="datetime"
       initialValue={toWallClockTime(session, initialInstant)}
+      findError={(localTime) =>
+        findFutureTimeError(fromWallClockTime(session, localTime), getNow())?.userMessage
+      }
       onSubmit={(localTime) => onChange(fromWallClockTime(session, localTime))}
     />
   );

@@ -4,12 +4,15 @@ import { useState, type ReactNode } from 'react';
 import type { DateTimePickerProps } from '../../services/dateTimePicker.ts';
 import { useServices } from '../../services/services.ts';
 import { Button, TextButton } from '../controls/Button.tsx';
+import { ErrorMessage } from '../ErrorMessage.tsx';
 import { useClose } from '../layout/useClose.ts';
 import { Sheet } from './Sheet.tsx';
 
 interface DateTimeSheetProps extends Pick<DateTimePickerProps, 'mode'> {
   title: string;
   initialValue: LocalTime;
+  /** Returns the message for an invalid value, which blocks submitting. */
+  findError?: (value: LocalTime) => string | undefined;
   onSubmit: (value: LocalTime) => void;
   /** Adds a Clear button, for an optional value. */
   onClear?: () => void;
@@ -19,12 +22,14 @@ export function DateTimeSheet({
   title,
   mode,
   initialValue,
+  findError,
   onSubmit,
   onClear,
 }: DateTimeSheetProps): ReactNode {
   const { DateTimePicker } = useServices();
   const closeSheet = useClose();
   const [value, setValue] = useState(initialValue);
+  const error = findError?.(value);
 
   function handleSubmit(): void {
     closeSheet();
@@ -41,9 +46,10 @@ export function DateTimeSheet({
     <Sheet
       title={title}
       trailing={onClear && <TextButton label="Clear" onPress={handleClear} />}
-      footer={<Button label="Done" onPress={handleSubmit} />}
+      footer={<Button label="Done" isDisabled={error !== undefined} onPress={handleSubmit} />}
     >
       <DateTimePicker label={title} mode={mode} value={value} onChange={setValue} />
+      <ErrorMessage message={error} />
     </Sheet>
   );
 }

@@ -1,29 +1,25 @@
 import { randomUUID } from 'node:crypto';
-import {
-  DELETE_VAULT,
-  GET_VAULT,
-  PULL_BATCHES,
-  PUSH_BATCH,
-  UPDATE_VAULT,
-} from '@poker-journal/api/sync';
+import { GET_VAULT, PULL_BATCHES, PUSH_BATCH, UPDATE_VAULT } from '@poker-journal/api/sync';
 import { eraseDatabase } from '@poker-journal/storage/database/eraseDatabase';
 import { saveLocalValue } from '@poker-journal/storage/localValues';
 import { DEFAULT_CURRENCY } from '@poker-journal/storage/preferences';
 import { mergeRecords } from '@poker-journal/storage/records/merge';
 import { addPastSession, startSession } from '@poker-journal/storage/sessions/sessions';
 import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
-import { deleteAllData } from '@poker-journal/storage/sync/deletion';
 import { WRITE_DEBOUNCE_MS } from '@poker-journal/storage/sync/syncTriggers';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { createFakeSecureStorage } from '../../dev/fakes/fakeSecureStorage.ts';
 import { createErrorResponse } from '../../dev/fakes/fakeServer.ts';
 import { listAllRecords } from '../support/journalRecords.ts';
 import { advanceTime, pressButton, typeText } from '../support/screens/actions.ts';
 import { createTestDevice } from '../support/screens/testDevice.tsx';
-import { createProDevice, createSyncedDevice } from '../support/screens/testVault.ts';
+import {
+  createProDevice,
+  createSyncedDevice,
+  setUpOtherDevice,
+} from '../support/screens/testVault.ts';
 import { buildEndedSession, buildLiveSession } from '../support/sessionBuilders.ts';
 import { createTestStore } from '../support/testStore.ts';
-import { TEST_PASSPHRASE, TEST_SYNC_CRYPTO } from '../support/testSyncCrypto.ts';
+import { TEST_PASSPHRASE } from '../support/testSyncCrypto.ts';
 
 async function setSyncToggle(isOn) {
   await fireEvent(await screen.findByRole('switch', { name: 'Cloud sync' }), 'valueChange', isOn);
@@ -34,10 +30,6 @@ async function submitNewPassphrase(submitLabel, confirmation = TEST_PASSPHRASE) 
   await typeText('New passphrase', TEST_PASSPHRASE);
   await typeText('Repeat passphrase', confirmation);
   await pressButton(submitLabel);
-}
-
-async function setUpOtherDevice({ setUpSync }) {
-  await setUpSync({ store: await createTestStore(), secureStorage: createFakeSecureStorage() });
 }
 
 async function openSetup(device) {
@@ -255,67 +247,5 @@ describe('a stopped sync', () => {
     await pressButton('Erase');
     await screen.findByText('Know why you win.');
     expect(await listSessions(store)).toEqual([]);
-  });
-});
-
-describe('Delete all data', () => {
-  async function requestDeletion(device, alertButtonLabel) {
-    await addPastSession(device.store, buildEndedSession());
-    await device.launchApp('/settings');
-    await pressButton('Delete all data');
-    await screen.findByText('1 session');
-    await pressButton('Delete everything');
-    await pressButton(alertButtonLabel);
-    return device;
-  }
-
-  it.each([
-    ['with accounts', {}],
-    ['without accounts', { account: null }],
-  ])('returns to Welcome with an empty journal on a platform %s', async (_platform, services) => {
-    const { store } = await requestDeletion(await createTestDevice({ services }), 'Delete');
-    await screen.findByText('Know why you win.');
-    expect(await listSessions(store)).toEqual([]);
-  });
-
-  it('deletes nothing if the player cancels', async () => {
-    const { store } = await requestDeletion(await createTestDevice(), 'Cancel');
-    expect(await listSessions(store)).toHaveLength(1);
-  });
-
-  it('keeps the cloud data of an unlock that finishes after the confirmation', async () => {
-    const device = await createProDevice();
-    const { promise: derivationAllowed, resolve: allowDerivation } = Promise.withResolvers();
-    device.services.deriveKey = async (...parameters) => {
-      await derivationAllowed;
-      return TEST_SYNC_CRYPTO.deriveKey(...parameters);
-    };
-    await setUpOtherDevice(device);
-    await openSetup(device);
-    await typeText('Passphrase', TEST_PASSPHRASE);
-    for (const label of ['Unlock', 'Go back', 'Delete all data', 'Delete everything', 'Delete']) {
-      await pressButton(label);
-    }
-
-    allowDerivation();
-    await screen.findByText('Know why you win.');
-    await advanceTime(1);
-
-    expect(device.server.countRequests(DELETE_VAULT)).toBe(0);
-  });
-
-  it('stops mentioning cloud data once a pending deletion completes', async () => {
-    const { launchApp, network, services, store } = await createSyncedDevice();
-    await deleteAllData({ store, secureStorage: services.secureStorage });
-    network.setOnline(false);
-    await launchApp('/sync');
-    await screen.findByText('Waiting to delete');
-    await act(() => network.setOnline(true));
-    expect(await screen.findByText(/^Your journal stays on this device/)).toBeOnTheScreen();
-  });
-
-  it('deletes the cloud data of a synced journal', async () => {
-    const { server } = await requestDeletion(await createSyncedDevice(), 'Delete');
-    expect(server.countRequests(DELETE_VAULT)).toBe(1);
   });
 });

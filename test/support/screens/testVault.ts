@@ -7,6 +7,8 @@ import {
   UPDATE_VAULT,
 } from '@poker-journal/api/sync';
 import { createVault } from '@poker-journal/storage/sync/vaultSetup';
+import { createFakeSecureStorage } from '../../../dev/fakes/fakeSecureStorage.ts';
+import { createTestStore } from '../testStore.ts';
 import { TEST_PASSPHRASE, TEST_SYNC_CRYPTO } from '../testSyncCrypto.ts';
 import { createTestDevice } from './testDevice.tsx';
 
@@ -57,4 +59,8 @@ export async function createSyncedDevice() {
   const device = await createProDevice();
   await device.setUpSync();
   return device;
+}
+
+export async function setUpOtherDevice({ setUpSync }) {
+  await setUpSync({ store: await createTestStore(), secureStorage: createFakeSecureStorage() });
 }

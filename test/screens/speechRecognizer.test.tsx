@@ -1,9 +1,11 @@
 import { speechRecognizer } from '@poker-journal/mobile/device/speechRecognizer.ts';
+import { getLocales } from 'expo-localization';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 
 const mockListeners = new Map<string, (event: unknown) => void>();
 
+jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: {
     supportsOnDeviceRecognition: jest.fn(() => true),
@@ -26,6 +28,45 @@ function startRecording() {
 function emitEvent(eventName: string, event: unknown = null) {
   mockListeners.get(eventName)?.(event);
 }
+
+function setDeviceLocale(languageTag: string, regionCode: string) {
+  jest.mocked(getLocales).mockReturnValue([{ languageTag, regionCode }]);
+}
+
+function setAndroidApiLevel(apiLevel: number) {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+}
+
+beforeEach(() => setDeviceLocale('en-US', 'US'));
+afterEach(() => jest.restoreAllMocks());
+
+test('records on iOS in the locale whose on-device support was checked', () => {
+  setDeviceLocale('en-GB', 'GB');
+  startRecording();
+  expect(ExpoSpeechRecognitionModule.start).toHaveBeenLastCalledWith(
+    expect.objectContaining({ lang: 'en-GB' }),
+  );
+});
+
+test.each([
+  ['zh-Hant-TW', 'TW'],
+  ['es-US', 'US'],
+  ['en-GB', 'US'],
+])('is unavailable on iOS with language %s and region %s', async (languageTag, regionCode) => {
+  setDeviceLocale(languageTag, regionCode);
+  expect(await speechRecognizer.requestAccess()).toBe('unavailable');
+});
+
+test('is unavailable on Android 12, where the library uses the network recognizer', async () => {
+  setAndroidApiLevel(32);
+  expect(await speechRecognizer.requestAccess()).toBe('unavailable');
+});
+
+test('refuses to record in a locale that was not checked', () => {
+  setDeviceLocale('ja-JP', 'JP');
+  expect(startRecording).toThrow('startRecording requires on-device recognition');
+});
 
 test('is unavailable without on-device recognition', async () => {
   jest.mocked(ExpoSpeechRecognitionModule.supportsOnDeviceRecognition).mockReturnValueOnce(false);
@@ -59,11 +100,7 @@ test('ends with the failure of an error event', () => {
 });
 
 describe('on Android 13 without the English model', () => {
-  beforeEach(() => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
-  });
-  afterEach(() => jest.restoreAllMocks());
+  beforeEach(() => setAndroidApiLevel(33));
 
   test('requests the download', () => {
     startRecording();

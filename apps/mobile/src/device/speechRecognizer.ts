@@ -1,4 +1,5 @@
 import { appendSpeech } from '@poker-journal/journal/voice/transcript';
+import { getLocales } from 'expo-localization';
 import {
   ExpoSpeechRecognitionModule,
   type ExpoSpeechRecognitionErrorCode,
@@ -10,13 +11,12 @@ import type {
   SpeechRecognizer,
 } from '../services/speechRecognizer.ts';
 
-/** The extractor reads English only. */
-const LANGUAGE = 'en-US';
+const ANDROID_LANGUAGE_TAG = 'en-US';
 const LEVEL_INTERVAL_MS = 80;
 /** volumechange values range from -2 to 10, and those below 0 are inaudible. */
 const MAX_VOLUME = 10;
-/** Android 13. */
-const MODEL_DOWNLOAD_API_LEVEL = 33;
+/** Android 13. Below it the library uses the default recognizer, which may upload the audio. */
+const MIN_ANDROID_API_LEVEL = 33;
 
 const FAILURES_BY_ERROR_CODE: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechFailure>> = {
   'not-allowed': 'permissionDenied',
@@ -27,28 +27,42 @@ const FAILURES_BY_ERROR_CODE: Partial<Record<ExpoSpeechRecognitionErrorCode, Spe
 };
 
 function getFailure(errorCode: ExpoSpeechRecognitionErrorCode): SpeechFailure {
-  const canDownloadModel =
-    Platform.OS === 'android' && Platform.Version >= MODEL_DOWNLOAD_API_LEVEL;
-  if (errorCode === 'language-not-supported' && canDownloadModel) return 'modelMissing';
+  if (errorCode === 'language-not-supported' && Platform.OS === 'android') return 'modelMissing';
   return FAILURES_BY_ERROR_CODE[errorCode] ?? 'interrupted';
 }
 
+/**
+ * Returns the English locale that is recognized on the device, or null if none is known to be. The
+ * extractor reads English only.
+ */
+function findOnDeviceLanguageTag(): string | null {
+  if (!ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()) return null;
+  if (Platform.OS === 'android') {
+    return Platform.Version >= MIN_ANDROID_API_LEVEL ? ANDROID_LANGUAGE_TAG : null;
+  }
+  // On iOS, the check above covers only the device's locale, and the library uploads the audio of a
+  // locale without support. That locale is ambiguous if the language and region settings differ.
+  const [{ languageTag, regionCode }] = getLocales();
+  return languageTag === `en-${regionCode}` ? languageTag : null;
+}
+
 async function requestAccess(): Promise<SpeechFailure | null> {
-  // Without on-device support, iOS ignores requiresOnDeviceRecognition and uploads the audio.
-  if (!ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()) return 'unavailable';
+  if (findOnDeviceLanguageTag() === null) return 'unavailable';
   // On-device recognition needs only the microphone. iOS's speech permission allows uploading audio.
   const { granted } = await ExpoSpeechRecognitionModule.requestMicrophonePermissionsAsync();
   return granted ? null : 'permissionDenied';
 }
 
 /** Android installs no on-device language model until an app requests it. */
-function requestModelDownload(): void {
-  ExpoSpeechRecognitionModule.androidTriggerOfflineModelDownload({ locale: LANGUAGE }).catch(() => {
+function requestModelDownload(locale: string): void {
+  ExpoSpeechRecognitionModule.androidTriggerOfflineModelDownload({ locale }).catch(() => {
     // The modelMissing notice stays visible, and the next recording repeats the request.
   });
 }
 
 function startRecording(vocabulary: string[], listener: SpeechListener): () => void {
+  const languageTag = findOnDeviceLanguageTag();
+  if (languageTag === null) throw new Error('startRecording requires on-device recognition');
   let finalText = '';
   let failure: SpeechFailure | null = null;
 
@@ -65,7 +79,7 @@ function startRecording(vocabulary: string[], listener: SpeechListener): () => v
     }),
     ExpoSpeechRecognitionModule.addListener('error', ({ error }) => {
       failure = getFailure(error);
-      if (failure === 'modelMissing') requestModelDownload();
+      if (failure === 'modelMissing') requestModelDownload(languageTag);
     }),
     ExpoSpeechRecognitionModule.addListener('end', () => {
       for (const subscription of subscriptions) subscription.remove();
@@ -74,7 +88,7 @@ function startRecording(vocabulary: string[], listener: SpeechListener): () => v
   ];
 
   ExpoSpeechRecognitionModule.start({
-    lang: LANGUAGE,
+    lang: languageTag,
     requiresOnDeviceRecognition: true,
     interimResults: true,
     continuous: true,

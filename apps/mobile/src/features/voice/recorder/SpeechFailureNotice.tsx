@@ -1,11 +1,16 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useServices } from '../../../services/services.ts';
 import type { SpeechFailure } from '../../../services/speechRecognizer.ts';
 import { Button } from '../../../ui/controls/Button.tsx';
 import { Row } from '../../../ui/layout/Row.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
+
+const RECOGNITION_REQUIREMENT =
+  Platform.OS === 'android'
+    ? 'Android 13 or later with offline speech recognition'
+    : 'Dictation on, and an English language and region that match, such as English (UK) and United Kingdom';
 
 const FAILURE_TEXTS: Record<SpeechFailure, { title: string; message: string }> = {
   permissionDenied: {
@@ -14,8 +19,7 @@ const FAILURE_TEXTS: Record<SpeechFailure, { title: string; message: string }> =
   },
   unavailable: {
     title: 'This phone can’t transcribe yet',
-    message:
-      'Your voice stays on this phone, so it needs offline English dictation. Turn that on in the keyboard settings.',
+    message: `Your voice stays on this phone, so it needs ${RECOGNITION_REQUIREMENT}.`,
   },
   modelMissing: {
     title: 'English needs a one-time download',

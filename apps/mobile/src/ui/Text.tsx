@@ -1,6 +1,15 @@
 import { preventSignBreaks } from '@poker-journal/journal/numberFormat';
 import { Children, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  Text as NativeText,
+  StyleSheet,
+  type StyleProp,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { ChangeAnnouncer } from './ChangeAnnouncer.tsx';
 import {
   FONT_FAMILIES,
   typography,
@@ -37,31 +46,58 @@ function joinSignsToAmounts(children: ReactNode): ReactNode {
   return parts.map((part) => (typeof part === 'string' ? preventSignBreaks(part) : part));
 }
 
+function scaleTextStyle(style: StyleProp<TextStyle>, scale: number): StyleProp<TextStyle> {
+  const { fontSize = 0, lineHeight = 0, letterSpacing = 0 } = StyleSheet.flatten(style) ?? {};
+  return [
+    style,
+    {
+      fontSize: fontSize * scale,
+      lineHeight: lineHeight * scale,
+      letterSpacing: letterSpacing * scale,
+    },
+  ];
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
   weight,
   align,
   isTabular = false,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
   style,
   children,
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const textStyle = [
+    typography[variant],
+    { color: colors[color], textAlign: align },
+    weight && { fontFamily: FONT_FAMILIES[weight] },
+    isTabular && styles.tabular,
+    style,
+  ];
+  const maxScale = maxFontSizeMultiplier ?? MAX_FONT_SCALES[variant];
+  // Android applies maxFontSizeMultiplier to fontSize, but not to lineHeight or letterSpacing.
+  const isScaledByStyle =
+    Platform.OS === 'android' && allowFontScaling && PixelRatio.getFontScale() > maxScale;
+
+  // NativeText ignores aria-live on both phones.
   return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[
-        typography[variant],
-        { color: colors[color], textAlign: align },
-        weight && { fontFamily: FONT_FAMILIES[weight] },
-        isTabular && styles.tabular,
-        style,
-      ]}
-      {...props}
-    >
-      {joinSignsToAmounts(children)}
-    </NativeText>
+    <>
+      <NativeText
+        allowFontScaling={allowFontScaling && !isScaledByStyle}
+        maxFontSizeMultiplier={maxScale}
+        style={isScaledByStyle ? scaleTextStyle(textStyle, maxScale) : textStyle}
+        {...props}
+      >
+        {joinSignsToAmounts(children)}
+      </NativeText>
+      {props['aria-live'] === 'polite' && (
+        <ChangeAnnouncer text={Children.toArray(children).join('')} />
+      )}
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import type { CallAssessment } from '@poker-journal/poker/equity/calculation';
 import type { CalculationDraft } from '@poker-journal/poker/equity/calculationDraft';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ChangeAnnouncer } from '../../ui/ChangeAnnouncer.tsx';
 import { Row } from '../../ui/layout/Row.tsx';
 import { Meter, ProgressBar } from '../../ui/Meter.tsx';
 import { Panel } from '../../ui/Panel.tsx';
@@ -45,7 +46,12 @@ export function EquityPanel(props: EquityPanelProps): ReactNode {
   const panelPadding = usePanelPadding();
   return (
     <Panel style={[styles.panel, panelPadding]}>
-      <View accessible aria-live="polite">
+      <ChangeAnnouncer
+        text={
+          equity.status === 'done' ? `Your equity is ${formatShare(equity.result.equity)}` : null
+        }
+      />
+      <View accessible>
         <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {`Your equity ${formatOpposition(draft.opponentNotations)}`}
         </Text>

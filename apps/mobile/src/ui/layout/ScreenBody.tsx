@@ -38,6 +38,7 @@ export function ScreenBody({
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + spacing.xxl}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           nestedScrollEnabled
           refreshControl={refreshControl}

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { IconButton } from '../controls/Button.tsx';
 import { useScreenInsets } from '../layout/insets.ts';
 import { Fill, Row } from '../layout/Row.tsx';
@@ -9,6 +10,9 @@ import { useClose } from '../layout/useClose.ts';
 import { Text } from '../Text.tsx';
 import { spacing, useTheme } from '../theme.ts';
 import { ToastOutlet } from '../Toast.tsx';
+
+/** An iPad's form sheet is 620 pt tall in any window, and clips taller content. */
+const MAX_SHEET_HEIGHT = Platform.OS === 'ios' && Platform.isPad ? 620 : Infinity;
 
 interface SheetHeaderProps {
   title: string;
@@ -47,7 +51,9 @@ export function Sheet({ children, footer, ...headerProps }: SheetProps): ReactNo
   const insets = useScreenInsets();
   // iOS adds the bottom inset to a sheet's height by itself.
   const platformInset = Platform.OS === 'ios' ? insets.bottom : 0;
-  const maxHeight = useWindowDimensions().height - insets.top - platformInset - spacing.md;
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const reservedHeight = insets.top + spacing.md + Math.max(platformInset, keyboardHeight);
+  const maxHeight = Math.min(useWindowDimensions().height - reservedHeight, MAX_SHEET_HEIGHT);
   const paddingBottom = Math.max(insets.bottom - platformInset, spacing.md);
 
   // collapsable: react-native-screens resizes a ScrollView that is a direct child of a sheet.

@@ -233,7 +233,7 @@ describe('calculateEquityInBatches', () => {
         onProgress,
         signal: controller.signal,
       }),
-    ).rejects.toThrow('signal aborted the equity calculation');
+    ).rejects.toMatchObject({ name: 'AbortError' });
     expect(onProgress).toHaveBeenCalledOnce();
   });
 });

@@ -81,20 +81,16 @@ export async function calculateEquityInBatches(
   query: EquityQuery,
   { runWorklet, signal, onProgress }: BatchOptions,
 ): Promise<EquityResult> {
-  // React Native's AbortSignal has no throwIfAborted.
-  const throwIfAborted = (): void => {
-    if (signal?.aborted) throw new Error('signal aborted the equity calculation');
-  };
   const { scenario, maxExactDealCount, batches } = createPlan(query);
-  throwIfAborted();
+  signal?.throwIfAborted();
   const exactTally = await runWorklet(enumerateDeals, scenario, maxExactDealCount);
-  throwIfAborted();
+  signal?.throwIfAborted();
   if (exactTally) return summarizeTallies([requireDeals(exactTally)], { isExact: true });
 
   const tallies: Tally[] = [];
   for (const { dealCount, seed } of batches) {
     const tally = await runWorklet(sampleDeals, scenario, dealCount, seed);
-    throwIfAborted();
+    signal?.throwIfAborted();
     tallies.push(requireDeals(tally));
     onProgress?.(tallies.length / batches.length);
   }

@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { useServices } from '../../services/services.ts';
 import { useTheme } from '../../ui/theme.ts';
 
+/** iOS 26 goes back on a swipe from anywhere, such as along a chart or off the record button. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RootStack({ isOnboarded }: { isOnboarded: boolean }): ReactNode {
   const { scheme, colors } = useTheme();
   const { getRouteOptions } = useServices().sheetPresenter;
@@ -25,6 +28,9 @@ export function RootStack({ isOnboarded }: { isOnboarded: boolean }): ReactNode 
           <Stack.Screen name="sync/setup" />
           <Stack.Screen name="sync/passphrase" />
         </Stack.Protected>
+        <Stack.Screen name="session/[sessionId]/index" options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="session/[sessionId]/end" options={EDGE_SWIPE_OPTIONS} />
+        <Stack.Screen name="voice" options={EDGE_SWIPE_OPTIONS} />
         <Stack.Screen name="sheets/content" options={getRouteOptions('content', colors.surface)} />
         <Stack.Screen name="sheets/tall" options={getRouteOptions('tall', colors.surface)} />
       </Stack>

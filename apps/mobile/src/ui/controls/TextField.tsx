@@ -3,8 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { ErrorMessage } from '../ErrorMessage.tsx';
 import { Icon } from '../Icon.tsx';
-import { MAX_FONT_SCALES, Text } from '../Text.tsx';
-import { createStyles, FONT_FAMILIES, radius, spacing, useTheme } from '../theme.ts';
+import { Text } from '../Text.tsx';
+import { createStyles, FONT_FAMILIES, radius, spacing } from '../theme.ts';
+import { useInputAppearance } from './useInputAppearance.ts';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -24,7 +25,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const appearanceProps = useInputAppearance();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
@@ -38,11 +39,8 @@ export function TextField({
       >
         {icon && <Icon icon={icon} color="textSecondary" size={20} />}
         <TextInput
+          {...appearanceProps}
           aria-label={label}
-          keyboardAppearance={scheme}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accentText}
-          maxFontSizeMultiplier={MAX_FONT_SCALES.body}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -35,7 +35,9 @@ export function FieldRow({
         onPress={() => onPress()}
         style={styles.row}
       >
-        <Text color="textSecondary">{label}</Text>
+        <Text color="textSecondary" style={styles.label}>
+          {label}
+        </Text>
         <Text
           weight="semibold"
           color={error === undefined ? valueColor : 'loss'}
@@ -64,6 +66,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  // At large text sizes, the label would otherwise leave value no width.
+  label: { maxWidth: '60%' },
   value: { flex: 1 },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -7,9 +7,10 @@ import {
   type ScrollViewInstance,
   type TextInputInstance,
 } from 'react-native';
+import { useInputAppearance } from '../../../ui/controls/useInputAppearance.ts';
 import { ErrorMessage } from '../../../ui/ErrorMessage.tsx';
-import { MAX_FONT_SCALES, Text } from '../../../ui/Text.tsx';
-import { createStyles, FONT_FAMILIES, radius, spacing, useTheme } from '../../../ui/theme.ts';
+import { Text } from '../../../ui/Text.tsx';
+import { createStyles, FONT_FAMILIES, radius, spacing } from '../../../ui/theme.ts';
 import { TRANSCRIPT_TEXT_STYLE } from '../TranscriptQuote.tsx';
 
 const PLACEHOLDER =
@@ -35,7 +36,7 @@ export function TranscriptField({
   onChangeText,
 }: TranscriptFieldProps): ReactNode {
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const appearanceProps = useInputAppearance();
   const height = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
   const scrollRef = useRef<ScrollViewInstance>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -62,15 +63,12 @@ export function TranscriptField({
           </ScrollView>
         ) : (
           <TextInput
+            {...appearanceProps}
             ref={inputRef}
             multiline
             aria-label="Transcript"
             value={transcript}
             placeholder={PLACEHOLDER}
-            placeholderTextColor={colors.textSecondary}
-            selectionColor={colors.accentText}
-            keyboardAppearance={scheme}
-            maxFontSizeMultiplier={MAX_FONT_SCALES.body}
             onChangeText={onChangeText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}

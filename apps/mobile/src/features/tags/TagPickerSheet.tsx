@@ -3,7 +3,7 @@ import { searchTags } from '@poker-journal/journal/tags/search';
 import { TAG_CATEGORIES, type Tag } from '@poker-journal/journal/tags/tag';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactNode } from 'react';
+import { memo, useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipGroup } from '../../ui/controls/Chip.tsx';
 import { TextField } from '../../ui/controls/TextField.tsx';
@@ -18,6 +18,23 @@ interface TagSelection {
   onPressTag: (tag: Tag) => void;
 }
 
+interface TagChipProps extends Pick<TagSelection, 'onPressTag'> {
+  tag: Tag;
+  isSelected: boolean;
+}
+
+const TagChip = memo(function TagChip({ tag, isSelected, onPressTag }: TagChipProps): ReactNode {
+  return (
+    <Chip
+      role="checkbox"
+      label={tag.label}
+      isSelected={isSelected}
+      icon={isSelected ? Check : undefined}
+      onPress={() => onPressTag(tag)}
+    />
+  );
+});
+
 interface TagGroupProps extends TagSelection {
   title: string;
   tags: readonly Tag[];
@@ -31,19 +48,14 @@ function TagGroup({ title, tags, selectedTagIds, onPressTag }: TagGroupProps): R
         {title}
       </Text>
       <ChipGroup>
-        {tags.map((tag) => {
-          const isSelected = selectedTagIds.includes(tag.id);
-          return (
-            <Chip
-              key={tag.id}
-              role="checkbox"
-              label={tag.label}
-              isSelected={isSelected}
-              icon={isSelected ? Check : undefined}
-              onPress={() => onPressTag(tag)}
-            />
-          );
-        })}
+        {tags.map((tag) => (
+          <TagChip
+            key={tag.id}
+            tag={tag}
+            isSelected={selectedTagIds.includes(tag.id)}
+            onPressTag={onPressTag}
+          />
+        ))}
       </ChipGroup>
     </View>
   );
@@ -52,10 +64,19 @@ function TagGroup({ title, tags, selectedTagIds, onPressTag }: TagGroupProps): R
 /** The searchable catalogue. Open it with size "tall". */
 export function TagPickerSheet({
   title,
-  ...selection
+  selectedTagIds,
+  onPressTag,
 }: TagSelection & { title: string }): ReactNode {
   const [query, setQuery] = useState('');
   const matchingTags = searchTags(query);
+
+  // The handler keeps its identity, so that a press renders one TagChip instead of all of them.
+  const latestOnPressTag = useRef(onPressTag);
+  useLayoutEffect(() => {
+    latestOnPressTag.current = onPressTag;
+  });
+  const handlePressTag = useCallback((tag: Tag) => latestOnPressTag.current(tag), []);
+  const selection = { selectedTagIds, onPressTag: handlePressTag };
 
   // Keeps the first result: a group that grew with each tap would move the chips below it.
   const currentRecentTags = useRecentTags();

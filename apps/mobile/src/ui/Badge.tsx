@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
-import { applyOpacity, radius, spacing, useTheme, type ColorName } from './theme.ts';
+import { radius, spacing, useTheme, useTint, type ColorName } from './theme.ts';
 
 interface BadgeProps {
   label: string;
@@ -14,10 +14,11 @@ interface BadgeProps {
 
 /** A status label that cannot be pressed. */
 export function Badge({ label, color, icon, hasDot = false }: BadgeProps): ReactNode {
-  const tint = useTheme().colors[color];
+  const { colors } = useTheme();
+  const backgroundColor = useTint(color, 0.1);
   return (
-    <View style={[styles.badge, { backgroundColor: applyOpacity(tint, 0.1) }]}>
-      {hasDot && <View style={[styles.dot, { backgroundColor: tint }]} />}
+    <View style={[styles.badge, { backgroundColor }]}>
+      {hasDot && <View style={[styles.dot, { backgroundColor: colors[color] }]} />}
       {icon && <Icon icon={icon} color={color} size={14} />}
       <Text variant="caption" weight="semibold" color={color} maxFontSizeMultiplier={1.4}>
         {label}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { applyOpacity, useTheme, type ColorName } from './theme.ts';
+import { useTheme, useTint, type ColorName } from './theme.ts';
 
 interface IconProps {
   icon: LucideIcon;
@@ -21,7 +21,7 @@ export function Icon({ icon: Glyph, color = 'text', size = 22 }: IconProps): Rea
 
 /** An icon on a rounded square tinted with its color. size is the side of the square. */
 export function IconBadge({ icon, color = 'text', size = 36 }: IconProps): ReactNode {
-  const backgroundColor = applyOpacity(useTheme().colors[color], 0.14);
+  const backgroundColor = useTint(color, 0.14);
   return (
     <View
       style={[styles.badge, { width: size, height: size, borderRadius: size / 3, backgroundColor }]}

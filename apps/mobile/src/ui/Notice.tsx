@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconBadge } from './Icon.tsx';
 import { Panel } from './Panel.tsx';
 import { Text } from './Text.tsx';
-import { applyOpacity, spacing, useTheme, type ColorName } from './theme.ts';
+import { spacing, useTint, type ColorName } from './theme.ts';
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -17,7 +17,7 @@ interface NoticeProps {
 
 /** A tinted panel that explains a state, such as offline or failed. */
 export function Notice({ icon, color, title, message, children }: NoticeProps): ReactNode {
-  const backgroundColor = applyOpacity(useTheme().colors[color], 0.1);
+  const backgroundColor = useTint(color, 0.1);
   return (
     <Panel style={{ backgroundColor }}>
       <View style={styles.row}>

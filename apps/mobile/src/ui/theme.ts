@@ -119,6 +119,16 @@ export function applyOpacity(color: string, opacity: number): string {
   return color + alpha.toString(16).padStart(2, '0');
 }
 
+/** Returns a translucent background for content of the given color. opacity is in [0, 0.4]. */
+export function useTint(color: ColorName, opacity: number): string {
+  const { scheme, colors } = useTheme();
+  // The light accentText is brown, so its tint comes from the brighter accent.
+  if (scheme === 'light' && color === 'accentText') {
+    return applyOpacity(colors.accent, 2.5 * opacity);
+  }
+  return applyOpacity(colors[color], opacity);
+}
+
 export function getProfitColor(amount: number | null): ColorName {
   if (!amount) return 'text';
   return amount > 0 ? 'profit' : 'loss';

@@ -4,7 +4,7 @@ import type { DateRange } from '@poker-journal/journal/time/localTime';
 import type { Reader } from '../store.ts';
 import { listSessionCurrencies, listSessions } from './sessionSummaries.ts';
 
-const RECENT_SESSION_COUNT = 5;
+const RECENT_SESSION_COUNT = 15;
 
 export interface HomeData {
   /** More than one only after two devices each started a session. */

@@ -94,7 +94,7 @@ function EndSessionForm({ session }: SessionProps): ReactNode {
           onChange={setPickedEndTime}
         />
       </ListPanel>
-      <StackChart session={endedSession} height={120} />
+      <StackChart session={endedSession} phonePlotHeight={120} />
     </Screen>
   );
 }

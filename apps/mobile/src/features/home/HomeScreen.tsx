@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useLocalValue } from '../../data/localValues.ts';
 import { useStoreQuery } from '../../data/queries.ts';
 import { Screen } from '../../ui/layout/Screen.tsx';
-import { SplitView } from '../../ui/layout/SplitView.tsx';
+import { SplitView, useIsWideLayout } from '../../ui/layout/SplitView.tsx';
 import { useNow } from '../../ui/useNow.ts';
 import { useSessionSelection } from '../sessionDetail/useSessionSelection.tsx';
 import { useSyncRefreshControl } from '../sync/useSyncRefreshControl.tsx';
@@ -18,11 +18,14 @@ import { LiveSessionCards } from './LiveSessionCards.tsx';
 import { MonthSummary } from './MonthSummary.tsx';
 import { RecentSessions } from './RecentSessions.tsx';
 
+const PHONE_RECENT_SESSION_COUNT = 5;
+
 export function HomeScreen(): ReactNode {
   const localNow = toDeviceLocalTime(useNow(MINUTE_MS));
   const monthRange = getMonthRange(localNow);
   const areAmountsHidden = useLocalValue(ARE_AMOUNTS_HIDDEN);
   const refreshControl = useSyncRefreshControl();
+  const isWideLayout = useIsWideLayout();
   const data = useStoreQuery({
     key: ['home', monthRange],
     tables: SESSION_SUMMARY_TABLES,
@@ -55,7 +58,11 @@ export function HomeScreen(): ReactNode {
       <HomeActions />
       <RecentSessions
         {...sessionSelection}
-        sessions={data.recentSessions}
+        sessions={
+          isWideLayout
+            ? data.recentSessions
+            : data.recentSessions.slice(0, PHONE_RECENT_SESSION_COUNT)
+        }
         areAmountsHidden={areAmountsHidden}
       />
     </Screen>

@@ -6,6 +6,7 @@ import { Badge } from '../../ui/Badge.tsx';
 import { LineChart } from '../../ui/charts/LineChart.tsx';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl.tsx';
 import { Fill, Row } from '../../ui/layout/Row.tsx';
+import { useIsWideLayout } from '../../ui/layout/SplitView.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { useTheme } from '../../ui/theme.ts';
 import type { SessionProps } from './SessionLoader.tsx';
@@ -16,9 +17,16 @@ const METRIC_OPTIONS = [
   { value: 'profit', label: 'Profit' },
 ] as const;
 
+const TABLET_PLOT_HEIGHT = 300;
+
+interface StackChartProps extends SessionProps {
+  phonePlotHeight?: number;
+}
+
 /** Renders nothing until the session has two known stacks. */
-export function StackChart({ session, height }: SessionProps & { height?: number }): ReactNode {
+export function StackChart({ session, phonePlotHeight }: StackChartProps): ReactNode {
   const { colors } = useTheme();
+  const isWideLayout = useIsWideLayout();
   const formatTime = useSessionTimeFormatter(session);
   const [metric, setMetric] = useState<'stack' | 'profit'>('stack');
   const series = buildStackSeries(session);
@@ -52,7 +60,7 @@ export function StackChart({ session, height }: SessionProps & { height?: number
           isMarked: point.isRebuy,
         }))}
         color={lastPoint.profit < 0 ? colors.loss : colors.profit}
-        height={height}
+        height={isWideLayout ? TABLET_PLOT_HEIGHT : phonePlotHeight}
         summary={`Your ${metric} went from ${formatValue(firstPoint[metric])} to ${formatValue(lastPoint[metric])}`}
         formatValue={(value) => formatCompactMoney(value, session.currency)}
         formatTime={formatTime}

@@ -33,7 +33,7 @@ export function WelcomeScreen(): ReactNode {
         <>
           <WelcomeActions onContinue={openCurrencyStep} />
           <Text variant="caption" color="textSecondary" align="center" style={styles.note}>
-            Your journal is stored on this phone.
+            Your journal is stored on this device.
           </Text>
         </>
       }

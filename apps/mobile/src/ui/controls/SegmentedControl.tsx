@@ -5,6 +5,9 @@ import { Text } from '../Text.tsx';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../theme.ts';
 import { Touchable } from './Touchable.tsx';
 
+/** More segments than this are sized by their labels, so that no word wraps. */
+const MAX_EQUAL_SEGMENT_COUNT = 2;
+
 interface SegmentedControlProps<Value> {
   /** The accessibility label of the group. */
   label: string;
@@ -24,6 +27,7 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const { playHaptic } = useServices();
+  const hasEqualWidths = options.length <= MAX_EQUAL_SEGMENT_COUNT;
   return (
     <View
       role="tablist"
@@ -42,7 +46,7 @@ export function SegmentedControl<Value>({
               playHaptic('selection');
               onChange(option.value);
             }}
-            style={styles.target}
+            style={[styles.target, hasEqualWidths && styles.equalTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
@@ -65,7 +69,8 @@ export function SegmentedControl<Value>({
 const useStyles = createStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radius.small + 3, backgroundColor: colors.surface },
   insetTrack: { backgroundColor: colors.background },
-  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  equalTarget: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

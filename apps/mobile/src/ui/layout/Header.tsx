@@ -36,7 +36,7 @@ export function Header({
 
   return (
     <Row style={styles.header}>
-      <Row style={sideStyle}>
+      <Row style={[sideStyle, styles.leadingSide]}>
         {!isDetailPane && <IconButton {...DISMISS_BUTTONS[dismissButton]} onPress={closeScreen} />}
       </Row>
       <View style={styles.titles}>
@@ -92,6 +92,8 @@ export function LargeHeader({ title, trailing, isWide = false }: LargeHeaderProp
 const styles = StyleSheet.create({
   header: { minHeight: 52, paddingHorizontal: spacing.xs },
   side: { flexGrow: 1 },
+  // A long title takes the leading side's free space before it is truncated.
+  leadingSide: { flexShrink: 100_000, minWidth: MIN_TOUCH_SIZE },
   trailingSide: { justifyContent: 'flex-end' },
   trailingControls: { paddingRight: spacing.md },
   titles: { flexShrink: 1 },

@@ -11,7 +11,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, subtitle, trailing }: SectionHeaderProps): ReactNode {
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, subtitle !== undefined && styles.twoLineHeader]}>
       <View style={styles.text}>
         <Text role="heading" variant="headline">
           {title}
@@ -36,5 +36,6 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.xs,
     paddingHorizontal: spacing.xs,
   },
+  twoLineHeader: { marginTop: spacing.sm },
   text: { flex: 1, gap: 2 },
 });

@@ -58,7 +58,7 @@ describe('import', () => {
 
   it('asks for an ambiguous decimal separator', async () => {
     await openPreview('Date,Profit\n2026-03-14,€1.275\n2026-03-15,€25');
-    await pressButton(/Decimal comma/);
+    await pressButton('€1275, Decimal comma');
     expect(await screen.findByText('+€1,300')).toBeVisible();
   });
 

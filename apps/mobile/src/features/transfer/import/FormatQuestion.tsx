@@ -1,4 +1,4 @@
-import { parseNumber } from '@poker-journal/journal/csv/cells/numbers';
+import { parseNumber, type DecimalSeparator } from '@poker-journal/journal/csv/cells/numbers';
 import { parseTimestamp } from '@poker-journal/journal/csv/cells/timestamps';
 import type { ImportQuestion } from '@poker-journal/journal/csv/fileFormat';
 import { formatDate } from '@poker-journal/journal/time/format';
@@ -52,10 +52,18 @@ function DateOrderQuestion({ question, onChange }: QuestionProps): ReactNode {
   );
 }
 
+/** Returns "€1.23" or "€1234" for "€1.234". */
+function formatUnambiguousAmount(cell: string, decimalSeparator: DecimalSeparator): string {
+  return cell.replace(/\d[\d.,]*\d/, (digits) => {
+    const value = parseNumber(digits, decimalSeparator)?.value ?? 0;
+    return value.toFixed(Number.isInteger(value) ? 0 : 2);
+  });
+}
+
 function DecimalSeparatorQuestion({ question, onChange }: QuestionProps): ReactNode {
   const options = DECIMAL_SEPARATOR_OPTIONS.map(({ value, label }) => ({
     value,
-    label: parseNumber(question.exampleCell, value)?.value.toFixed(2) ?? '',
+    label: formatUnambiguousAmount(question.exampleCell, value),
     subtitle: label,
   }));
   return (

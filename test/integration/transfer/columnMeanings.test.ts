@@ -45,6 +45,7 @@ describe('profit', () => {
     ['輸贏,金額', '輸,120', -120],
     ['Result', 'Won 120', 120],
     ['Result', 'Lost $120', -120],
+    ['Currency,In,Out,Profit ($)', '$,200,500,280', 280],
     ['Profit (k)', '1.2', 1200],
     ['Profit (k)', '1.2k', 1200],
     ['Profit ($000)', '3', 3000],

@@ -40,7 +40,9 @@ function isGrossWinnings(column: Column, mapping: ColumnMapping): boolean {
 function isConverted(column: Column, currencyColumn: Column | undefined): boolean {
   const code = findHeaderCurrency(column.header)?.replace(ANY_DOLLAR, 'USD');
   if (!code || !currencyColumn) return false;
-  return currencyColumn.sampleCells.some((cell) => findCurrencyCode(cell) !== code);
+  return currencyColumn.sampleCells.some(
+    (cell) => findCurrencyCode(cell)?.replace(ANY_DOLLAR, 'USD') !== code,
+  );
 }
 
 /** Gives each field the column with its best synonym, other than excludedColumns. */

@@ -7,6 +7,9 @@ import { Text } from '../Text.tsx';
 import { applyOpacity, createStyles, MIN_TOUCH_SIZE } from '../theme.ts';
 import { CARD_HEIGHT_RATIO, CARD_RADIUS_RATIO, PlayingCard } from './PlayingCard.tsx';
 
+/** How much wider than its card a slot can be, so that seven slots fit the narrowest phone. */
+const MAX_TARGET_MARGIN = 5;
+
 interface CardSlotProps extends Omit<ComponentProps<typeof PlayingCard>, 'card'> {
   /** The accessibility label is "label, Ace of spades" or "label, empty". */
   label: string;
@@ -39,7 +42,7 @@ export function CardSlot({
       aria-checked={isActive}
       label={`${label}, ${card ? formatCardName(card) : 'empty'}`}
       onPress={() => onPress()}
-      style={styles.target}
+      style={[styles.target, { minWidth: Math.min(width + MAX_TARGET_MARGIN, MIN_TOUCH_SIZE) }]}
     >
       {card && !pendingRank ? (
         <View style={[shape, isActive && styles.activeCard]}>
@@ -63,7 +66,7 @@ export function CardSlot({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { alignItems: 'center', minWidth: MIN_TOUCH_SIZE },
+  target: { alignItems: 'center' },
   activeCard: {
     outlineStyle: 'solid',
     outlineWidth: 2,

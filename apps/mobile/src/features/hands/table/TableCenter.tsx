@@ -21,6 +21,7 @@ import { createStyles, spacing } from '../../../ui/theme.ts';
 /** The screen's padding, the seats on both sides of the board, and the gaps between its cards. */
 const RESERVED_WIDTH = 196;
 const MAX_CARD_WIDTH = 60;
+const MIN_POT_WIDTH = 112;
 
 interface TableCenterProps {
   potText: string;
@@ -39,6 +40,7 @@ export function TableCenter({
   const styles = useStyles();
   const availableWidth = useWindowDimensions().width - RESERVED_WIDTH;
   const width = Math.min(Math.floor(availableWidth / BOARD_CARD_COUNTS.river), MAX_CARD_WIDTH);
+  const potWidth = Math.max(3 * width, MIN_POT_WIDTH);
   const slotSize = {
     width,
     height: width * CARD_HEIGHT_RATIO,
@@ -64,7 +66,7 @@ export function TableCenter({
 
   return (
     <View style={styles.center}>
-      <View accessible role="group" aria-label={`Pot ${potText}`} style={{ width: 3 * width }}>
+      <View accessible role="group" aria-label={`Pot ${potText}`} style={{ width: potWidth }}>
         <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1}>
           Pot
         </Text>

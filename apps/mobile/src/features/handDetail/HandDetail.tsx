@@ -76,7 +76,12 @@ export function HandDetail({ record }: { record: HandRecord }): ReactNode {
           }
         />
       }
-      footer={<AnalyzeButton record={record} />}
+      footer={
+        <>
+          <AnalyzeButton record={record} />
+          {!hasActions && <Button label="Add the actions" onPress={addActions} />}
+        </>
+      }
     >
       <DraftList drafts={drafts} />
       {hasActions ? (
@@ -91,11 +96,7 @@ export function HandDetail({ record }: { record: HandRecord }): ReactNode {
       )}
       <AnalysisSection record={record} />
       <NotesPanel notes={record.notes} tagIds={record.tagIds} />
-      {hasActions ? (
-        <StreetByStreet record={record} />
-      ) : (
-        <Button variant="secondary" label="Add the actions" onPress={addActions} />
-      )}
+      {hasActions && <StreetByStreet record={record} />}
       <Button variant="destructive" icon={Trash} label="Delete hand" onPress={confirmDelete} />
     </Screen>
   );

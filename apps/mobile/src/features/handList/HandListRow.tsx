@@ -1,7 +1,6 @@
 import { formatStakes } from '@poker-journal/journal/sessions/game';
 import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { CardRow } from '../../ui/cards/PlayingCard.tsx';
 import { Touchable } from '../../ui/controls/Touchable.tsx';
 import { FittedText } from '../../ui/FittedText.tsx';
@@ -35,21 +34,25 @@ export function HandListRow({ record, isHighlighted, onPress }: HandListRowProps
       <RowDivider />
       <Row gap="md">
         <CardRow cards={heroCards} assumedCards={assumedCards} width={34} />
-        <View style={styles.summary}>
-          <Text variant="caption" color="textSecondary">
-            {joinParts(format.heroPosition, formatStakes({ ...setup, currency }))}
-          </Text>
-          <CardRow cards={board} assumedCards={assumedCards} width={19} />
-        </View>
-        <Fill style={styles.result}>
-          <FittedText variant="headline" color={getProfitColor(result)} align="right">
-            {format.formatResult(result)}
-          </FittedText>
-          {decisionScore !== null && (
-            <Text variant="caption" color="textSecondary" align="right">
-              {`Score ${decisionScore}/5`}
+        <Fill style={styles.summary}>
+          <Row>
+            <Text weight="semibold" numberOfLines={1} style={styles.title}>
+              {joinParts(format.heroPosition, formatStakes({ ...setup, currency }))}
             </Text>
-          )}
+            <Fill>
+              <FittedText variant="headline" color={getProfitColor(result)} align="right">
+                {format.formatResult(result)}
+              </FittedText>
+            </Fill>
+          </Row>
+          <Row style={styles.details}>
+            <CardRow cards={board} assumedCards={assumedCards} width={19} />
+            {decisionScore !== null && (
+              <Text variant="caption" color="textSecondary">
+                {`Score ${decisionScore}/5`}
+              </Text>
+            )}
+          </Row>
         </Fill>
       </Row>
       {areNotesShown && notes !== '' && (
@@ -64,6 +67,7 @@ export function HandListRow({ record, isHighlighted, onPress }: HandListRowProps
 const useStyles = createStyles(({ colors }) => ({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   highlightedRow: { backgroundColor: colors.surfaceRaised },
-  summary: { flexShrink: 1, gap: 3 },
-  result: { minWidth: 96 },
+  summary: { gap: 2 },
+  title: { maxWidth: '60%' },
+  details: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 2 },
 }));

@@ -1,4 +1,5 @@
 import { RECORDER_STEPS } from '@poker-journal/poker/recorder/draft';
+import { isStreet } from '@poker-journal/poker/recorder/steps';
 import type { DraftRecord } from '@poker-journal/storage/hands/drafts';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -62,6 +63,7 @@ export function HandRecorder({ record }: { record: DraftRecord }): ReactNode {
           <StepProgress stepNumber={stepNumber} />
         </>
       }
+      isScrollable={!isStreet(step)}
       footer={<RecorderFooter recorder={recorder} record={record} />}
     >
       <CurrentStep recorder={recorder} record={record} />

@@ -3,8 +3,10 @@ import { BOARD_CARD_COUNTS, type HandAction, type Street } from '@poker-journal/
 import { appendActions, replaceAction } from '@poker-journal/poker/recorder/actionEdits';
 import { isCurrentStepComplete } from '@poker-journal/poker/recorder/steps';
 import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useServices } from '../../../services/services.ts';
 import { Text } from '../../../ui/Text.tsx';
+import { spacing } from '../../../ui/theme.ts';
 import { CardEntryPanel } from '../cards/CardEntryPanel.tsx';
 import type { StepProps } from '../useRecorder.ts';
 import { ActionPanel } from './ActionPanel.tsx';
@@ -15,6 +17,19 @@ interface StreetStepProps extends StepProps {
   street: Street;
 }
 
+function ScrollArea({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The table scrolls if large text leaves it no room, so the action buttons stay visible. */
 function StreetActions({ recorder, street }: StreetStepProps): ReactNode {
   const { playHaptic } = useServices();
   const { draft, format, changeDraft } = recorder;
@@ -37,7 +52,7 @@ function StreetActions({ recorder, street }: StreetStepProps): ReactNode {
 
   return (
     <>
-      <StreetTable
+      <ScrollArea><StreetTable
         recorder={recorder}
         street={street}
         state={decisionState ?? streetSteps.at(-1)?.stateAfter ?? finalState}
@@ -54,7 +69,7 @@ function StreetActions({ recorder, street }: StreetStepProps): ReactNode {
             : 'Tap a later seat to fold or check everyone before it.'
         }
         onEdit={setEditedActionIndex}
-      />
+      /></ScrollArea>
       {decisionState ? (
         <ActionPanel
           state={decisionState}
@@ -77,12 +92,17 @@ export function StreetStep({ recorder, street }: StreetStepProps): ReactNode {
   const cardCount = BOARD_CARD_COUNTS[street];
   if (draft.board.length >= cardCount) return <StreetActions recorder={recorder} street={street} />;
   return (
-    <CardEntryPanel
+    <ScrollArea><CardEntryPanel
       draft={draft}
       owner="board"
       slotCount={cardCount}
       minCardCount={street === 'flop' ? 0 : cardCount - 1}
       onChange={changeDraft}
-    />
+    /></ScrollArea>
   );
 }
+
+const styles = StyleSheet.create({
+  scroller: { flex: 1, marginHorizontal: -spacing.lg },
+  scrollerContent: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+});

@@ -1,14 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconBadge } from './Icon.tsx';
+import { Panel } from './Panel.tsx';
 import { Text } from './Text.tsx';
-import { spacing } from './theme.ts';
+import { createStyles, radius, spacing } from './theme.ts';
 
 interface EmptyStateProps {
   title: string;
   message: string;
   icon?: LucideIcon;
+  /** Drawn on a circle, in place of icon. */
   illustration?: ReactNode;
   /** Actions, below the text. */
   children?: ReactNode;
@@ -22,10 +24,15 @@ export function EmptyState({
   illustration,
   children,
 }: EmptyStateProps): ReactNode {
+  const styles = useStyles();
   return (
     <View style={styles.container}>
       {icon && <IconBadge icon={icon} color="accentText" size={80} />}
-      {illustration}
+      {Boolean(illustration) && (
+        <View aria-hidden style={styles.circle}>
+          {illustration}
+        </View>
+      )}
       <View style={styles.text}>
         <Text role="heading" variant="title" align="center">
           {title}
@@ -39,7 +46,13 @@ export function EmptyState({
   );
 }
 
-const styles = StyleSheet.create({
+/** A tilted panel that holds an illustration's miniature of the missing content. */
+export function IllustrationPanel({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return <Panel style={styles.illustrationPanel}>{children}</Panel>;
+}
+
+const useStyles = createStyles(({ colors }) => ({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -48,4 +61,20 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   text: { gap: spacing.sm, maxWidth: 310 },
-});
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 192,
+    height: 192,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surfaceRaised,
+  },
+  illustrationPanel: {
+    justifyContent: 'center',
+    width: 200,
+    minHeight: 118,
+    borderWidth: 1,
+    borderColor: colors.border,
+    transform: [{ rotate: '-4deg' }],
+  },
+}));

@@ -46,5 +46,6 @@ export function StatGrid({ stats, columnCount = 3, align = 'left' }: StatGridPro
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg, marginHorizontal: -2 },
-  cell: { gap: 2, paddingHorizontal: 2 },
+  // Values stay on one line when a neighbour's label wraps.
+  cell: { justifyContent: 'space-between', gap: 2, paddingHorizontal: 2 },
 });

@@ -56,7 +56,7 @@ function EmptyHandList(): ReactNode {
       }
     >
       <EmptyState
-        illustration={<CardFan cards={['As', 'Kh']} width={76} />}
+        illustration={<CardFan cards={['As', 'Kh']} width={68} />}
         title="No hands yet"
         message="Record a key hand between two deals, then replay it here with its odds and get it analysed."
       />
@@ -79,7 +79,7 @@ export function HandListScreen(): ReactNode {
 
   const detailHand = hands.find(({ id }) => id === selectedId) ?? hands[0];
   const list = (
-    <Screen header={<HandListHeader />} isScrollable={false}>
+    <Screen header={<HandListHeader />} isScrollable={false} isWide>
       <Fill>
         <HandFilters selection={selection} onChange={setSelection} />
         {isFiltered && hands.length === 0 ? (

@@ -12,11 +12,13 @@ import { useSaveLocalValue } from '../../data/localValues.ts';
 import { useStoreQuery } from '../../data/queries.ts';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl.tsx';
 import { Header } from '../../ui/layout/Header.tsx';
+import { Row } from '../../ui/layout/Row.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
-import { ListPanel } from '../../ui/lists/ListPanel.tsx';
-import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { ListPanel, RowDivider } from '../../ui/lists/ListPanel.tsx';
 import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
 import { SwitchRow } from '../../ui/lists/SwitchRow.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { spacing } from '../../ui/theme.ts';
 import { useDisplaySettings } from '../hands/displaySettings.tsx';
 import { HandPreview } from './HandPreview.tsx';
 import { createPlaceholderHand, type PreviewHand } from './placeholderHand.ts';
@@ -47,14 +49,15 @@ interface ChoiceRowProps<Value> {
 
 function ChoiceRow<Value>(props: ChoiceRowProps<Value>): ReactNode {
   return (
-    <ListRow
-      title={props.label}
-      trailing={
-        <View style={styles.choice}>
-          <SegmentedControl isOnSurface {...props} />
-        </View>
-      }
-    />
+    <Row style={styles.choiceRow}>
+      <RowDivider />
+      <Text weight="semibold" style={styles.choiceLabel}>
+        {props.label}
+      </Text>
+      <View style={styles.choice}>
+        <SegmentedControl isOnSurface {...props} />
+      </View>
+    </Row>
   );
 }
 
@@ -135,5 +138,12 @@ export function HandSettingsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  choice: { width: 184 },
+  choiceRow: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  choiceLabel: { minWidth: 104 },
+  choice: { flexGrow: 1, flexBasis: 184, maxWidth: 280 },
 });

@@ -5,7 +5,6 @@ import { CardFan } from '../../ui/cards/CardFan.tsx';
 import { TextButton } from '../../ui/controls/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
-import { createStyles, radius } from '../../ui/theme.ts';
 import { CloudRestoreButton } from '../sync/CloudRestoreButton.tsx';
 import { SyncBadge } from '../sync/SyncBadge.tsx';
 import { useSyncRefreshControl } from '../sync/useSyncRefreshControl.tsx';
@@ -13,7 +12,6 @@ import { PendingReviews } from '../voice/PendingReviews.tsx';
 import { HomeActions, StartSessionButton } from './HomeActions.tsx';
 
 export function EmptyHome(): ReactNode {
-  const styles = useStyles();
   const router = useRouter();
   const refreshControl = useSyncRefreshControl();
   return (
@@ -29,11 +27,7 @@ export function EmptyHome(): ReactNode {
       <SyncBadge />
       <PendingReviews />
       <EmptyState
-        illustration={
-          <View style={styles.circle}>
-            <CardFan cards={['As', 'Ah']} width={70} />
-          </View>
-        }
+        illustration={<CardFan cards={['As', 'Ah']} width={68} />}
         title="No sessions yet"
         message="Start one when you sit down. The clock runs while your phone is locked."
       >
@@ -48,14 +42,3 @@ export function EmptyHome(): ReactNode {
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  circle: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 200,
-    height: 200,
-    borderRadius: radius.pill,
-    backgroundColor: colors.surfaceRaised,
-  },
-}));

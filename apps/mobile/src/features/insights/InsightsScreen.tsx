@@ -37,7 +37,6 @@ function FilteredInsights({ filter }: { filter: InsightsFilter }): ReactNode {
       isScrollable={false}
       header={
         <LargeHeader
-          isWide
           title="Insights"
           trailing={filterProps && <PeriodAndCurrencyFilters {...filterProps} />}
         />

@@ -1,63 +1,40 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Badge } from '../../ui/Badge.tsx';
 import { Sparkline } from '../../ui/charts/Sparkline.tsx';
+import { IllustrationPanel } from '../../ui/EmptyState.tsx';
 import { Row } from '../../ui/layout/Row.tsx';
 import { Meter } from '../../ui/Meter.tsx';
-import { Panel } from '../../ui/Panel.tsx';
-import { createStyles, radius, useTheme } from '../../ui/theme.ts';
+import { useTheme } from '../../ui/theme.ts';
 import type { InsightsTab } from './insightsTab.ts';
 
 const CURVE_POINTS = [0, 3, 2, 6, 4, 5, 9, 8, 12].map((value) => ({ value }));
 
 /** A miniature of the tab's chart, without figures, for its empty state. */
 export function TabIllustration({ tab }: { tab: InsightsTab }): ReactNode {
-  const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={styles.circle}>
-      <Panel style={styles.card}>
-        {tab === 'overview' && (
-          <Sparkline points={CURVE_POINTS} color={colors.profit} width={166} height={84} />
-        )}
-        {tab === 'dimensions' && (
-          <>
-            <Meter start={0.35} end={0.55} color="profit" />
-            <Meter start={0.35} end={1} color="profit" />
-            <Meter start={0.1} end={0.35} color="loss" />
-            <Meter start={0.35} end={0.75} color="profit" />
-          </>
-        )}
-        {tab === 'tags' && (
-          <>
-            <Row>
-              <Badge label="Calm" color="profit" />
-              <Badge label="Tired" color="loss" />
-            </Row>
-            <Meter end={0.8} marker={0.55} color="profit" />
-            <Meter end={0.3} marker={0.65} color="loss" />
-          </>
-        )}
-      </Panel>
-    </View>
+    <IllustrationPanel>
+      {tab === 'overview' && (
+        <Sparkline points={CURVE_POINTS} color={colors.profit} width={166} height={84} />
+      )}
+      {tab === 'dimensions' && (
+        <>
+          <Meter start={0.35} end={0.55} color="profit" />
+          <Meter start={0.35} end={1} color="profit" />
+          <Meter start={0.1} end={0.35} color="loss" />
+          <Meter start={0.35} end={0.75} color="profit" />
+        </>
+      )}
+      {tab === 'tags' && (
+        <>
+          <Row>
+            <Badge label="Calm" color="profit" />
+            <Badge label="Tired" color="loss" />
+          </Row>
+          <Meter end={0.8} marker={0.55} color="profit" />
+          <Meter end={0.3} marker={0.65} color="loss" />
+        </>
+      )}
+    </IllustrationPanel>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  circle: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 184,
-    height: 184,
-    borderRadius: radius.pill,
-    backgroundColor: colors.surfaceRaised,
-  },
-  card: {
-    justifyContent: 'center',
-    width: 200,
-    minHeight: 118,
-    borderWidth: 1,
-    borderColor: colors.border,
-    transform: [{ rotate: '-4deg' }],
-  },
-}));

@@ -2,7 +2,6 @@ import { MINUTE_MS } from '@poker-journal/journal/time/duration';
 import { toDeviceLocalTime } from '@poker-journal/journal/time/localTime';
 import { getPeriodDateRange } from '@poker-journal/journal/time/period';
 import { useRouter } from 'expo-router';
-import List from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
@@ -17,6 +16,7 @@ import { StartSessionButton } from '../home/HomeActions.tsx';
 import { useSessionSelection } from '../sessionDetail/useSessionSelection.tsx';
 import { SessionFilters, type FilterSelection } from './SessionFilters.tsx';
 import { SessionList } from './SessionList.tsx';
+import { SessionListIllustration } from './SessionListIllustration.tsx';
 import { useSessionListQuery } from './useSessionListQuery.ts';
 
 function SessionListHeader(): ReactNode {
@@ -40,7 +40,7 @@ function EmptySessionList(): ReactNode {
   return (
     <Screen header={<SessionListHeader />} footer={<StartSessionButton />}>
       <EmptyState
-        icon={List}
+        illustration={<SessionListIllustration />}
         title="Your sessions go here"
         message="Every night you play, month by month. Start one, or add one you already played with +."
       />
@@ -62,7 +62,7 @@ export function SessionListScreen(): ReactNode {
   if (sessions.length === 0 && !Object.values(selection).some(Boolean)) return <EmptySessionList />;
 
   const list = (
-    <Screen header={<SessionListHeader />} isScrollable={false}>
+    <Screen header={<SessionListHeader />} isScrollable={false} isWide>
       <Fill>
         <SessionFilters selection={selection} onChange={setSelection} />
         {sessions.length > 0 ? (

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Columns } from '../../ui/layout/Columns.tsx';
 import { LargeHeader } from '../../ui/layout/Header.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
 import { AccountSection } from '../account/AccountSection.tsx';
@@ -10,13 +11,23 @@ import { PreferencesSection } from './PreferencesSection.tsx';
 
 export function SettingsScreen(): ReactNode {
   return (
-    <Screen header={<LargeHeader title="Settings" />}>
-      <AccountSection />
-      <SyncSection />
-      <PreferencesSection />
-      <JournalSection />
-      <TransferSection />
-      <DeleteDataRow />
+    <Screen header={<LargeHeader title="Settings" />} isWide>
+      <Columns
+        first={
+          <>
+            <AccountSection />
+            <SyncSection />
+            <PreferencesSection />
+          </>
+        }
+        second={
+          <>
+            <JournalSection />
+            <TransferSection />
+            <DeleteDataRow />
+          </>
+        }
+      />
     </Screen>
   );
 }

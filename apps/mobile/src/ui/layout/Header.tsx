@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../controls/Button.tsx';
 import { Text } from '../Text.tsx';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing } from '../theme.ts';
+import { MIN_TOUCH_SIZE, spacing } from '../theme.ts';
 import { Row } from './Row.tsx';
 import { useIsDetailPane } from './SplitView.tsx';
 import { useClose } from './useClose.ts';
@@ -73,14 +73,12 @@ export function Header({
 interface LargeHeaderProps {
   title: string;
   trailing?: ReactNode;
-  /** Matches isWide of the Screen. */
-  isWide?: boolean;
 }
 
 /** The header of a tab. */
-export function LargeHeader({ title, trailing, isWide = false }: LargeHeaderProps): ReactNode {
+export function LargeHeader({ title, trailing }: LargeHeaderProps): ReactNode {
   return (
-    <Row style={[styles.largeHeader, !isWide && styles.column]}>
+    <Row style={styles.largeHeader}>
       <Text role="heading" variant="largeTitle" style={styles.largeTitle}>
         {title}
       </Text>
@@ -103,6 +101,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  column: { alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   largeTitle: { flexGrow: 1, paddingLeft: spacing.xs },
 });

@@ -53,7 +53,7 @@ export function SwipeToDelete({
           aria-hidden={!isOpen}
           tabIndex={-1}
           onPress={handleDelete}
-          style={styles.action}
+          style={[styles.action, isOpen && styles.openAction]}
         >
           <Icon icon={Trash} color="surface" />
         </Touchable>
@@ -75,6 +75,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     width: 84,
-    backgroundColor: colors.loss,
   },
+  // Behind a closed row, the color would show along a panel's antialiased corners.
+  openAction: { backgroundColor: colors.loss },
 }));

@@ -25,7 +25,7 @@ function SheetHeader({ title, subtitle, trailing }: SheetHeaderProps): ReactNode
   const closeSheet = useClose();
   return (
     <Row gap="xs" style={styles.header}>
-      <Fill>
+      <Fill style={styles.titles}>
         <Text role="heading" variant="title" numberOfLines={2}>
           {title}
         </Text>
@@ -106,11 +106,14 @@ export function SheetRows({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   sheet: { flexShrink: 1 },
   header: {
+    alignItems: 'flex-start',
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
+  // Centers the title's first line on the close button.
+  titles: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   scroller: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   toolbar: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },

@@ -52,24 +52,26 @@ function StreetActions({ recorder, street }: StreetStepProps): ReactNode {
 
   return (
     <>
-      <ScrollArea><StreetTable
-        recorder={recorder}
-        street={street}
-        state={decisionState ?? streetSteps.at(-1)?.stateAfter ?? finalState}
-        actorIndex={decisionState?.actorIndex ?? null}
-        canSkipSeats={!isComplete && !editedStep}
-      />
-      <ActionStrip
-        steps={streetSteps}
-        format={format}
-        editedStep={editedStep}
-        emptyText={
-          isComplete
-            ? 'No betting after the all-in.'
-            : 'Tap a later seat to fold or check everyone before it.'
-        }
-        onEdit={setEditedActionIndex}
-      /></ScrollArea>
+      <ScrollArea>
+        <StreetTable
+          recorder={recorder}
+          street={street}
+          state={decisionState ?? streetSteps.at(-1)?.stateAfter ?? finalState}
+          actorIndex={decisionState?.actorIndex ?? null}
+          canSkipSeats={!isComplete && !editedStep}
+        />
+        <ActionStrip
+          steps={streetSteps}
+          format={format}
+          editedStep={editedStep}
+          emptyText={
+            isComplete
+              ? 'No betting after the all-in.'
+              : 'Tap a later seat to fold or check everyone before it.'
+          }
+          onEdit={setEditedActionIndex}
+        />
+      </ScrollArea>
       {decisionState ? (
         <ActionPanel
           state={decisionState}
@@ -92,13 +94,15 @@ export function StreetStep({ recorder, street }: StreetStepProps): ReactNode {
   const cardCount = BOARD_CARD_COUNTS[street];
   if (draft.board.length >= cardCount) return <StreetActions recorder={recorder} street={street} />;
   return (
-    <ScrollArea><CardEntryPanel
-      draft={draft}
-      owner="board"
-      slotCount={cardCount}
-      minCardCount={street === 'flop' ? 0 : cardCount - 1}
-      onChange={changeDraft}
-    /></ScrollArea>
+    <ScrollArea>
+      <CardEntryPanel
+        draft={draft}
+        owner="board"
+        slotCount={cardCount}
+        minCardCount={street === 'flop' ? 0 : cardCount - 1}
+        onChange={changeDraft}
+      />
+    </ScrollArea>
   );
 }
 

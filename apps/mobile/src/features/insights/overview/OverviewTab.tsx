@@ -1,7 +1,8 @@
 import { buildOverview } from '@poker-journal/journal/insights/overview';
 import type { InsightsSelection } from '@poker-journal/storage/insights/selection';
 import { useMemo, type ReactNode } from 'react';
-import { Columns, TabScrollView } from '../layout.tsx';
+import { Columns } from '../../../ui/layout/Columns.tsx';
+import { TabScrollView } from '../layout.tsx';
 import { CalendarPanel } from './CalendarPanel.tsx';
 import { ExtremeSessions } from './ExtremeSessions.tsx';
 import { ProfitPanel } from './ProfitPanel.tsx';

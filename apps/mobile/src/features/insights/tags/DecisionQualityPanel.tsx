@@ -28,7 +28,7 @@ function SlotBar({ timeSlot, handCount, meanScore, isWorst }: SlotQuality): Reac
         {scoreText ?? '–'}
       </Text>
       <View style={[styles.bar, isWorst && styles.worstBar, { height }]} />
-      <View>
+      <View style={styles.labels}>
         <Text variant="caption" align="center" maxFontSizeMultiplier={1.1}>
           {timeSlot.label}
         </Text>
@@ -80,6 +80,8 @@ const useStyles = createStyles(({ colors }) => ({
   titleRow: { flexWrap: 'wrap', justifyContent: 'space-between' },
   slots: { alignItems: 'flex-end' },
   slot: { flex: 1, gap: spacing.xs + 2 },
+  // Labels extend into the gaps, since a wrapped label would lift its bar off the baseline.
+  labels: { marginHorizontal: -spacing.sm },
   bar: { minHeight: spacing.xs, borderRadius: radius.small, backgroundColor: colors.border },
   worstBar: { backgroundColor: colors.loss },
 }));

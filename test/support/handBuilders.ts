@@ -13,8 +13,6 @@ import { saveHand, type HandInput } from '@poker-journal/storage/hands/hands';
 import type { Store } from '@poker-journal/storage/store';
 import { buildActions } from '../../dev/sampleData/actionScript.ts';
 
-export { buildActions };
-
 /** CO raises to $15, hero to $50, the blinds fold and CO calls. */
 export const PREFLOP_SCRIPT = 'f f f f 1500 5000 f f c';
 /** Flop: check, $55, call. Turn: $110, call. River: all-in, call. */

@@ -35,7 +35,3 @@ export class ApiError extends Error {
 export function getErrorCode(error: unknown): string | null {
   return error instanceof ApiError && error.failure.kind === 'http' ? error.failure.code : null;
 }
-
-export function isNetworkFailure(error: unknown): boolean {
-  return error instanceof ApiError && error.failure.kind === 'network';
-}

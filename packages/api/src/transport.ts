@@ -3,8 +3,8 @@ import { ApiError, errorBodySchema } from './apiError.ts';
 import { hasRequestBody, type Endpoint } from './endpoint.ts';
 import { convertKeysToCamelCase, convertKeysToSnakeCase, convertToSnakeCase } from './keyCase.ts';
 
-export const REQUEST_TIMEOUT_MS = 60_000;
-export const MAX_RETRY_COUNT = 3;
+const REQUEST_TIMEOUT_MS = 60_000;
+const MAX_RETRY_COUNT = 3;
 const FIRST_RETRY_DELAY_MS = 1_000;
 /** Bounds a Retry-After header, as a multiple of the first retry delay. */
 const MAX_RETRY_DELAY_FACTOR = 20;

@@ -5,8 +5,8 @@ import { normalizeCell } from './cells/text.ts';
 import { assertQuotesMatch, parseRows, type CsvRow } from './csvRows.ts';
 import { findHeaderCurrency, findHeaderDurationUnit, normalizeHeader } from './headers.ts';
 
-export const MAX_CSV_MEGABYTES = 20;
-export const MAX_CSV_ROW_COUNT = 50_000;
+const MAX_CSV_MEGABYTES = 20;
+const MAX_CSV_ROW_COUNT = 50_000;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;

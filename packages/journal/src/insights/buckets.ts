@@ -11,7 +11,7 @@ export const TIME_SLOTS = [
   { label: 'Late', fromHour: 0, toHour: 6 },
 ] as const;
 
-export const LENGTH_BUCKETS = [
+const LENGTH_BUCKETS = [
   { label: '<2h', fromHour: 0, toHour: 2 },
   { label: '2–4h', fromHour: 2, toHour: 4 },
   { label: '4–6h', fromHour: 4, toHour: 6 },

@@ -10,7 +10,7 @@ const MONTH_NAMES =
 const WEEKDAY_NAMES = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 
 /** monthIndex 0 is January. */
-export function getMonthName(monthIndex: number): string {
+function getMonthName(monthIndex: number): string {
   return MONTH_NAMES[monthIndex] ?? '';
 }
 

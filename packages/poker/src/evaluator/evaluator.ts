@@ -9,7 +9,7 @@ import { createCardSet } from './cardSet.ts';
 import { evaluateCardSets, type HandStrength } from './strength.ts';
 
 /** In ascending order of strength. */
-export const HAND_CATEGORIES = [
+const HAND_CATEGORIES = [
   'highCard',
   'pair',
   'twoPair',

@@ -17,7 +17,7 @@ export interface Combo {
 export const COMBO_COUNT = 1326;
 
 /** Accepts two distinct cards in either order. */
-export function getComboIndex(firstCardIndex: CardIndex, secondCardIndex: CardIndex): number {
+function getComboIndex(firstCardIndex: CardIndex, secondCardIndex: CardIndex): number {
   const highCardIndex = Math.max(firstCardIndex, secondCardIndex);
   return (highCardIndex * (highCardIndex - 1)) / 2 + Math.min(firstCardIndex, secondCardIndex);
 }

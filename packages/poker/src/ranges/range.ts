@@ -1,6 +1,6 @@
-import { getCardIndex, type Card, type HoleCards } from '../cards.ts';
+import { getCardIndex, type Card } from '../cards.ts';
 import { createCardSet, hasCommonCard } from '../evaluator/cardSet.ts';
-import { COMBO_COUNT, COMBOS, getCombo, getHandClassCombos, type Combo } from './combos.ts';
+import { COMBO_COUNT, COMBOS, getHandClassCombos, type Combo } from './combos.ts';
 import { HAND_CLASSES_BY_STRENGTH, type HandClass } from './handClasses.ts';
 
 /** A weight in [0, 1] for each combo, by Combo.index. Functions never mutate a Range argument. */
@@ -19,11 +19,6 @@ export function createFullRange(): Range {
 
 export function isFullRange(range: Range): boolean {
   return range.length === COMBO_COUNT && range.every((weight) => weight === 1);
-}
-
-export function createSingleComboRange([firstCard, secondCard]: HoleCards): Range {
-  const selectedCombo = getCombo(getCardIndex(firstCard), getCardIndex(secondCard));
-  return createRange((combo) => (combo === selectedCombo ? 1 : 0));
 }
 
 /** Returns the strongest hand classes whose share of all combos is nearest to percent (0-100). */

@@ -7,7 +7,7 @@ export function isStreet(step: RecorderStep): step is Street {
   return STREETS.some((street) => street === step);
 }
 
-export function isStepBefore(first: RecorderStep, second: RecorderStep): boolean {
+function isStepBefore(first: RecorderStep, second: RecorderStep): boolean {
   return RECORDER_STEPS.indexOf(first) < RECORDER_STEPS.indexOf(second);
 }
 

@@ -72,7 +72,7 @@ async function writeHandRow(writer: Writer, input: HandInput): Promise<void> {
 }
 
 /** Validates and stores a hand and its tags in an open transaction, and deletes its draft. */
-export async function writeHand(writer: Writer, input: HandInput): Promise<void> {
+async function writeHand(writer: Writer, input: HandInput): Promise<void> {
   assertValidHand(input);
   const session = await getSession(writer, input.sessionId);
   await writeHandRow(writer, input);

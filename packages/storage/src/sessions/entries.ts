@@ -22,7 +22,7 @@ export interface EntryTarget {
 type TimedEntryTable = 'rebuys' | 'stack_updates' | 'tag_events' | 'quick_notes';
 
 /** An entry added after the session has no time, since the current time would be wrong. */
-export function getDefaultEntryTime(session: Session, now: number): number | null {
+function getDefaultEntryTime(session: Session, now: number): number | null {
   return session.status === 'live' ? now : null;
 }
 

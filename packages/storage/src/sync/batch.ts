@@ -14,7 +14,7 @@ import {
 } from './encryption.ts';
 
 /** Increment it with any change that an older app would reject, such as a new table or column. */
-export const BATCH_FORMAT_VERSION = 1;
+const BATCH_FORMAT_VERSION = 1;
 
 /** In characters of JSON. Encrypting a batch blocks the JavaScript thread, so batches are small. */
 const TARGET_BATCH_LENGTH = 64 * 1024;

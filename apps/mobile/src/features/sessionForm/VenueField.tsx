@@ -33,7 +33,7 @@ interface VenueSheetProps {
 }
 
 /** Picks an earlier venue or takes a new one. Open it with size "tall". */
-export function VenueSheet(props: VenueSheetProps): ReactNode {
+function VenueSheet(props: VenueSheetProps): ReactNode {
   const venues = useVenuesQuery();
   if (!venues) return null;
   return (

@@ -44,7 +44,6 @@ interface AmountSheetProps {
   presets?: readonly number[];
   /** Adds a Won/Lost switch, for a result that can be negative. */
   isSigned?: boolean;
-  submitLabel?: string;
   /** A lower amount blocks submitting but is no error, since more digits may follow. */
   minAmount?: number;
   /** Returns the message for an invalid amount, which blocks submitting. */
@@ -62,7 +61,6 @@ export function AmountSheet({
   initialAmount,
   presets,
   isSigned = false,
-  submitLabel = 'Done',
   minAmount = -Infinity,
   findError,
   onSubmit,
@@ -96,7 +94,7 @@ export function AmountSheet({
       trailing={onClear && <TextButton label="Clear" onPress={handleClear} />}
       footer={
         <Button
-          label={submitLabel}
+          label="Done"
           isDisabled={entry.amount === null || amount < minAmount || error !== undefined}
           onPress={submitAction.run}
         />

@@ -2,7 +2,7 @@ import type { Suit } from '@poker-journal/poker/cards';
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-export const SUIT_PATH_SIZE = 24;
+const SUIT_PATH_SIZE = 24;
 
 /** Each outline fills a square of SUIT_PATH_SIZE. */
 export const SUIT_PATHS: Record<Suit, string> = {

@@ -60,6 +60,11 @@ export function formatRoundedSignedMoney(amount: number, currency: Currency): st
   return formatSignedMoney(isFraction ? amount : roundToMajorUnit(amount, currency), currency);
 }
 
+/** Returns "+$45/h". */
+export function formatHourlyRate(hourlyRate: number, currency: Currency): string {
+  return `${formatRoundedSignedMoney(hourlyRate, currency)}/h`;
+}
+
 /** Returns three significant digits without a sign or a symbol: "500", "1.25k". */
 export function formatCompactMagnitude(amount: number, currency: Currency): string {
   const majorUnits = Number((Math.abs(amount) / getMinorUnitScale(currency)).toPrecision(3));

@@ -18,6 +18,11 @@ export function groupDigits(decimalText: string): string {
   return decimalText.replace(/\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
+/** Returns "1,240.5". */
+export function formatNumber(value: number): string {
+  return groupDigits(String(value));
+}
+
 /** Returns "+6.1", "−0.4" or "0.0". */
 export function formatSignedNumber(value: number, decimalCount: number): string {
   const roundedValue = Number(value.toFixed(decimalCount));
@@ -27,7 +32,7 @@ export function formatSignedNumber(value: number, decimalCount: number): string 
 /** Returns "22 bb" or "−0.4 bb". amount and bigBlind have the same unit. */
 export function formatBigBlinds(amount: number, bigBlind: number): string {
   const count = Math.round((amount / bigBlind) * 10) / 10;
-  return `${getSignPrefix(Math.min(count, 0))}${groupDigits(String(Math.abs(count)))} bb`;
+  return `${getSignPrefix(Math.min(count, 0))}${formatNumber(Math.abs(count))} bb`;
 }
 
 /** Formats a fraction of 1: 0.3333 becomes "33.3%" with decimalCount 1. */
@@ -37,5 +42,5 @@ export function formatPercent(fraction: number, decimalCount = 0): string {
 
 /** Returns "1 session" or "1,200 sessions". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${groupDigits(String(count))} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }

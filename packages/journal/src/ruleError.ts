@@ -10,6 +10,11 @@ export class RuleError extends Error {
   }
 }
 
+/** Returns fallbackMessage unless error is a RuleError. */
+export function getUserMessage(error: unknown, fallbackMessage: string): string {
+  return error instanceof RuleError ? error.userMessage : fallbackMessage;
+}
+
 export type FieldErrors<Input> = Partial<Record<keyof Input, RuleError>>;
 
 export function assertNoFieldErrors<Input>(errors: FieldErrors<Input>): void {

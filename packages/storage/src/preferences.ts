@@ -16,6 +16,9 @@ export const DEFAULT_CURRENCY_CHANGED_AT: LocalValue<number> = {
   defaultValue: 0,
 };
 
+/** Applies while DEFAULT_CURRENCY is null. */
+export const FALLBACK_CURRENCY: Currency = 'USD';
+
 export const THEME_PREFERENCE: LocalValue<ThemePreference> = {
   key: 'theme',
   defaultValue: 'system',

@@ -1,5 +1,6 @@
+import type { ThemePreference } from '@poker-journal/storage/preferences';
 import { Appearance } from 'react-native';
 
-export function setColorScheme(scheme: 'system' | 'dark' | 'light'): void {
+export function setColorScheme(scheme: ThemePreference): void {
   Appearance.setColorScheme(scheme === 'system' ? 'auto' : scheme);
 }

@@ -2,6 +2,7 @@ import type { ApiClient } from '@poker-journal/api/client';
 import type { InputFile, OutputFile } from '@poker-journal/journal/textFile';
 import type { WorkletRunner } from '@poker-journal/poker/equity/equity';
 import type { SqliteConnection } from '@poker-journal/storage/database/dialect';
+import type { ThemePreference } from '@poker-journal/storage/preferences';
 import type { SecureStorage } from '@poker-journal/storage/secureStorage';
 import type { SyncCrypto } from '@poker-journal/storage/sync/keyRecord';
 import { createContext, use, type ComponentType } from 'react';
@@ -46,7 +47,7 @@ export interface Services {
   /** Shows the platform's alert, and resolves with whether the player confirmed. */
   confirmAction: (confirmation: Confirmation) => Promise<boolean>;
   /** Makes native alerts, pickers and sheets follow the theme preference. */
-  setColorScheme: (scheme: 'system' | 'dark' | 'light') => void;
+  setColorScheme: (scheme: ThemePreference) => void;
   /** Opens the platform's share sheet. Resolves when it closes, shared or not. */
   shareText: (text: string) => Promise<void>;
   /** Like shareText, for a file. */

@@ -1,4 +1,4 @@
-import { RuleError } from '@poker-journal/journal/ruleError';
+import { getUserMessage } from '@poker-journal/journal/ruleError';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../services/services.ts';
 import { useShowToast } from './Toast.tsx';
@@ -40,7 +40,7 @@ export function useAction<Parameters extends unknown[]>(
       await operation(...parameters);
     } catch (error) {
       playHaptic('error');
-      const message = error instanceof RuleError ? error.userMessage : failureMessage;
+      const message = getUserMessage(error, failureMessage);
       showToast({ message, isError: true });
     }
     setState({ isPending: false });

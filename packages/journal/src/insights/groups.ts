@@ -1,8 +1,7 @@
 import { formatStakes, getCashBigBlind } from '../sessions/game.ts';
-import { getLocalStartTime } from '../sessions/session.ts';
-import { DAY_MS } from '../time/duration.ts';
-import { formatDate, formatMonthAndYear, getWeekdayName } from '../time/format.ts';
-import { getMonthStart } from '../time/localTime.ts';
+import { formatStartDate, getLocalStartTime } from '../sessions/session.ts';
+import { formatMonthAndYear, getWeekdayName } from '../time/format.ts';
+import { getDayStart, getMonthStart } from '../time/localTime.ts';
 import { getLengthBucket, getTimeSlot, TIME_SLOTS } from './buckets.ts';
 import type { SessionResult } from './sessionResult.ts';
 import { calculateTotals, type Totals } from './totals.ts';
@@ -43,8 +42,8 @@ function getStakesKey(session: SessionResult): string | undefined {
 
 const GROUPINGS: Record<Grouping, GroupingDefinition> = {
   day: {
-    getKey: (session) => Math.floor(getLocalStartTime(session) / DAY_MS) * DAY_MS,
-    getLabel: (session) => formatDate(getLocalStartTime(session)),
+    getKey: (session) => getDayStart(getLocalStartTime(session)),
+    getLabel: (session) => formatStartDate(session),
     getSortValue: (session) => -getLocalStartTime(session),
   },
   month: {

@@ -1,4 +1,5 @@
 import type { Currency } from '../currency.ts';
+import { formatDate } from '../time/format.ts';
 import { toLocalTime, type LocalTime } from '../time/localTime.ts';
 import type { Venue } from '../venue.ts';
 
@@ -97,6 +98,12 @@ export function getLocalStartTime(
   session: Pick<SessionValues, 'startedAt' | 'utcOffsetMinutes'>,
 ): LocalTime {
   return toLocalTime(session.startedAt, session.utcOffsetMinutes);
+}
+
+export function formatStartDate(
+  session: Pick<SessionValues, 'startedAt' | 'utcOffsetMinutes'>,
+): string {
+  return formatDate(getLocalStartTime(session));
 }
 
 /** Returns an ended session of which nothing but currency and start is known. */

@@ -1,4 +1,4 @@
-import { groupDigits } from '../numberFormat.ts';
+import { formatNumber } from '../numberFormat.ts';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -13,7 +13,7 @@ export function padTwoDigits(value: number): string {
 export function formatDuration(durationMs: number): string {
   const minuteCount = Math.floor(durationMs / MINUTE_MS);
   if (minuteCount < 60) return `${minuteCount}m`;
-  return `${groupDigits(String(Math.floor(minuteCount / 60)))}h ${padTwoDigits(minuteCount % 60)}m`;
+  return `${formatNumber(Math.floor(minuteCount / 60))}h ${padTwoDigits(minuteCount % 60)}m`;
 }
 
 /** Returns "3:42:18". */

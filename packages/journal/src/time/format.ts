@@ -1,7 +1,7 @@
 // date-fns formats in the device's time zone; these functions format a stored wall-clock reading.
 
 import { padTwoDigits } from './duration.ts';
-import type { LocalTime } from './localTime.ts';
+import { toDeviceLocalTime, type LocalTime } from './localTime.ts';
 
 const MONTH_NAMES =
   'January February March April May June July August September October November December'.split(
@@ -47,6 +47,11 @@ export function formatMonthAndDay(localTime: LocalTime): string {
 /** Returns "Jan 22, 2027". */
 export function formatDate(localTime: LocalTime): string {
   return `${formatMonthAndDay(localTime)}, ${new Date(localTime).getUTCFullYear()}`;
+}
+
+/** Like formatDate, for an instant in the device's time zone. */
+export function formatDeviceDate(instant: number): string {
+  return formatDate(toDeviceLocalTime(instant));
 }
 
 /** Returns "7:42 PM" or "19:42". */

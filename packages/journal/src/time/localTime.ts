@@ -51,6 +51,11 @@ export function parseLocalDate(localDate: LocalDate): LocalTime {
   return Date.parse(`${localDate}T00:00:00Z`);
 }
 
+/** Returns the midnight that starts the day of localTime. */
+export function getDayStart(localTime: LocalTime): LocalTime {
+  return Math.floor(localTime / DAY_MS) * DAY_MS;
+}
+
 /** Returns the midnight that starts the month monthOffset months after that of localTime. */
 export function getMonthStart(localTime: LocalTime, monthOffset = 0): LocalTime {
   const date = new Date(localTime);

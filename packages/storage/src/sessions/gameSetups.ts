@@ -7,7 +7,11 @@ import {
 } from '@poker-journal/journal/sessions/session';
 import { createDeviceStart } from '@poker-journal/journal/sessions/wallClock';
 import { readLocalValue } from '../localValues.ts';
-import { DEFAULT_CURRENCY, DEFAULT_CURRENCY_CHANGED_AT } from '../preferences.ts';
+import {
+  DEFAULT_CURRENCY,
+  DEFAULT_CURRENCY_CHANGED_AT,
+  FALLBACK_CURRENCY,
+} from '../preferences.ts';
 import type { Reader, Store } from '../store.ts';
 import { listSessions, type SessionFilter } from './sessionSummaries.ts';
 import { findVenueByName, listVenues } from './venues.ts';
@@ -41,7 +45,7 @@ export async function findVenueGameSetup(
  * was changed after that session started, only a session in the default currency prefills it.
  */
 export async function readNewSessionInput(store: Store): Promise<SessionInput> {
-  const defaultCurrency = (await readLocalValue(store, DEFAULT_CURRENCY)) ?? 'USD';
+  const defaultCurrency = (await readLocalValue(store, DEFAULT_CURRENCY)) ?? FALLBACK_CURRENCY;
   const changedAt = await readLocalValue(store, DEFAULT_CURRENCY_CHANGED_AT);
   const [lastSession] = await listSessions(store, {}, 1);
   const currency =

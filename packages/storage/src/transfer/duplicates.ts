@@ -2,7 +2,8 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { ImportedSession } from '@poker-journal/journal/csv/rows/rowSession';
 import { getLocalStartTime } from '@poker-journal/journal/sessions/session';
-import { DAY_MS, MINUTE_MS } from '@poker-journal/journal/time/duration';
+import { MINUTE_MS } from '@poker-journal/journal/time/duration';
+import { getDayStart } from '@poker-journal/journal/time/localTime';
 import { normalizeVenueName } from '@poker-journal/journal/venue';
 import { listSessions } from '../sessions/sessionSummaries.ts';
 import type { Reader } from '../store.ts';
@@ -58,7 +59,7 @@ async function indexStoredSessions(
     const { id, venue, game, currency, profit } = session;
     const localStart = getLocalStartTime(session);
     const identity = {
-      writtenStart: session.hasStartTime ? localStart : localStart - (localStart % DAY_MS),
+      writtenStart: session.hasStartTime ? localStart : getDayStart(localStart),
       venueName: venue?.name ?? '',
       game,
       currency,

@@ -12,7 +12,7 @@ import {
 } from '@poker-journal/journal/voice/reviewForm';
 import { matchVenueName } from '@poker-journal/journal/voice/venueMatch';
 import { readLocalValue } from '../localValues.ts';
-import { DEFAULT_CURRENCY } from '../preferences.ts';
+import { DEFAULT_CURRENCY, FALLBACK_CURRENCY } from '../preferences.ts';
 import { insertRecord, type Writer } from '../records/writer.ts';
 import { closeOpenBreaks } from '../sessions/breaks.ts';
 import { getSession, listChildRows } from '../sessions/sessionDetail.ts';
@@ -55,7 +55,10 @@ export async function readReviewDefaults(
   return {
     venueName,
     game: lastSession?.game || DEFAULT_GAME,
-    currency: lastSession?.currency ?? (await readLocalValue(reader, DEFAULT_CURRENCY)) ?? 'USD',
+    currency:
+      lastSession?.currency ??
+      (await readLocalValue(reader, DEFAULT_CURRENCY)) ??
+      FALLBACK_CURRENCY,
     startedAt: createdAt,
     utcOffsetMinutes: getDeviceUtcOffset(createdAt),
   };

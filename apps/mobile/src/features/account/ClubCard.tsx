@@ -1,11 +1,11 @@
 import type { ClubMembership } from '@poker-journal/api/entitlements';
+import { formatDeviceDate } from '@poker-journal/journal/time/format';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { IconBadge } from '../../ui/Icon.tsx';
 import { Fill, Row } from '../../ui/layout/Row.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { formatDeviceDate } from './accountText.ts';
 
 export function ClubCard({ club }: { club: ClubMembership }): ReactNode {
   return (

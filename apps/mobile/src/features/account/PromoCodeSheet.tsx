@@ -1,6 +1,6 @@
 import type { PromoGrant } from '@poker-journal/api/promoCodes';
 import { formatCount } from '@poker-journal/journal/numberFormat';
-import { RuleError } from '@poker-journal/journal/ruleError';
+import { getUserMessage } from '@poker-journal/journal/ruleError';
 import Crown from 'lucide-react-native/icons/crown';
 import Ticket from 'lucide-react-native/icons/ticket';
 import UsersRound from 'lucide-react-native/icons/users-round';
@@ -38,7 +38,7 @@ function CodeStep({ onRedeemed }: { onRedeemed: (grant: PromoGrant) => void }): 
       onRedeemed(await entitlementService.redeemPromo(codeText));
       playHaptic('success');
     } catch (error) {
-      setErrorMessage(error instanceof RuleError ? error.userMessage : FAILURE_MESSAGE);
+      setErrorMessage(getUserMessage(error, FAILURE_MESSAGE));
       playHaptic('error');
     }
   });

@@ -1,8 +1,7 @@
 import type { Account } from '@poker-journal/api/accounts';
 import type { ProEntitlement } from '@poker-journal/api/entitlements';
 import type { SubscriptionPeriod } from '@poker-journal/api/subscriptionProducts';
-import { formatDate } from '@poker-journal/journal/time/format';
-import { toDeviceLocalTime } from '@poker-journal/journal/time/localTime';
+import { formatDeviceDate } from '@poker-journal/journal/time/format';
 
 export const PLAN_NAMES: Record<SubscriptionPeriod, string> = { year: 'Yearly', month: 'Monthly' };
 
@@ -15,10 +14,6 @@ export function getAccountName({ name }: Account): string {
 
 export function getAccountSubtitle({ email }: Account): string {
   return email ?? 'Signed in with Apple';
-}
-
-export function formatDeviceDate(instant: number): string {
-  return formatDate(toDeviceLocalTime(instant));
 }
 
 /** Returns "Renews Jan 22, 2028". */

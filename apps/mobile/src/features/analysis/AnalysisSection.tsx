@@ -1,5 +1,4 @@
-import { formatDate } from '@poker-journal/journal/time/format';
-import { toDeviceLocalTime } from '@poker-journal/journal/time/localTime';
+import { formatDeviceDate } from '@poker-journal/journal/time/format';
 import type { Analysis } from '@poker-journal/storage/analyses/analyses';
 import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
 import { isWaitingForNetwork } from '@poker-journal/storage/requests/requestQueue';
@@ -25,7 +24,7 @@ const STATUS_BADGES = {
 
 function formatSubtitle(analysis: Analysis, record: HandRecord): string {
   if (analysis.status !== 'done' && isWaitingForNetwork(analysis)) return 'Will run when online';
-  const date = formatDate(toDeviceLocalTime(analysis.createdAt));
+  const date = formatDeviceDate(analysis.createdAt);
   return analysis.handVersion === record.version ? date : `${date} · Before your edit`;
 }
 

@@ -1,5 +1,4 @@
-import { getLocalStartTime } from '@poker-journal/journal/sessions/session';
-import { formatDate } from '@poker-journal/journal/time/format';
+import { formatStartDate } from '@poker-journal/journal/sessions/session';
 import { listPlayedStreets } from '@poker-journal/poker/hand/frames';
 import { listBettingMetrics } from '@poker-journal/poker/hand/metrics';
 import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
@@ -67,7 +66,7 @@ export function HandDetail({ record }: { record: HandRecord }): ReactNode {
       header={
         <Header
           title={record.session.venue?.name ?? 'Hand'}
-          subtitle={formatDate(getLocalStartTime(record.session))}
+          subtitle={formatStartDate(record.session)}
           trailing={
             <>
               <IconButton icon={Pencil} label="Edit hand" onPress={editHand} />

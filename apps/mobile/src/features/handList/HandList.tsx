@@ -1,7 +1,6 @@
 import type { DraftRecord } from '@poker-journal/storage/hands/drafts';
 import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
-import { getLocalStartTime, type SessionSummary } from '@poker-journal/journal/sessions/session';
-import { formatDate } from '@poker-journal/journal/time/format';
+import { formatStartDate, type SessionSummary } from '@poker-journal/journal/sessions/session';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,7 +19,7 @@ function SessionHeader({ session }: { session: SessionSummary }): ReactNode {
         {getVenueName(session)}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {formatDate(getLocalStartTime(session))}
+        {formatStartDate(session)}
       </Text>
     </Row>
   );

@@ -1,5 +1,4 @@
-import { getLocalStartTime } from '@poker-journal/journal/sessions/session';
-import { formatDate } from '@poker-journal/journal/time/format';
+import { formatStartDate } from '@poker-journal/journal/sessions/session';
 import { OptionSheet } from '../../ui/sheets/OptionSheet.tsx';
 import { useOpenSheet } from '../../ui/sheets/useOpenSheet.ts';
 import { useOpenRecorder } from '../hands/sessionHands.tsx';
@@ -22,7 +21,7 @@ export function useRecordHand(): (() => void) | null {
   const options = sessions.map((session) => ({
     value: session.id,
     label: formatSessionTitle(session),
-    subtitle: formatDate(getLocalStartTime(session)),
+    subtitle: formatStartDate(session),
   }));
   return () =>
     openSheet(

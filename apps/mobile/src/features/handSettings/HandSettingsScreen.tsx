@@ -4,7 +4,7 @@ import {
 } from '@poker-journal/storage/hands/displaySettings';
 import { HAND_TABLES, listHands } from '@poker-journal/storage/hands/handRecords';
 import { readLocalValue } from '@poker-journal/storage/localValues';
-import { DEFAULT_CURRENCY } from '@poker-journal/storage/preferences';
+import { DEFAULT_CURRENCY, FALLBACK_CURRENCY } from '@poker-journal/storage/preferences';
 import type { Store } from '@poker-journal/storage/store';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -64,7 +64,7 @@ function ChoiceRow<Value>(props: ChoiceRowProps<Value>): ReactNode {
 async function readPreview(store: Store): Promise<{ caption: string; hand: PreviewHand }> {
   const [latestHand] = await listHands(store, {}, { limit: 1 });
   if (latestHand) return { caption: 'Your latest hand', hand: latestHand };
-  const currency = (await readLocalValue(store, DEFAULT_CURRENCY)) ?? 'USD';
+  const currency = (await readLocalValue(store, DEFAULT_CURRENCY)) ?? FALLBACK_CURRENCY;
   return { caption: 'An example, until you record a hand', hand: createPlaceholderHand(currency) };
 }
 

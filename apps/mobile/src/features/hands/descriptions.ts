@@ -1,6 +1,5 @@
 import { formatStakes } from '@poker-journal/journal/sessions/game';
-import { getLocalStartTime, type SessionSummary } from '@poker-journal/journal/sessions/session';
-import { formatDate } from '@poker-journal/journal/time/format';
+import { formatStartDate, type SessionSummary } from '@poker-journal/journal/sessions/session';
 import type { AwardedPot } from '@poker-journal/poker/betting/pots';
 import type { ReplayStep } from '@poker-journal/poker/betting/replay';
 import type { Card } from '@poker-journal/poker/cards';
@@ -150,7 +149,7 @@ export function describeStacks(play: HandPlay, format: HandFormat): string {
 
 /** Returns "River Club · Jan 22, 2027". */
 export function describeSession(session: SessionSummary): string {
-  return joinParts(session.venue?.name, formatDate(getLocalStartTime(session)));
+  return joinParts(session.venue?.name, formatStartDate(session));
 }
 
 /** Returns "CO shows two pair", or "CO shows" before the flop. */

@@ -1,7 +1,7 @@
 import type { Currency } from '@poker-journal/journal/currency';
 import { buildProfitCurve } from '@poker-journal/journal/insights/profitCurve';
 import { calculateTotals } from '@poker-journal/journal/insights/totals';
-import { formatRoundedSignedMoney, formatSignedMoney } from '@poker-journal/journal/money';
+import { formatHourlyRate, formatSignedMoney } from '@poker-journal/journal/money';
 import { formatCount } from '@poker-journal/journal/numberFormat';
 import type { SessionSummary } from '@poker-journal/journal/sessions/session';
 import { formatDuration } from '@poker-journal/journal/time/duration';
@@ -111,9 +111,7 @@ export function MonthSummary({
                 ? 'No results yet this month'
                 : formatCount(sessionCount, 'session'),
               durationMs > 0 && formatDuration(durationMs),
-              hourlyRate !== null &&
-                !areAmountsHidden &&
-                `${formatRoundedSignedMoney(hourlyRate, currency)}/h`,
+              hourlyRate !== null && !areAmountsHidden && formatHourlyRate(hourlyRate, currency),
             )}
           </Text>
         </Fill>

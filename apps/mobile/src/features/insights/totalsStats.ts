@@ -2,9 +2,9 @@ import type { Currency } from '@poker-journal/journal/currency';
 import type { Totals } from '@poker-journal/journal/insights/totals';
 import { formatSignedMoney } from '@poker-journal/journal/money';
 import {
+  formatNumber,
   formatPercent,
   formatSignedNumber,
-  groupDigits,
 } from '@poker-journal/journal/numberFormat';
 import { HOUR_MS } from '@poker-journal/journal/time/duration';
 import type { Stat } from '../../ui/StatGrid.tsx';
@@ -13,7 +13,7 @@ import { getProfitColor } from '../../ui/theme.ts';
 /** Returns "4.5", or whole hours from 100: "1,390". */
 function formatHours(durationMs: number): string {
   const hours = durationMs / HOUR_MS;
-  return groupDigits(String(Number(hours.toFixed(hours < 100 ? 1 : 0))));
+  return formatNumber(Number(hours.toFixed(hours < 100 ? 1 : 0)));
 }
 
 export function createAmountStat(label: string, amount: number | null, currency: Currency): Stat {
@@ -27,7 +27,7 @@ export function listTotalsStats(totals: Totals, currency: Currency): Stat[] {
   return [
     createAmountStat('Hourly', hourlyRate, currency),
     { label: 'Hours', value: durationMs === 0 ? null : formatHours(durationMs) },
-    { label: 'Sessions', value: groupDigits(String(sessionCount)) },
+    { label: 'Sessions', value: formatNumber(sessionCount) },
     {
       label: 'bb / hour',
       value: bigBlindsPerHour === null ? null : formatSignedNumber(bigBlindsPerHour, 1),

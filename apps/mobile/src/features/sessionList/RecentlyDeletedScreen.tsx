@@ -1,6 +1,5 @@
 import { formatSignedMoney } from '@poker-journal/journal/money';
-import { getLocalStartTime, type SessionSummary } from '@poker-journal/journal/sessions/session';
-import { formatDate } from '@poker-journal/journal/time/format';
+import { formatStartDate, type SessionSummary } from '@poker-journal/journal/sessions/session';
 import {
   listDeletedSessions,
   recoverSession,
@@ -39,7 +38,7 @@ function DeletedSessionRow({ session }: { session: SessionSummary }): ReactNode 
     <ListRow
       title={title}
       subtitle={joinParts(
-        formatDate(getLocalStartTime(session)),
+        formatStartDate(session),
         profit === null ? 'Not ended' : formatSignedMoney(profit, currency),
       )}
       trailing={

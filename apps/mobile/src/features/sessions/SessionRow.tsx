@@ -1,4 +1,4 @@
-import { formatRoundedSignedMoney, formatSignedMoney } from '@poker-journal/journal/money';
+import { formatHourlyRate, formatSignedMoney } from '@poker-journal/journal/money';
 import { formatStakesAndGame } from '@poker-journal/journal/sessions/game';
 import { calculateHourlyRate } from '@poker-journal/journal/sessions/profit';
 import { getLocalStartTime, type SessionSummary } from '@poker-journal/journal/sessions/session';
@@ -32,7 +32,7 @@ function listResultTexts(session: SessionSummary): string[] {
   const hourlyRate = calculateHourlyRate(session);
   return [
     profit === null ? null : formatSignedMoney(profit, currency),
-    hourlyRate === null ? null : `${formatRoundedSignedMoney(hourlyRate, currency)}/h`,
+    hourlyRate === null ? null : formatHourlyRate(hourlyRate, currency),
   ].filter((text) => text !== null);
 }
 

@@ -1,4 +1,4 @@
-import { RuleError } from '@poker-journal/journal/ruleError';
+import { getUserMessage } from '@poker-journal/journal/ruleError';
 import type { InputFile } from '@poker-journal/journal/textFile';
 import { useState } from 'react';
 import { useServices } from '../../services/services.ts';
@@ -34,7 +34,7 @@ export function useFileSelection<Content>(
       setResult({ file: { id: createId(), name, content: await readContent(inputFile) } });
     } catch (error) {
       playHaptic('error');
-      const message = error instanceof RuleError ? error.userMessage : READ_FAILURE_MESSAGE;
+      const message = getUserMessage(error, READ_FAILURE_MESSAGE);
       setResult({ failure: { fileName: name, message } });
     }
   }

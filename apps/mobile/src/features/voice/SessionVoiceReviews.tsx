@@ -1,5 +1,4 @@
-import { formatDate } from '@poker-journal/journal/time/format';
-import { toDeviceLocalTime } from '@poker-journal/journal/time/localTime';
+import { formatDeviceDate } from '@poker-journal/journal/time/format';
 import { deleteEntry, restoreEntry } from '@poker-journal/storage/sessions/entries';
 import { listVoiceReviews } from '@poker-journal/storage/voice/voiceReviews';
 import Trash from 'lucide-react-native/icons/trash';
@@ -36,7 +35,7 @@ export function SessionVoiceReviews({ sessionId }: { sessionId: string }): React
     <Fragment key={id}>
       <SectionHeader
         title="Voice review"
-        subtitle={formatDate(toDeviceLocalTime(createdAt))}
+        subtitle={formatDeviceDate(createdAt)}
         trailing={
           <IconButton
             icon={Trash}

@@ -7,7 +7,12 @@ import {
   type SessionStart,
 } from '../../sessions/wallClock.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/duration.ts';
-import { fromDeviceLocalTime, toLocalTime, type LocalTime } from '../../time/localTime.ts';
+import {
+  fromDeviceLocalTime,
+  getDayStart,
+  toLocalTime,
+  type LocalTime,
+} from '../../time/localTime.ts';
 import { parseDuration } from '../cells/durations.ts';
 import {
   parseRangeEnd,
@@ -85,7 +90,7 @@ function readEnd(row: RowReader, start: RowStart): number | null {
   const timeOfDayMs = end?.timeOfDayMs ?? day?.timeOfDayMs ?? null;
   if (timeOfDayMs === null || !start.hasStartTime) return null;
 
-  const startDate = Math.floor(toWallClockTime(start, start.startedAt) / DAY_MS) * DAY_MS;
+  const startDate = getDayStart(toWallClockTime(start, start.startedAt));
   const date = end?.date ?? day?.date ?? startDate;
   const zone = end?.zone ?? day?.zone ?? parseUtcOffset(row.getCell('utcOffset'));
   function toInstant(time: LocalTime): number {

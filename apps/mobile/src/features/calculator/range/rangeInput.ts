@@ -1,4 +1,4 @@
-import { groupDigits } from '@poker-journal/journal/numberFormat';
+import { formatNumber } from '@poker-journal/journal/numberFormat';
 import type { Card } from '@poker-journal/poker/cards';
 import type { HandClass } from '@poker-journal/poker/ranges/handClasses';
 import {
@@ -50,7 +50,7 @@ export function setRangeText({ range }: RangeInput, text: string): RangeInput {
     const syntaxError =
       error instanceof RangeSyntaxError
         ? `“${error.term.slice(0, MAX_QUOTED_TERM_LENGTH)}” isn’t a hand. Write hands like A2s-A5s, QQ+, AKs or AhKd.`
-        : `Shorten the range to ${groupDigits(String(MAX_NOTATION_LENGTH))} characters.`;
+        : `Shorten the range to ${formatNumber(MAX_NOTATION_LENGTH)} characters.`;
     return { text, range, syntaxError };
   }
 }

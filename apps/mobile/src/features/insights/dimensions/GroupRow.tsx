@@ -1,7 +1,7 @@
 import type { Currency } from '@poker-journal/journal/currency';
 import type { SessionGroup } from '@poker-journal/journal/insights/groups';
 import type { Totals } from '@poker-journal/journal/insights/totals';
-import { formatRoundedSignedMoney, formatSignedMoney } from '@poker-journal/journal/money';
+import { formatHourlyRate, formatSignedMoney } from '@poker-journal/journal/money';
 import { formatCount, formatSignedNumber } from '@poker-journal/journal/numberFormat';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -26,7 +26,7 @@ interface GroupRowProps {
 function listDetails(totals: Totals, currency: Currency): string[] {
   const { sessionCount, hourlyRate, bigBlindsPerHour } = totals;
   const details = [formatCount(sessionCount, 'session')];
-  if (hourlyRate !== null) details.push(`${formatRoundedSignedMoney(hourlyRate, currency)}/h`);
+  if (hourlyRate !== null) details.push(formatHourlyRate(hourlyRate, currency));
   if (bigBlindsPerHour !== null) details.push(`${formatSignedNumber(bigBlindsPerHour, 1)} bb/h`);
   return details;
 }

@@ -1,8 +1,7 @@
 import type { Overview } from '@poker-journal/journal/insights/overview';
 import type { SessionResult } from '@poker-journal/journal/insights/sessionResult';
 import { formatSignedMoney } from '@poker-journal/journal/money';
-import { getLocalStartTime } from '@poker-journal/journal/sessions/session';
-import { formatDate } from '@poker-journal/journal/time/format';
+import { formatStartDate } from '@poker-journal/journal/sessions/session';
 import { useRouter } from 'expo-router';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -20,7 +19,7 @@ function ExtremeSessionRow({ session, ...rowProps }: ExtremeSessionRowProps): Re
   return (
     <ListRow
       {...rowProps}
-      subtitle={formatDate(getLocalStartTime(session))}
+      subtitle={formatStartDate(session)}
       value={formatSignedMoney(session.profit, session.currency)}
       valueColor={getProfitColor(session.profit)}
       onPress={() => router.navigate(`/session/${session.id}`)}

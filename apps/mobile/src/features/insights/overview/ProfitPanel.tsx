@@ -3,13 +3,9 @@ import type { Overview } from '@poker-journal/journal/insights/overview';
 import type { ProfitPoint } from '@poker-journal/journal/insights/profitCurve';
 import { formatCompactMoney, formatSignedMoney } from '@poker-journal/journal/money';
 import { formatCount } from '@poker-journal/journal/numberFormat';
-import { getLocalStartTime } from '@poker-journal/journal/sessions/session';
+import { formatStartDate } from '@poker-journal/journal/sessions/session';
 import { DAY_MS } from '@poker-journal/journal/time/duration';
-import {
-  formatDate,
-  formatMonthAndDay,
-  formatShortMonthAndYear,
-} from '@poker-journal/journal/time/format';
+import { formatMonthAndDay, formatShortMonthAndYear } from '@poker-journal/journal/time/format';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { LineChart } from '../../../ui/charts/LineChart.tsx';
@@ -42,7 +38,7 @@ function formatSummary({ curve, totals }: Overview, currency: Currency): string 
 function formatReadout({ session }: ProfitPoint): string {
   if (!session) return 'Before the first session';
   const result = formatSignedMoney(session.profit, session.currency);
-  return `${result} on ${formatDate(getLocalStartTime(session))}`;
+  return `${result} on ${formatStartDate(session)}`;
 }
 
 export function ProfitPanel({ overview, currency }: ProfitPanelProps): ReactNode {

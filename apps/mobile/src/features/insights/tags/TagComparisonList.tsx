@@ -1,5 +1,5 @@
 import type { TagComparison } from '@poker-journal/journal/insights/tagComparisons';
-import { formatCount, formatPercent, groupDigits } from '@poker-journal/journal/numberFormat';
+import { formatCount, formatNumber, formatPercent } from '@poker-journal/journal/numberFormat';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Fill, Row } from '../../../ui/layout/Row.tsx';
@@ -14,7 +14,7 @@ function TagComparisonRow({ tag, withTag, withoutTag, difference }: TagCompariso
   const color = getProfitColor(difference);
   const rateWithTag = formatPercent(withTag.winRate);
   const rateWithoutTag = formatPercent(withoutTag.winRate);
-  const sampleSizes = `${formatCount(withTag.sessionCount, 'session')} with, ${groupDigits(String(withoutTag.sessionCount))} without`;
+  const sampleSizes = `${formatCount(withTag.sessionCount, 'session')} with, ${formatNumber(withoutTag.sessionCount)} without`;
   return (
     <View
       accessible

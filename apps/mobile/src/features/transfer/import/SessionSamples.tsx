@@ -1,9 +1,8 @@
 import type { ImportedSession } from '@poker-journal/journal/csv/rows/rowSession';
 import { formatSignedMoney } from '@poker-journal/journal/money';
 import { formatStakesAndGame } from '@poker-journal/journal/sessions/game';
-import { getLocalStartTime } from '@poker-journal/journal/sessions/session';
+import { formatStartDate } from '@poker-journal/journal/sessions/session';
 import { formatDuration } from '@poker-journal/journal/time/duration';
-import { formatDate } from '@poker-journal/journal/time/format';
 import type { ReactNode } from 'react';
 import { ListPanel } from '../../../ui/lists/ListPanel.tsx';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
@@ -22,7 +21,7 @@ export function SessionSamples({ sessions }: { sessions: readonly ImportedSessio
         {sessions.slice(0, SAMPLE_COUNT).map((session, index) => (
           <ListRow
             key={index}
-            title={formatDate(getLocalStartTime(session))}
+            title={formatStartDate(session)}
             subtitle={joinParts(
               session.venueName,
               formatStakesAndGame(session),

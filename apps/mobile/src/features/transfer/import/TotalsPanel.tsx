@@ -1,6 +1,6 @@
 import type { ImportedSession } from '@poker-journal/journal/csv/rows/rowSession';
 import { formatSignedMoney } from '@poker-journal/journal/money';
-import { groupDigits } from '@poker-journal/journal/numberFormat';
+import { formatNumber } from '@poker-journal/journal/numberFormat';
 import { sumProfitByCurrency } from '@poker-journal/journal/sessions/profit';
 import { getLocalStartTime } from '@poker-journal/journal/sessions/session';
 import { formatDuration } from '@poker-journal/journal/time/duration';
@@ -30,11 +30,11 @@ export function TotalsPanel({ sessions, skippedCount }: TotalsPanelProps): React
   const profits = [...sumProfitByCurrency(sessions)];
   const durationMs = sessions.reduce((total, session) => total + (session.durationMs ?? 0), 0);
   const stats: Stat[] = [
-    { label: 'Sessions', value: groupDigits(String(sessions.length)) },
+    { label: 'Sessions', value: formatNumber(sessions.length) },
     { label: 'Played', value: durationMs > 0 ? formatDuration(durationMs) : null },
     {
       label: 'Skipped',
-      value: groupDigits(String(skippedCount)),
+      value: formatNumber(skippedCount),
       color: skippedCount > 0 ? 'accentText' : 'text',
     },
   ];

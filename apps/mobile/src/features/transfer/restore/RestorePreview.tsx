@@ -1,4 +1,4 @@
-import { formatCount, groupDigits } from '@poker-journal/journal/numberFormat';
+import { formatCount, formatNumber } from '@poker-journal/journal/numberFormat';
 import { formatClockTime, formatDate } from '@poker-journal/journal/time/format';
 import { toDeviceLocalTime } from '@poker-journal/journal/time/localTime';
 import { JOURNAL_TABLE_NAMES } from '@poker-journal/storage/records/fields';
@@ -57,8 +57,8 @@ function BackupPanel({ backup }: { backup: Backup }): ReactNode {
       </View>
       <StatGrid
         stats={[
-          { label: 'Sessions', value: groupDigits(String(sessionCount)) },
-          { label: 'Hands', value: groupDigits(String(handCount)) },
+          { label: 'Sessions', value: formatNumber(sessionCount) },
+          { label: 'Hands', value: formatNumber(handCount) },
           { label: 'Made at', value: formatClockTime(localTime, uses24HourClock) },
         ]}
       />

@@ -2,14 +2,14 @@ import { formatMoney, formatSignedMoney } from '@poker-journal/journal/money';
 import { formatBlinds } from '@poker-journal/journal/sessions/game';
 import { calculateProfit } from '@poker-journal/journal/sessions/profit';
 import {
-  getLocalStartTime,
+  formatStartDate,
   toSessionInput,
   type Session,
   type SessionInput,
 } from '@poker-journal/journal/sessions/session';
 import { getTag } from '@poker-journal/journal/tags/catalogue';
 import { formatDuration, MINUTE_MS } from '@poker-journal/journal/time/duration';
-import { formatClockTime, formatDate } from '@poker-journal/journal/time/format';
+import { formatClockTime } from '@poker-journal/journal/time/format';
 import { toLocalTime } from '@poker-journal/journal/time/localTime';
 import {
   buildReviewedSession,
@@ -44,7 +44,7 @@ function formatValues(
     'Total buy-in': buyIn === null ? null : formatMoney(buyIn + rebuyTotal, currency),
     'Cash-out': cashOut === null ? null : formatMoney(cashOut, currency),
     Profit: profit === null ? null : formatSignedMoney(profit, currency),
-    Date: formatDate(getLocalStartTime(input)),
+    Date: formatStartDate(input),
     Started: input.hasStartTime ? formatTime(input.startedAt) : null,
     Ended: endedAt === null ? null : formatTime(endedAt),
     'Time played': statedMinutes === null ? null : formatDuration(statedMinutes * MINUTE_MS),

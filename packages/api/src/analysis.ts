@@ -1,6 +1,6 @@
 // Amounts are integer minor units. Shares and equities are fractions of 1.
 
-import { CURRENCIES, type Currency } from '@poker-journal/journal/currency';
+import type { Currency } from '@poker-journal/journal/currency';
 import { MAX_NOTES_LENGTH } from '@poker-journal/journal/limits';
 import { TAGS } from '@poker-journal/journal/tags/catalogue';
 import type { Move } from '@poker-journal/poker/betting/legalActions';
@@ -12,6 +12,14 @@ import {
 } from '@poker-journal/poker/hand/hand';
 import type { DecisionMetrics } from '@poker-journal/poker/hand/metrics';
 import Joi from 'joi';
+import {
+  createListSchema,
+  currencySchema,
+  decisionScoreSchema,
+  shareSchema,
+  STRICT_PREFERENCES,
+  tagIdSchema,
+} from './commonSchemas.ts';
 import { emptySchema, type Empty, type Endpoint } from './endpoint.ts';
 import { decisionMetricsSchema, handPlaySchema } from './handSchema.ts';
 
@@ -96,13 +104,12 @@ export interface AnalysisResponse {
   engine: string;
 }
 
-const tagIdSchema = Joi.valid(...TAGS.map((tag) => tag.id));
-
 const tagSummarySchema = Joi.object<TagSummary>({
-  recentTags: Joi.array()
-    .max(MAX_RECENT_TAG_COUNT)
-    .items(Joi.object({ tagId: tagIdSchema, count: Joi.number().integer().min(1) }).optional()),
-  sessionTagIds: Joi.array().max(TAGS.length).items(tagIdSchema.optional()),
+  recentTags: createListSchema(
+    Joi.object({ tagId: tagIdSchema, count: Joi.number().integer().min(1) }),
+    MAX_RECENT_TAG_COUNT,
+  ),
+  sessionTagIds: createListSchema(tagIdSchema, TAGS.length),
 });
 
 const providerNameSchema = Joi.string().max(MAX_PROVIDER_NAME_LENGTH).allow(null);
@@ -111,13 +118,13 @@ const analysisRequestSchema = Joi.object<AnalysisRequest>({
   perspective: Joi.valid(...PERSPECTIVES),
   length: Joi.valid(...ANALYSIS_LENGTHS),
   hand: handPlaySchema,
-  currency: Joi.valid(...CURRENCIES),
+  currency: currencySchema,
   units: Joi.valid(...UNITS),
-  metrics: Joi.array().max(MAX_ACTION_COUNT).items(decisionMetricsSchema.optional()),
+  metrics: createListSchema(decisionMetricsSchema, MAX_ACTION_COUNT),
   tagSummary: tagSummarySchema,
   notes: Joi.string().allow('').max(MAX_NOTES_LENGTH),
   consentedProvider: providerNameSchema,
-}).prefs({ presence: 'required', convert: false });
+}).prefs(STRICT_PREFERENCES);
 
 const textSchema = Joi.string().max(MAX_TEXT_LENGTH);
 
@@ -131,17 +138,17 @@ const decisionReviewSchema = Joi.object<DecisionReview>({
     amount: Joi.number().integer().min(0),
     isAllIn: Joi.boolean(),
   }),
-  rangeEquity: Joi.number().min(0).max(1),
+  rangeEquity: shareSchema,
   assumedRange: textSchema.allow(null),
   tagAdvice: Joi.object({ tagId: tagIdSchema, text: textSchema }).allow(null),
 });
 
 export const analysisResponseSchema = Joi.object<AnalysisResponse>({
   streets: Joi.object().pattern(Joi.valid(...STREETS), textSchema),
-  decisions: Joi.array().max(MAX_ACTION_COUNT).items(decisionReviewSchema.optional()),
-  suggestedScore: Joi.number().integer().min(1).max(5).allow(null),
+  decisions: createListSchema(decisionReviewSchema, MAX_ACTION_COUNT),
+  suggestedScore: decisionScoreSchema.allow(null),
   engine: Joi.string().max(MAX_ENGINE_NAME_LENGTH),
-}).prefs({ presence: 'required', convert: false });
+}).prefs(STRICT_PREFERENCES);
 
 export const ANALYZE_HAND: Endpoint<AnalysisRequest, AnalysisResponse> = {
   method: 'POST',

@@ -6,12 +6,11 @@ import { MAX_NOTATION_LENGTH } from '@poker-journal/poker/ranges/notation';
 import Joi from 'joi';
 import {
   amountSchema,
-  cardSchema,
   createListSchema,
-  holeCardsSchema,
   shareSchema,
   STRICT_PREFERENCES,
-} from './handSchema.ts';
+} from './commonSchemas.ts';
+import { cardSchema, holeCardsSchema } from './handSchema.ts';
 
 export const calculationSchema = Joi.object<Calculation>({
   heroCards: holeCardsSchema,

@@ -16,26 +16,20 @@ import {
 import type { DecisionMetrics } from '@poker-journal/poker/hand/metrics';
 import { findOutcomeError, findPlayError } from '@poker-journal/poker/hand/validation';
 import Joi from 'joi';
+import {
+  amountSchema,
+  createListSchema,
+  shareSchema,
+  STRICT_PREFERENCES,
+} from './commonSchemas.ts';
 
-export const STRICT_PREFERENCES: Joi.ValidationOptions = {
-  presence: 'required',
-  convert: false,
-  // The cross-field rules assume valid fields, so they must not run after a field error.
-  abortEarly: true,
-};
 const MAX_RESULT = MAX_AMOUNT * MAX_SEAT_COUNT;
 
-export const amountSchema = Joi.number().integer().min(0).max(MAX_AMOUNT);
-export const shareSchema = Joi.number().min(0).max(1);
 const seatIndexSchema = Joi.number().integer().min(0).less(MAX_SEAT_COUNT);
 const streetSchema = Joi.valid(...STREETS);
 export const cardSchema = Joi.valid(...DECK);
 export const holeCardsSchema = createListSchema(cardSchema, 2).length(2);
 const forcedBetSchema = Joi.object({ seatIndex: seatIndexSchema, amount: amountSchema.min(1) });
-
-export function createListSchema(itemSchema: Joi.Schema, maxLength: number): Joi.ArraySchema {
-  return Joi.array().max(maxLength).items(itemSchema.optional());
-}
 
 /** Turns a function that returns an error message, or null, into a joi rule. */
 function createRule<Value>(findError: (value: Value) => string | null): Joi.CustomValidator<Value> {

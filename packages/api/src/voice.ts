@@ -1,4 +1,3 @@
-import { CURRENCIES } from '@poker-journal/journal/currency';
 import {
   MAX_AMOUNT,
   MAX_TRANSCRIPT_LENGTH,
@@ -7,25 +6,27 @@ import {
 import { TAGS } from '@poker-journal/journal/tags/catalogue';
 import type { VoiceExtraction } from '@poker-journal/journal/voice/extraction';
 import Joi from 'joi';
+import { createListSchema, currencySchema, STRICT_PREFERENCES } from './commonSchemas.ts';
 import type { Endpoint } from './endpoint.ts';
 
 const MAX_TENDENCY_LENGTH = 80;
 
-const amountSchema = Joi.number().min(0).max(MAX_AMOUNT).allow(null);
+const majorAmountSchema = Joi.number().min(0).max(MAX_AMOUNT).allow(null);
 const offsetSchema = Joi.number().integer().min(0).max(MAX_TRANSCRIPT_LENGTH);
 
 export const voiceExtractionSchema = Joi.object<VoiceExtraction>({
   venue: Joi.string().max(MAX_VENUE_NAME_LENGTH).allow(null),
-  sb: amountSchema,
-  bb: amountSchema,
-  buyIn: amountSchema,
-  profit: amountSchema.min(-MAX_AMOUNT),
-  currency: Joi.valid(...CURRENCIES, null),
-  tendencies: Joi.array().max(TAGS.length).items(Joi.string().max(MAX_TENDENCY_LENGTH).optional()),
-  phrases: Joi.array()
-    .max(MAX_TRANSCRIPT_LENGTH)
-    .items(Joi.object({ start: offsetSchema, end: offsetSchema }).optional()),
-}).prefs({ presence: 'required', convert: false });
+  sb: majorAmountSchema,
+  bb: majorAmountSchema,
+  buyIn: majorAmountSchema,
+  profit: majorAmountSchema.min(-MAX_AMOUNT),
+  currency: currencySchema.allow(null),
+  tendencies: createListSchema(Joi.string().max(MAX_TENDENCY_LENGTH), TAGS.length),
+  phrases: createListSchema(
+    Joi.object({ start: offsetSchema, end: offsetSchema }),
+    MAX_TRANSCRIPT_LENGTH,
+  ),
+}).prefs(STRICT_PREFERENCES);
 
 export const EXTRACT_VOICE_FIELDS: Endpoint<{ transcript: string }, VoiceExtraction> = {
   method: 'POST',

@@ -1,9 +1,8 @@
 import { calculationSchema } from '@poker-journal/api/calculationSchema';
 import type { Currency } from '@poker-journal/journal/currency';
-import type { SessionSummary } from '@poker-journal/journal/sessions/session';
+import { getTimeInSession, type SessionSummary } from '@poker-journal/journal/sessions/session';
 import { mapCalculationAmounts, type Calculation } from '@poker-journal/poker/equity/calculation';
 import Joi from 'joi';
-import { getHandTime } from './hands/hands.ts';
 import { rescaleStoredAmounts } from './hands/storedAmounts.ts';
 import { insertRecord } from './records/writer.ts';
 import { getSession, listChildRows } from './sessions/sessionDetail.ts';
@@ -51,7 +50,7 @@ export async function listCalculations(
       session.currency,
       mapCalculationAmounts,
     );
-    const at = getHandTime(session, row.created_at);
+    const at = getTimeInSession(session, row.created_at);
     return { id: row.id, sessionId: session.id, at, calculation: value, currency };
   });
 }

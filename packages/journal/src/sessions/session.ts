@@ -106,6 +106,12 @@ export function formatStartDate(
   return formatDate(getLocalStartTime(session));
 }
 
+/** Returns the createdAt of a hand or a calculation, or null if it was added after session. */
+export function getTimeInSession(session: SessionSummary, createdAt: number): number | null {
+  const isDuringSession = session.status === 'live' || createdAt <= (session.endedAt ?? -Infinity);
+  return isDuringSession ? createdAt : null;
+}
+
 /** Returns an ended session of which nothing but currency and start is known. */
 export function createBlankSessionInput(
   known: Pick<SessionInput, 'currency' | 'startedAt' | 'utcOffsetMinutes'>,

@@ -4,8 +4,13 @@ import {
   type AnalysisResponse,
   type Units,
 } from '@poker-journal/api/analysis';
+import {
+  createListSchema,
+  currencySchema,
+  STRICT_PREFERENCES,
+} from '@poker-journal/api/commonSchemas';
 import { decisionMetricsSchema, handPlaySchema } from '@poker-journal/api/handSchema';
-import { CURRENCIES, type Currency } from '@poker-journal/journal/currency';
+import type { Currency } from '@poker-journal/journal/currency';
 import { MAX_ACTION_COUNT, type HandPlay } from '@poker-journal/poker/hand/hand';
 import type { DecisionMetrics } from '@poker-journal/poker/hand/metrics';
 import Joi from 'joi';
@@ -28,9 +33,9 @@ export interface AnalysisContent {
 export const analysisContentSchema = Joi.object<AnalysisContent>({
   snapshot: Joi.object<HandSnapshot>({
     hand: handPlaySchema,
-    currency: Joi.valid(...CURRENCIES),
+    currency: currencySchema,
     units: Joi.valid(...UNITS),
-    metrics: Joi.array().max(MAX_ACTION_COUNT).items(decisionMetricsSchema.optional()),
+    metrics: createListSchema(decisionMetricsSchema, MAX_ACTION_COUNT),
   }),
   response: analysisResponseSchema,
-}).prefs({ presence: 'required', convert: false });
+}).prefs(STRICT_PREFERENCES);

@@ -1,7 +1,7 @@
 import { MAX_RECENT_TAG_COUNT, type TagSummary } from '@poker-journal/api/analysis';
+import { getTimeInSession } from '@poker-journal/journal/sessions/session';
 import { DAY_MS } from '@poker-journal/journal/time/duration';
 import type { HandRecord } from '../hands/handRecords.ts';
-import { getHandTime } from '../hands/hands.ts';
 import type { Reader } from '../store.ts';
 
 const RECENT_PERIOD_MS = 30 * DAY_MS;
@@ -24,7 +24,7 @@ function listRecentTags({ database }: Reader, now: number): Promise<TagSummary['
 
 /** Returns the hand's own tags, and the session's tags that are known to precede the hand. */
 async function listSessionTagIds({ database }: Reader, record: HandRecord): Promise<number[]> {
-  const handTime = getHandTime(record.session, record.createdAt) ?? -Infinity;
+  const handTime = getTimeInSession(record.session, record.createdAt) ?? -Infinity;
   const events = await database
     .selectFrom('tag_events')
     .select(['tag_id', 'at', 'hand_id'])

@@ -1,9 +1,10 @@
 import { handSchema } from '@poker-journal/api/handSchema';
 import type { Currency } from '@poker-journal/journal/currency';
+import { DECISION_SCORES } from '@poker-journal/journal/decisionScore';
 import { createLengthRule, findFieldErrors } from '@poker-journal/journal/fieldValidation';
 import { MAX_NOTES_LENGTH } from '@poker-journal/journal/limits';
 import { assertNoFieldErrors, RuleError, type FieldErrors } from '@poker-journal/journal/ruleError';
-import type { SessionSummary } from '@poker-journal/journal/sessions/session';
+import { getTimeInSession } from '@poker-journal/journal/sessions/session';
 import type { Hand } from '@poker-journal/poker/hand/hand';
 import {
   deleteRecord,
@@ -17,8 +18,6 @@ import { getSession } from '../sessions/sessionDetail.ts';
 import type { Store } from '../store.ts';
 import { deleteDraftRow } from './drafts.ts';
 
-export const DECISION_SCORES = [1, 2, 3, 4, 5] as const;
-
 export interface HandInput {
   /** An existing hand with this ID is replaced, so saving twice stores one hand. */
   id: string;
@@ -29,12 +28,6 @@ export interface HandInput {
   currency: Currency;
   notes: string;
   tagIds: number[];
-}
-
-/** Returns when a hand was played, or null if it was added after its session. */
-export function getHandTime(session: SessionSummary, createdAt: number): number | null {
-  const isDuringSession = session.status === 'live' || createdAt <= (session.endedAt ?? -Infinity);
-  return isDuringSession ? createdAt : null;
 }
 
 export function findHandNotesErrors(notes: string): FieldErrors<{ notes: string }> {
@@ -88,7 +81,7 @@ async function writeHand(writer: Writer, input: HandInput): Promise<void> {
       session_id: session.id,
       hand_id: input.id,
       tag_id: tagId,
-      at: getHandTime(session, input.createdAt),
+      at: getTimeInSession(session, input.createdAt),
     });
   }
 }

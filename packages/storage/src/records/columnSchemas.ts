@@ -3,9 +3,14 @@
 
 import { ANALYSIS_LENGTHS, PERSPECTIVES } from '@poker-journal/api/analysis';
 import { calculationSchema } from '@poker-journal/api/calculationSchema';
+import {
+  amountSchema,
+  currencySchema,
+  decisionScoreSchema,
+  tagIdSchema,
+} from '@poker-journal/api/commonSchemas';
 import { handSchema } from '@poker-journal/api/handSchema';
 import { voiceExtractionSchema } from '@poker-journal/api/voice';
-import { CURRENCIES } from '@poker-journal/journal/currency';
 import {
   MAX_AMOUNT,
   MAX_GAME_NAME_LENGTH,
@@ -14,7 +19,6 @@ import {
   MAX_TRANSCRIPT_LENGTH,
   MAX_VENUE_NAME_LENGTH,
 } from '@poker-journal/journal/limits';
-import { TAGS } from '@poker-journal/journal/tags/catalogue';
 import Joi from 'joi';
 import { analysisContentSchema } from '../analyses/analysisContent.ts';
 import type { JournalTableName } from '../database/schema.ts';
@@ -34,8 +38,6 @@ export const idSchema = Joi.string().max(MAX_ID_LENGTH);
 export const versionSchema = Joi.string().pattern(VERSION_PATTERN);
 export const sqlBooleanSchema = Joi.valid(0, 1);
 
-const currencySchema = Joi.valid(...CURRENCIES);
-const amountSchema = Joi.number().integer().min(0).max(MAX_AMOUNT);
 const instantSchema = Joi.number().integer().min(MIN_INSTANT).max(MAX_INSTANT);
 const minutesSchema = Joi.number().integer().min(0);
 
@@ -93,7 +95,7 @@ export const COLUMN_SCHEMAS: ColumnSchemas = {
   breaks: { session_id: idSchema, started_at: instantSchema, ended_at: instantSchema.allow(null) },
   tag_events: {
     session_id: idSchema,
-    tag_id: Joi.valid(...TAGS.map(({ id }) => id)),
+    tag_id: tagIdSchema,
     at: instantSchema.allow(null),
     hand_id: idSchema.allow(null),
   },
@@ -108,7 +110,7 @@ export const COLUMN_SCHEMAS: ColumnSchemas = {
     hand_json: createJsonSchema(handSchema),
     currency: currencySchema,
     notes_text: createTextSchema(MAX_NOTES_LENGTH),
-    decision_score: Joi.valid(null, 1, 2, 3, 4, 5),
+    decision_score: decisionScoreSchema.allow(null),
   },
   calculations: {
     session_id: idSchema,

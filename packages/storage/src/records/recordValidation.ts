@@ -1,3 +1,4 @@
+import { STRICT_PREFERENCES } from '@poker-journal/api/commonSchemas';
 import Joi from 'joi';
 import type { JournalTableName } from '../database/schema.ts';
 import { COLUMN_SCHEMAS, idSchema, sqlBooleanSchema, versionSchema } from './columnSchemas.ts';
@@ -22,7 +23,7 @@ const recordSchema = Joi.alternatives()
     })),
     otherwise: Joi.object({ table: Joi.valid(...JOURNAL_TABLE_NAMES) }),
   })
-  .prefs({ presence: 'required', convert: false });
+  .prefs(STRICT_PREFERENCES);
 
 /** Validates a record from a sync batch or a backup. */
 export function isJournalRecord(input: unknown): input is JournalRecord {

@@ -1,5 +1,6 @@
+import { DECISION_SCORES } from '@poker-journal/journal/decisionScore';
 import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
-import { DECISION_SCORES, setDecisionScore } from '@poker-journal/storage/hands/hands';
+import { setDecisionScore } from '@poker-journal/storage/hands/hands';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from '../../data/store.ts';

@@ -1,7 +1,7 @@
+import { DECISION_SCORES } from '@poker-journal/journal/decisionScore';
 import type { Venue } from '@poker-journal/journal/venue';
 import { POSITIONS } from '@poker-journal/poker/hand/positions';
 import type { HandFilter } from '@poker-journal/storage/hands/handRecords';
-import { DECISION_SCORES } from '@poker-journal/storage/hands/hands';
 import type { ReactNode } from 'react';
 import { ChipScroller } from '../../ui/controls/Chip.tsx';
 import { FilterChip } from '../../ui/controls/FilterChip.tsx';

@@ -1,6 +1,5 @@
-import type { Session } from '@poker-journal/journal/sessions/session';
+import { getTimeInSession, type Session } from '@poker-journal/journal/sessions/session';
 import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
-import { getHandTime } from '@poker-journal/storage/hands/hands';
 import { useRouter } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Spade from 'lucide-react-native/icons/spade';
@@ -23,7 +22,7 @@ function HandTimelineRow({ session, record }: SessionProps & { record: HandRecor
   return (
     <TimelineRow
       session={session}
-      at={getHandTime(session, record.createdAt)}
+      at={getTimeInSession(session, record.createdAt)}
       icon={Spade}
       title={describeResult(outcome.result, format)}
       trailing={<CardRow cards={play.heroCards} assumedCards={play.assumedCards} width={26} />}
@@ -36,7 +35,7 @@ export function useHandTimelineItems(session: Session): TimelineItem[] {
   const records = useSessionHandsQuery(session.id) ?? [];
   return [...records].reverse().map((record) => ({
     id: record.id,
-    at: getHandTime(session, record.createdAt),
+    at: getTimeInSession(session, record.createdAt),
     row: <HandTimelineRow session={session} record={record} />,
   }));
 }

@@ -1,9 +1,8 @@
 import type { Rating } from '@poker-journal/api/analysis';
+import { MAX_DECISION_SCORE, MIN_DECISION_SCORE } from '@poker-journal/journal/decisionScore';
 import type { DecisionAnalysis } from './handAnalysis.ts';
 import { sumValues } from './numeric.ts';
 
-const MIN_SCORE = 1;
-const MAX_SCORE = 5;
 const PENALTIES_BY_RATING: Record<Rating, number> = { good: 0, marginal: 0.6, mistake: 2 };
 /** A decision that is marginal only because of the player's tags counts for less. */
 const LEAN_PENALTY_FACTOR = 0.5;
@@ -13,7 +12,10 @@ const COSTLY_MISTAKE_LEVELS = [10, 40];
 /** Returns null if there is no decision to score. */
 export function suggestScore(decisions: DecisionAnalysis[]): number | null {
   if (decisions.length === 0) return null;
-  return Math.max(MIN_SCORE, Math.round(MAX_SCORE - sumValues(decisions.map(getPenalty))));
+  return Math.max(
+    MIN_DECISION_SCORE,
+    Math.round(MAX_DECISION_SCORE - sumValues(decisions.map(getPenalty))),
+  );
 }
 
 function getPenalty({ action: { rating, cost }, situation, isLeaning }: DecisionAnalysis): number {

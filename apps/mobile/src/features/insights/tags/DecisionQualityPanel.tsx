@@ -1,6 +1,6 @@
+import { MAX_DECISION_SCORE } from '@poker-journal/journal/decisionScore';
 import type { SlotQuality } from '@poker-journal/journal/insights/decisionQuality';
 import { formatCount } from '@poker-journal/journal/numberFormat';
-import { DECISION_SCORES } from '@poker-journal/storage/hands/hands';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../../ui/Badge.tsx';
@@ -9,14 +9,13 @@ import { Panel } from '../../../ui/Panel.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { createStyles, radius, spacing } from '../../../ui/theme.ts';
 
-const MAX_SCORE = Math.max(...DECISION_SCORES);
 const MAX_BAR_HEIGHT = 110;
 
 function SlotBar({ timeSlot, handCount, meanScore, isWorst }: SlotQuality): ReactNode {
   const styles = useStyles();
   const scoreText = meanScore?.toFixed(1);
   const handCountText = formatCount(handCount, 'hand');
-  const height = ((meanScore ?? 0) / MAX_SCORE) * MAX_BAR_HEIGHT;
+  const height = ((meanScore ?? 0) / MAX_DECISION_SCORE) * MAX_BAR_HEIGHT;
   return (
     <View
       accessible
@@ -62,7 +61,7 @@ export function DecisionQualityPanel({ slots }: { slots: SlotQuality[] }): React
         </Row>
         <Text variant="caption" color="textSecondary">
           {slots.some(({ handCount }) => handCount > 0)
-            ? `Your hand scores out of ${MAX_SCORE}, by when you sat down`
+            ? `Your hand scores out of ${MAX_DECISION_SCORE}, by when you sat down`
             : 'Record a hand, analyse it and score your play to see when you decide best.'}
         </Text>
       </View>

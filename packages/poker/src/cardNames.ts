@@ -23,6 +23,8 @@ export const SUIT_NAMES: Record<Suit, string> = {
   c: 'clubs',
 };
 
+export const SUIT_SYMBOLS: Record<Suit, string> = { s: '♠', h: '♥', d: '♦', c: '♣' };
+
 /** Returns "Ace of spades". */
 export function formatCardName(card: Card): string {
   return `${RANK_NAMES[getRank(card)]} of ${SUIT_NAMES[getSuit(card)]}`;

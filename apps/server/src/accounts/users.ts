@@ -45,3 +45,22 @@ export function upsertUser(database: Database, user: Omit<UserRow, 'id'>): Promi
 export function deleteUser(database: Database, userId: string): Promise<UserRow | undefined> {
   return database.deleteFrom('users').where('id', '=', userId).returningAll().executeTakeFirst();
 }
+
+/** Runs operation in a transaction that holds the row lock of userId. */
+export function runWithUserLock<Result>(
+  database: Database,
+  userId: string,
+  operation: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction().execute(async (transaction) => {
+    await transaction
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', userId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(
+        () => new HttpError(401, 'unauthorized', `User ${userId} has been deleted`),
+      );
+    return operation(transaction);
+  });
+}

@@ -4,6 +4,7 @@ import {
   PROMO_CODE_LENGTH,
   type PromoGrant,
 } from '@poker-journal/api/promoCodes';
+import { runWithUserLock } from '../accounts/users.ts';
 import type { Database } from '../database/schema.ts';
 import { HttpError } from '../http/httpError.ts';
 import { getEntitlements } from './entitlements.ts';
@@ -44,14 +45,8 @@ export function redeemPromoCode(
   code: string,
   now: number,
 ): Promise<PromoGrant> {
-  return database.transaction().execute(async (transaction) => {
-    // Serializes one user's redemptions, so that each reads the result of the previous one.
-    await transaction
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', userId)
-      .forUpdate()
-      .execute();
+  // The lock serializes one user's redemptions, so that each reads the result of the previous one.
+  return runWithUserLock(database, userId, async (transaction) => {
     const { promoCodes } = await getEntitlements(transaction, userId, now);
     if (promoCodes.includes(code)) {
       throw new HttpError(

@@ -7,10 +7,11 @@ import {
   type PushResponse,
 } from '@poker-journal/api/sync';
 import { sql } from 'kysely';
+import { runWithUserLock } from '../accounts/users.ts';
 import type { Database } from '../database/schema.ts';
 import { createSyncError } from './syncError.ts';
 import type { SyncTables } from './tables.ts';
-import { getCurrentVaultRow, runWithUserLock, type VaultRow } from './vaults.ts';
+import { getCurrentVaultRow, type VaultRow } from './vaults.ts';
 
 // A phone applies a page in one transaction, during which its screens cannot read.
 const TARGET_PAGE_BYTES = 256 * 1024;
@@ -44,6 +45,7 @@ async function getIntactVaultRow(database: Database, request: BatchRequest): Pro
   return vault;
 }
 
+/** Under the user's lock, batches commit in timestamp order: no cursor passes an uncommitted one. */
 export function appendBatch(
   database: Database,
   request: PushRequest,

@@ -1,33 +1,11 @@
 import type { Vault, VaultId } from '@poker-journal/api/sync';
 import type { Selectable } from 'kysely';
+import { runWithUserLock } from '../accounts/users.ts';
 import type { Database } from '../database/schema.ts';
-import { HttpError } from '../http/httpError.ts';
 import { createSyncError } from './syncError.ts';
 import type { SyncTables } from './tables.ts';
 
 export type VaultRow = Selectable<SyncTables['sync_vaults']>;
-
-/**
- * Runs operation in a transaction that holds the user's row lock. A user's batches therefore commit
- * in timestamp order, and no cursor can pass one that is still uncommitted.
- */
-export function runWithUserLock<Result>(
-  database: Database,
-  userId: string,
-  operation: (transaction: Database) => Promise<Result>,
-): Promise<Result> {
-  return database.transaction().execute(async (transaction) => {
-    await transaction
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', userId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(
-        () => new HttpError(401, 'unauthorized', `User ${userId} has been deleted`),
-      );
-    return operation(transaction);
-  });
-}
 
 function findVaultRow(database: Database, userId: string): Promise<VaultRow | undefined> {
   return database

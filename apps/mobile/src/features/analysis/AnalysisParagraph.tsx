@@ -1,6 +1,6 @@
 import { preventSignBreaks } from '@poker-journal/journal/numberFormat';
-import { SUIT_NAMES } from '@poker-journal/poker/cardNames';
-import type { Suit } from '@poker-journal/poker/cards';
+import { SUIT_NAMES, SUIT_SYMBOLS } from '@poker-journal/poker/cardNames';
+import { SUITS, type Suit } from '@poker-journal/poker/cards';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CardAppearanceContext } from '../../ui/cards/cardAppearance.ts';
@@ -10,12 +10,7 @@ import { useTheme, type ColorName } from '../../ui/theme.ts';
 
 const SUIT_ICON_SIZE = 11;
 const SUIT_SYMBOL_PATTERN = /([♣♦♥♠])/;
-const SUITS_BY_SYMBOL = new Map<string, Suit>([
-  ['♣', 'c'],
-  ['♦', 'd'],
-  ['♥', 'h'],
-  ['♠', 's'],
-]);
+const SUITS_BY_SYMBOL = new Map(SUITS.map((suit) => [SUIT_SYMBOLS[suit], suit]));
 const TWO_SUIT_COLORS: Record<Suit, ColorName> = { c: 'text', d: 'loss', h: 'loss', s: 'text' };
 const FOUR_SUIT_COLORS: Record<Suit, ColorName> = { ...TWO_SUIT_COLORS, c: 'profit', d: 'info' };
 

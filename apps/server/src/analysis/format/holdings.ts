@@ -1,4 +1,5 @@
-import { getCardIndex, getRank, getSuit, RANKS } from '@poker-journal/poker/cards';
+import { RANK_NAMES } from '@poker-journal/poker/cardNames';
+import { getCardIndex, getRank, getSuit } from '@poker-journal/poker/cards';
 import {
   hasPairOrBetter,
   hasStrongDraw,
@@ -28,7 +29,6 @@ const MADE_HAND_NAMES: Record<Exclude<MadeHand, 'highCard'>, string> = {
   aceHigh: 'ace high',
   board: 'only the board',
 };
-const RANK_NAMES = 'two three four five six seven eight nine ten jack queen king ace'.split(' ');
 const NUT_HAND_NAMES: Partial<Record<MadeHand, string>> = {
   flush: 'the nut flush',
   straight: 'the nut straight',
@@ -74,7 +74,7 @@ export function describeBoard(view: PostflopView): string {
 }
 
 function getMadeHandName({ madeHand, kicker, highRank }: Holding): string {
-  if (madeHand === 'highCard') return `${RANK_NAMES[RANKS.indexOf(highRank)]} high`;
+  if (madeHand === 'highCard') return `${RANK_NAMES[highRank].toLowerCase()} high`;
   if (kicker === 'top') return 'top pair top kicker';
   return kicker === 'weak' ? 'a weak top pair' : MADE_HAND_NAMES[madeHand];
 }

@@ -3,7 +3,8 @@ import type { Choice } from '@poker-journal/api/analysis';
 import { roundToMajorUnit } from '@poker-journal/journal/money';
 import { formatPercent, getSignPrefix } from '@poker-journal/journal/numberFormat';
 import { isAggressiveMove, type Move } from '@poker-journal/poker/betting/legalActions';
-import { getRank, getSuit, type Card, type Suit } from '@poker-journal/poker/cards';
+import { formatRankSymbol, SUIT_SYMBOLS } from '@poker-journal/poker/cardNames';
+import { getRank, getSuit, type Card } from '@poker-journal/poker/cards';
 import type { Street } from '@poker-journal/poker/hand/hand';
 import type { Position } from '@poker-journal/poker/hand/positions';
 import type {
@@ -36,7 +37,6 @@ export interface DecisionText {
   details: string[];
 }
 
-const SUIT_SYMBOLS: Record<Suit, string> = { c: '♣', d: '♦', h: '♥', s: '♠' };
 const POSITION_NAMES: Partial<Record<Position, string>> = {
   SB: 'the small blind',
   BB: 'the big blind',
@@ -102,7 +102,7 @@ export function spellCount(count: number, noun: string): string {
 }
 
 export function formatCard(card: Card): string {
-  return getRank(card).replace('T', '10') + SUIT_SYMBOLS[getSuit(card)];
+  return formatRankSymbol(getRank(card)) + SUIT_SYMBOLS[getSuit(card)];
 }
 
 /** Formats an estimated share without claiming that it is exactly 0 or 1. */

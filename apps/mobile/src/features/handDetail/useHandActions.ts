@@ -6,8 +6,8 @@ import { useStore } from '../../data/store.ts';
 import { useServices } from '../../services/services.ts';
 import { useIsDetailPane } from '../../ui/layout/SplitView.tsx';
 import { useClose } from '../../ui/layout/useClose.ts';
-import { useShowToast } from '../../ui/Toast.tsx';
 import { useAction } from '../../ui/useAction.ts';
+import { useShowUndoToast } from '../../ui/useShowUndoToast.ts';
 import { useHandFormat } from '../hands/handFormat.ts';
 import { formatHandText } from './handText.ts';
 
@@ -22,7 +22,7 @@ export function useHandActions(record: HandRecord): HandActions {
   const store = useStore();
   const router = useRouter();
   const { confirmAction, shareText } = useServices();
-  const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
   const closeScreen = useClose();
   const isDetailPane = useIsDetailPane();
   const format = useHandFormat(record);
@@ -30,7 +30,6 @@ export function useHandActions(record: HandRecord): HandActions {
   const shareAction = useAction(() => shareText(formatHandText(record, format)), {
     failureMessage: 'The hand couldn’t be shared. Try again.',
   });
-  const restoreAction = useAction(() => restoreEntry(store, 'hands', record.id));
   const deleteAction = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: 'Delete this hand?',
@@ -41,7 +40,7 @@ export function useHandActions(record: HandRecord): HandActions {
     if (!isConfirmed) return;
     await deleteHand(store, record.id);
     if (!isDetailPane) closeScreen();
-    showToast({ message: 'Hand deleted', action: { label: 'Undo', onPress: restoreAction.run } });
+    showUndoToast('Hand deleted', () => restoreEntry(store, 'hands', record.id));
   });
 
   return {

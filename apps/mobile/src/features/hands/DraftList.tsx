@@ -13,8 +13,8 @@ import { Fill, Row } from '../../ui/layout/Row.tsx';
 import { ListPanel, RowDivider } from '../../ui/lists/ListPanel.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
 import { spacing } from '../../ui/theme.ts';
-import { useShowToast } from '../../ui/Toast.tsx';
 import { useAction } from '../../ui/useAction.ts';
+import { useShowUndoToast } from '../../ui/useShowUndoToast.ts';
 import { describeSession } from './descriptions.ts';
 
 interface DraftRowProps {
@@ -25,14 +25,10 @@ interface DraftRowProps {
 function DraftRow({ record, isSessionShown }: DraftRowProps): ReactNode {
   const store = useStore();
   const router = useRouter();
-  const showToast = useShowToast();
-  const restoreAction = useAction(() => saveDraft(store, record));
+  const showUndoToast = useShowUndoToast();
   const discardAction = useAction(async () => {
     await deleteDraft(store, record.id);
-    showToast({
-      message: 'Draft discarded',
-      action: { label: 'Undo', onPress: restoreAction.run },
-    });
+    showUndoToast('Draft discarded', () => saveDraft(store, record));
   });
   const { draft, session, isEdit } = record;
   const { holeCards, assumedCards } = resolveCards(draft);

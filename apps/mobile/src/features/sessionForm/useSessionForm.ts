@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useServices } from '../../services/services.ts';
 import { useDiscardGuard } from '../../ui/layout/useDiscardGuard.ts';
 import { useAction } from '../../ui/useAction.ts';
+import { useFieldErrors } from '../../ui/useFieldErrors.ts';
 
 export interface SessionForm {
   input: SessionInput;
@@ -32,17 +33,13 @@ export function useSessionForm<Result>(options: SessionFormOptions<Result>): Ses
   const { getNow, playHaptic } = useServices();
   const [initialInput] = useState(options.initialInput);
   const [input, setInput] = useState(initialInput);
-  const [areErrorsShown, setAreErrorsShown] = useState(false);
   const changes = getSessionChanges(initialInput, input);
   const errors = findSessionErrors(input, { source, now: getNow(), previous: initialInput });
+  const { getError, validateForm } = useFieldErrors(errors);
   const releaseGuard = useDiscardGuard(Object.keys(changes).length > 0);
 
   const submitAction = useAction(async () => {
-    if (Object.keys(errors).length > 0) {
-      setAreErrorsShown(true);
-      playHaptic('error');
-      return;
-    }
+    if (!validateForm()) return;
     const result = await saveInput(input, changes);
     playHaptic('success');
     releaseGuard();
@@ -53,7 +50,7 @@ export function useSessionForm<Result>(options: SessionFormOptions<Result>): Ses
     input,
     changes,
     updateInput: (values) => setInput((previousInput) => ({ ...previousInput, ...values })),
-    getError: (field) => (areErrorsShown ? errors[field]?.userMessage : undefined),
+    getError,
     submitForm: submitAction.run,
   };
 }

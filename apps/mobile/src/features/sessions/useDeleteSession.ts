@@ -2,15 +2,14 @@ import type { SessionSummary } from '@poker-journal/journal/sessions/session';
 import { deleteSession, recoverSession } from '@poker-journal/storage/sessions/deletedSessions';
 import { useStore } from '../../data/store.ts';
 import { useServices } from '../../services/services.ts';
-import { useShowToast } from '../../ui/Toast.tsx';
 import { useAction } from '../../ui/useAction.ts';
+import { useShowUndoToast } from '../../ui/useShowUndoToast.ts';
 
 /** Returns the function that asks for confirmation, deletes a session and offers Undo. */
 export function useDeleteSession(onDeleted?: () => void): (session: SessionSummary) => void {
   const store = useStore();
   const { confirmAction, playHaptic } = useServices();
-  const showToast = useShowToast();
-  const recoverAction = useAction((sessionId: string) => recoverSession(store, sessionId));
+  const showUndoToast = useShowUndoToast();
 
   return useAction(async ({ id, status }: SessionSummary) => {
     const verb = status === 'live' ? 'Discard' : 'Delete';
@@ -24,10 +23,7 @@ export function useDeleteSession(onDeleted?: () => void): (session: SessionSumma
 
     await deleteSession(store, id);
     playHaptic('success');
-    showToast({
-      message: 'Moved to Recently deleted',
-      action: { label: 'Undo', onPress: () => recoverAction.run(id) },
-    });
+    showUndoToast('Moved to Recently deleted', () => recoverSession(store, id));
     onDeleted?.();
   }).run;
 }

@@ -6,10 +6,10 @@ import {
 import KeyRound from 'lucide-react-native/icons/key-round';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
-import { useServices } from '../../services/services.ts';
 import { TextField } from '../../ui/controls/TextField.tsx';
 import { useDiscardGuard } from '../../ui/layout/useDiscardGuard.ts';
 import { Notice } from '../../ui/Notice.tsx';
+import { useFieldErrors } from '../../ui/useFieldErrors.ts';
 import { PassphraseLayout, type PassphraseText } from './PassphraseLayout.tsx';
 import { usePassphraseAction, type PassphraseHandler } from './usePassphraseAction.ts';
 import { usePassphraseFields } from './usePassphraseFields.tsx';
@@ -24,14 +24,12 @@ export function NewPassphraseForm({
   onSubmit,
   ...text
 }: NewPassphraseFormProps): ReactNode {
-  const { playHaptic } = useServices();
   const [passphrase, setPassphrase] = useState('');
   const [confirmation, setConfirmation] = useState('');
-  const [areErrorsShown, setAreErrorsShown] = useState(false);
   const action = usePassphraseAction(savePassphrase, successMessage);
   const { inputProps, visibilityButton } = usePassphraseFields(action.isPending);
   const errors = findNewPassphraseErrors({ passphrase, confirmation });
-  const shownErrors = areErrorsShown ? errors : {};
+  const { getError, validateForm } = useFieldErrors(errors);
   const releaseGuard = useDiscardGuard(passphrase !== '' && !action.isPending);
 
   async function savePassphrase(input: PassphraseInput): Promise<boolean> {
@@ -41,9 +39,7 @@ export function NewPassphraseForm({
   }
 
   function handleSubmit(): void {
-    setAreErrorsShown(true);
-    if (Object.keys(errors).length === 0) action.run(passphrase);
-    else playHaptic('error');
+    if (validateForm()) action.run(passphrase);
   }
 
   return (
@@ -67,7 +63,7 @@ export function NewPassphraseForm({
         autoComplete="new-password"
         value={passphrase}
         onChangeText={setPassphrase}
-        error={shownErrors.passphrase?.userMessage}
+        error={getError('passphrase')}
       />
       <TextField
         {...inputProps}
@@ -77,7 +73,7 @@ export function NewPassphraseForm({
         value={confirmation}
         onChangeText={setConfirmation}
         onSubmitEditing={handleSubmit}
-        error={shownErrors.confirmation?.userMessage}
+        error={getError('confirmation')}
       />
     </PassphraseLayout>
   );

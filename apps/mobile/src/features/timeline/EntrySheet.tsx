@@ -12,8 +12,8 @@ import { useClose } from '../../ui/layout/useClose.ts';
 import { useDiscardGuard } from '../../ui/layout/useDiscardGuard.ts';
 import { Sheet } from '../../ui/sheets/Sheet.tsx';
 import { useOpenSheet } from '../../ui/sheets/useOpenSheet.ts';
-import { useShowToast } from '../../ui/Toast.tsx';
 import { useAction } from '../../ui/useAction.ts';
+import { useShowUndoToast } from '../../ui/useShowUndoToast.ts';
 import type { SessionProps } from '../sessions/SessionLoader.tsx';
 import { useSessionTimeFormatter } from '../sessions/sessionText.ts';
 import { SessionTimeSheet } from '../sessions/SessionTimeRow.tsx';
@@ -74,7 +74,7 @@ export function EntrySheet({
 }: EntrySheetProps): ReactNode {
   const store = useStore();
   const { playHaptic } = useServices();
-  const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
   const closeSheet = useClose();
   const releaseGuard = useDiscardGuard(hasUnsavedText);
 
@@ -88,14 +88,10 @@ export function EntrySheet({
     await saveEntry(store);
     finishEditing();
   });
-  const restoreAction = useAction((id: string) => restoreEntry(store, table, id));
   const deleteAction = useAction(async (id: string) => {
     await deleteEntry(store, table, id);
     finishEditing();
-    showToast({
-      message: `Deleted the ${noun}`,
-      action: { label: 'Undo', onPress: () => restoreAction.run(id) },
-    });
+    showUndoToast(`Deleted the ${noun}`, () => restoreEntry(store, table, id));
   });
 
   return (

@@ -7,28 +7,22 @@ import { useStoreQuery } from '../../data/queries.ts';
 import { useStore } from '../../data/store.ts';
 import { IconButton } from '../../ui/controls/Button.tsx';
 import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
-import { useShowToast } from '../../ui/Toast.tsx';
 import { useAction } from '../../ui/useAction.ts';
+import { useShowUndoToast } from '../../ui/useShowUndoToast.ts';
 import { TranscriptQuote } from './TranscriptQuote.tsx';
 
 /** The transcripts that were confirmed into a session. */
 export function SessionVoiceReviews({ sessionId }: { sessionId: string }): ReactNode {
   const store = useStore();
-  const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
   const reviews = useStoreQuery({
     key: ['voiceReviews', sessionId],
     tables: ['voice_reviews'],
     readData: (reader) => listVoiceReviews(reader, sessionId),
   });
-  const restoreAction = useAction((reviewId: string) =>
-    restoreEntry(store, 'voice_reviews', reviewId),
-  );
   const deleteAction = useAction(async (reviewId: string) => {
     await deleteEntry(store, 'voice_reviews', reviewId);
-    showToast({
-      message: 'Transcript deleted',
-      action: { label: 'Undo', onPress: () => restoreAction.run(reviewId) },
-    });
+    showUndoToast('Transcript deleted', () => restoreEntry(store, 'voice_reviews', reviewId));
   });
 
   return reviews?.map(({ id, createdAt, transcript, extraction }) => (

@@ -8,8 +8,8 @@ import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { Header } from '../../../ui/layout/Header.tsx';
 import { Screen } from '../../../ui/layout/Screen.tsx';
 import { useClose } from '../../../ui/layout/useClose.ts';
-import { useShowToast } from '../../../ui/Toast.tsx';
 import { useAction } from '../../../ui/useAction.ts';
+import { useShowUndoToast } from '../../../ui/useShowUndoToast.ts';
 import { SessionLoader, type SessionProps } from '../../sessions/SessionLoader.tsx';
 import { Calculator } from '../Calculator.tsx';
 import { useCalculationsQuery } from '../queries.ts';
@@ -34,19 +34,17 @@ function DeletedCalculationState(): ReactNode {
 function SavedCalculator({ session }: SessionProps): ReactNode {
   const { calculationId } = useLocalSearchParams<{ calculationId: string }>();
   const store = useStore();
-  const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
   const closeScreen = useClose();
   const calculations = useCalculationsQuery(session);
   const saved = calculations?.find(({ id }) => id === calculationId);
 
-  const restoreAction = useAction(() => restoreEntry(store, 'calculations', calculationId));
   const deleteAction = useAction(async () => {
     await deleteEntry(store, 'calculations', calculationId);
     closeScreen();
-    showToast({
-      message: 'Deleted the calculation',
-      action: { label: 'Undo', onPress: restoreAction.run },
-    });
+    showUndoToast('Deleted the calculation', () =>
+      restoreEntry(store, 'calculations', calculationId),
+    );
   });
 
   if (!saved) {

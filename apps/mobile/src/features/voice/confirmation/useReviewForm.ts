@@ -11,6 +11,7 @@ import { useStore } from '../../../data/store.ts';
 import { useServices } from '../../../services/services.ts';
 import { useDiscardGuard } from '../../../ui/layout/useDiscardGuard.ts';
 import { useAction } from '../../../ui/useAction.ts';
+import { useFieldErrors } from '../../../ui/useFieldErrors.ts';
 import type { SessionForm } from '../../sessionForm/useSessionForm.ts';
 
 /** Extends SessionForm so that the session fields can edit it. submitForm saves a new session. */
@@ -30,8 +31,8 @@ export function useReviewForm(draftId: string, createInput: () => ReviewForm): R
   const { getNow, playHaptic } = useServices();
   const [initialInput] = useState(createInput);
   const [input, setInput] = useState(initialInput);
-  const [areErrorsShown, setAreErrorsShown] = useState(false);
   const errors = findReviewErrors(input, null, getNow());
+  const { getError, validateForm } = useFieldErrors(errors);
   const hasChanges = input !== initialInput;
   const releaseGuard = useDiscardGuard(hasChanges);
 
@@ -48,10 +49,8 @@ export function useReviewForm(draftId: string, createInput: () => ReviewForm): R
   }
 
   const submitAction = useAction(async () => {
-    setAreErrorsShown(true);
-    if (Object.keys(errors).length > 0) playHaptic('error');
-    else
-      openSavedSession(await confirmVoiceReview(store, { draftId, form: input, sessionId: null }));
+    if (!validateForm()) return;
+    openSavedSession(await confirmVoiceReview(store, { draftId, form: input, sessionId: null }));
   });
 
   return {
@@ -59,7 +58,7 @@ export function useReviewForm(draftId: string, createInput: () => ReviewForm): R
     changes: getSessionChanges(initialInput, input),
     hasChanges,
     updateInput,
-    getError: (field) => (areErrorsShown ? errors[field]?.userMessage : undefined),
+    getError,
     submitForm: submitAction.run,
     releaseGuard,
     openSavedSession,

@@ -5,12 +5,11 @@ import { VAULT_LINK } from '@poker-journal/storage/sync/vaultLink';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { useLocalValue } from '../../data/localValues.ts';
 import { useServices } from '../../services/services.ts';
 import { ListPanel } from '../../ui/lists/ListPanel.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
-import { useTheme } from '../../ui/theme.ts';
+import { RowSpinner } from '../../ui/lists/RowAccessories.tsx';
 import { useShowToast } from '../../ui/Toast.tsx';
 import { useAction } from '../../ui/useAction.ts';
 import { useSyncManager, useSyncStatus } from '../sync/useSync.ts';
@@ -32,7 +31,6 @@ function rethrowDeletionError(error: unknown): never {
 }
 
 export function AccountActions(): ReactNode {
-  const { colors } = useTheme();
   const { confirmAction } = useServices();
   const { manager } = useAccountServices();
   const showToast = useShowToast();
@@ -79,9 +77,7 @@ export function AccountActions(): ReactNode {
         title="Delete account"
         titleColor="loss"
         aria-busy={deleteAction.isPending}
-        trailing={
-          deleteAction.isPending && <ActivityIndicator aria-hidden color={colors.textSecondary} />
-        }
+        trailing={deleteAction.isPending && <RowSpinner />}
         onPress={deleteAction.run}
       />
     </ListPanel>

@@ -1,15 +1,13 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
-import { useTheme } from '../../ui/theme.ts';
+import { RowSpinner } from '../../ui/lists/RowAccessories.tsx';
 import { useShowToast } from '../../ui/Toast.tsx';
 import { useAction } from '../../ui/useAction.ts';
 import { PURCHASE_NOTICES } from './purchaseNotices.ts';
 import { useAccountServices } from './useAccount.ts';
 
 export function RestoreRow(): ReactNode {
-  const { colors } = useTheme();
   const { entitlementService } = useAccountServices();
   const showToast = useShowToast();
 
@@ -28,7 +26,7 @@ export function RestoreRow(): ReactNode {
       icon={RotateCcw}
       title="Restore purchases"
       aria-busy={isPending}
-      trailing={isPending && <ActivityIndicator aria-hidden color={colors.textSecondary} />}
+      trailing={isPending && <RowSpinner />}
       onPress={run}
     />
   );

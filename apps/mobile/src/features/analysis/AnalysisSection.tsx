@@ -3,13 +3,12 @@ import type { Analysis } from '@poker-journal/storage/analyses/analyses';
 import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
 import { isWaitingForNetwork } from '@poker-journal/storage/requests/requestQueue';
 import { useRouter } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Badge } from '../../ui/Badge.tsx';
-import { Icon } from '../../ui/Icon.tsx';
 import { Row } from '../../ui/layout/Row.tsx';
 import { ListPanel } from '../../ui/lists/ListPanel.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { RowChevron } from '../../ui/lists/RowAccessories.tsx';
 import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
 import { DecisionScorePicker } from './DecisionScorePicker.tsx';
 import { useAnalysisListQuery } from './queries.ts';
@@ -56,7 +55,7 @@ export function AnalysisSection({ record }: { record: HandRecord }): ReactNode {
               trailing={
                 <Row>
                   <Badge {...badge} />
-                  <Icon icon={ChevronRight} color="textSecondary" size={18} />
+                  <RowChevron />
                 </Row>
               }
             />

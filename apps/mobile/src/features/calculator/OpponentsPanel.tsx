@@ -1,16 +1,15 @@
 import { resizeOpponents } from '@poker-journal/poker/equity/calculationDraft';
 import { MAX_OPPONENT_COUNT } from '@poker-journal/poker/equity/scenario';
 import { findExactCards } from '@poker-journal/poker/ranges/notation';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CardRow } from '../../ui/cards/PlayingCard.tsx';
 import { ChipScroller } from '../../ui/controls/Chip.tsx';
 import { Stepper } from '../../ui/controls/Stepper.tsx';
 import { Touchable } from '../../ui/controls/Touchable.tsx';
-import { Icon } from '../../ui/Icon.tsx';
 import { ListPanel, RowDivider } from '../../ui/lists/ListPanel.tsx';
 import { ListRow } from '../../ui/lists/ListRow.tsx';
+import { RowChevron } from '../../ui/lists/RowAccessories.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { createStyles, radius, spacing } from '../../ui/theme.ts';
 import { formatOpponentLabel, formatOpponentName, formatRangeName } from './calculatorText.ts';
@@ -33,7 +32,7 @@ function OpponentRow({ name, notation, onPress }: OpponentProps): ReactNode {
       trailing={
         <>
           {cards && <CardRow cards={cards} width={CARD_WIDTH} />}
-          <Icon icon={ChevronRight} color="textSecondary" size={18} />
+          <RowChevron />
         </>
       }
       onPress={onPress}

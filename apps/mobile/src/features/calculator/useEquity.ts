@@ -3,6 +3,7 @@ import { calculateEquityInBatches } from '@poker-journal/poker/equity/equity';
 import type { EquityResult } from '@poker-journal/poker/equity/result';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { createQueryKey } from '../../data/queries.ts';
 import { useServices } from '../../services/services.ts';
 
 export type EquityState =
@@ -30,7 +31,7 @@ export function useEquity(matchup: MatchupInput | null): EquityState {
   }
 
   const { data, error, isPlaceholderData, refetch } = useQuery({
-    queryKey: ['equity', matchup],
+    queryKey: createQueryKey({ key: ['equity', matchup], tables: [] }),
     queryFn: matchup ? ({ signal }) => runCalculation(matchup, signal) : skipToken,
     placeholderData: keepPreviousData,
     gcTime: 0,

@@ -6,10 +6,9 @@ import Archive from 'lucide-react-native/icons/archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { Icon } from '../../ui/Icon.tsx';
 import { ListRow, type ListRowProps } from '../../ui/lists/ListRow.tsx';
-import { useTheme } from '../../ui/theme.ts';
+import { RowSpinner } from '../../ui/lists/RowAccessories.tsx';
 import { useShareAction } from './useShareAction.ts';
 
 interface ExportRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle'> {
@@ -17,10 +16,9 @@ interface ExportRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle
 }
 
 function ExportRow({ createFile, ...rowProps }: ExportRowProps): ReactNode {
-  const { colors } = useTheme();
   const { run, isPending } = useShareAction(createFile);
   const trailing = isPending ? (
-    <ActivityIndicator aria-hidden color={colors.textSecondary} />
+    <RowSpinner />
   ) : (
     <Icon icon={Share} color="textSecondary" size={18} />
   );

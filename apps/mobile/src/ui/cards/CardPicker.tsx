@@ -75,6 +75,12 @@ interface CardPickerProps {
   onDelete: () => void;
 }
 
+export function formatPickerPrompt(pendingRank: Rank | null): string {
+  return pendingRank
+    ? `Pick a suit for the ${RANK_NAMES[pendingRank].toLowerCase()}`
+    : 'Pick a rank, then a suit';
+}
+
 /** A keypad that enters a card in two taps: its rank, then its suit. */
 export function CardPicker({
   usedCards,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Touchable } from '../controls/Touchable.tsx';
 import { Text } from '../Text.tsx';
 import { applyOpacity, createStyles, MIN_TOUCH_SIZE } from '../theme.ts';
-import { CARD_HEIGHT_RATIO, CARD_RADIUS_RATIO, PlayingCard } from './PlayingCard.tsx';
+import { getCardShape, PlayingCard } from './PlayingCard.tsx';
 
 /** How much wider than its card a slot can be, so that seven slots fit the narrowest phone. */
 const MAX_TARGET_MARGIN = 5;
@@ -31,11 +31,7 @@ export function CardSlot({
   ...cardProps
 }: CardSlotProps): ReactNode {
   const styles = useStyles();
-  const shape = {
-    width,
-    height: width * CARD_HEIGHT_RATIO,
-    borderRadius: width * CARD_RADIUS_RATIO,
-  };
+  const shape = getCardShape(width);
   return (
     <Touchable
       role="radio"

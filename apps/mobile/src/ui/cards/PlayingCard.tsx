@@ -2,7 +2,7 @@ import { formatCardName } from '@poker-journal/poker/cardNames';
 import { getRank, getSuit, type Card } from '@poker-journal/poker/cards';
 import { findAssumedPart, type AssumedCard } from '@poker-journal/poker/hand/hand';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { Row } from '../layout/Row.tsx';
 import { useSuitColors } from './cardAppearance.ts';
@@ -10,11 +10,15 @@ import { RANK_PATHS } from './rankPaths.ts';
 import { SUIT_PATHS } from './SuitIcon.tsx';
 
 /** Height and corner radius, as multiples of the width. */
-export const CARD_HEIGHT_RATIO = 1.38;
+const CARD_HEIGHT_RATIO = 1.38;
 export const CARD_RADIUS_RATIO = 0.16;
 
 const ASSUMED_OPACITY = 0.3;
 const ASSUMED_LABELS = { suit: ', suit assumed', card: ', assumed' };
+
+export function getCardShape(width: number): ViewStyle {
+  return { width, height: width * CARD_HEIGHT_RATIO, borderRadius: width * CARD_RADIUS_RATIO };
+}
 
 interface PlayingCardProps {
   card: Card;

@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable, type TouchableProps } from '../controls/Touchable.tsx';
-import { Icon, IconBadge } from '../Icon.tsx';
+import { IconBadge } from '../Icon.tsx';
 import { Text } from '../Text.tsx';
 import { createStyles, spacing, type ColorName } from '../theme.ts';
 import { RowDivider } from './ListPanel.tsx';
+import { RowChevron } from './RowAccessories.tsx';
 
 export interface ListRowProps extends Partial<Omit<TouchableProps, 'style' | 'onPress'>> {
   title: string;
@@ -39,7 +39,7 @@ export function ListRow({
   leading,
   isHighlighted = false,
   onPress,
-  trailing = onPress && <Icon icon={ChevronRight} color="textSecondary" size={18} />,
+  trailing = onPress && <RowChevron />,
   label = [title, subtitle, value].filter(Boolean).join(', '),
   ...touchableProps
 }: ListRowProps): ReactNode {

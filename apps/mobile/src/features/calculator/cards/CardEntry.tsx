@@ -1,4 +1,3 @@
-import { RANK_NAMES } from '@poker-journal/poker/cardNames';
 import type { Card, Rank } from '@poker-journal/poker/cards';
 import type { ReactNode } from 'react';
 import { CardPicker } from '../../../ui/cards/CardPicker.tsx';
@@ -20,12 +19,6 @@ export interface CardEntry {
 
 export function createCursor(index: number): CardCursor {
   return { index, pendingRank: null };
-}
-
-export function formatPickerPrompt({ pendingRank }: CardCursor): string {
-  return pendingRank
-    ? `Pick a suit for the ${RANK_NAMES[pendingRank].toLowerCase()}`
-    : 'Pick a rank, then a suit';
 }
 
 interface CardEntrySlotsProps {

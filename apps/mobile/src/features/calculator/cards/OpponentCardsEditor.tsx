@@ -1,16 +1,11 @@
 import type { Card } from '@poker-journal/poker/cards';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { formatPickerPrompt } from '../../../ui/cards/CardPicker.tsx';
 import { Row } from '../../../ui/layout/Row.tsx';
 import { FeltPanel } from '../../../ui/Panel.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import {
-  CardEntryPicker,
-  CardEntrySlots,
-  createCursor,
-  formatPickerPrompt,
-  type CardEntry,
-} from './CardEntry.tsx';
+import { CardEntryPicker, CardEntrySlots, createCursor, type CardEntry } from './CardEntry.tsx';
 
 const LABELS = ['Their first card', 'Their second card'];
 
@@ -42,7 +37,7 @@ export function OpponentCardsEditor({
           <CardEntrySlots entry={entry} labels={LABELS} cardWidth={cardWidth} />
         </Row>
         <Text color="textSecondary" align="center" aria-live="polite">
-          {formatPickerPrompt(cursor)}
+          {formatPickerPrompt(cursor.pendingRank)}
         </Text>
       </FeltPanel>
       <CardEntryPicker

@@ -2,18 +2,14 @@ import type { Card } from '@poker-journal/poker/cards';
 import { BOARD_CARD_COUNTS } from '@poker-journal/poker/hand/hand';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatPickerPrompt } from '../../../ui/cards/CardPicker.tsx';
 import { TextButton } from '../../../ui/controls/Button.tsx';
 import { Fill, Row } from '../../../ui/layout/Row.tsx';
 import { FeltPanel } from '../../../ui/Panel.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing, useTheme } from '../../../ui/theme.ts';
 import { usePanelPadding } from '../usePanelPadding.ts';
-import {
-  CardEntryPicker,
-  CardEntrySlots,
-  formatPickerPrompt,
-  type CardEntry,
-} from './CardEntry.tsx';
+import { CardEntryPicker, CardEntrySlots, type CardEntry } from './CardEntry.tsx';
 import type { TableCards } from './useTableCards.ts';
 
 const HERO_LABELS = ['Your first card', 'Your second card'];
@@ -79,7 +75,7 @@ export function TableCardsPicker({ tableCards, knownCards }: TableCardsPickerPro
       <Row style={[styles.toolbar, { borderColor: colors.border }]}>
         <Fill>
           <Text color="textSecondary" aria-live="polite" maxFontSizeMultiplier={1.3}>
-            {formatPickerPrompt(cursor)}
+            {formatPickerPrompt(cursor.pendingRank)}
           </Text>
         </Fill>
         <TextButton label="Done" onPress={() => entry.onCursorChange(null)} />

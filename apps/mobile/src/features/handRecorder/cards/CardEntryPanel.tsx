@@ -1,4 +1,3 @@
-import { RANK_NAMES } from '@poker-journal/poker/cardNames';
 import { SUITS, type Rank } from '@poker-journal/poker/cards';
 import { findAssumedPart } from '@poker-journal/poker/hand/hand';
 import { resolveCards } from '@poker-journal/poker/recorder/assumedCards';
@@ -11,7 +10,7 @@ import {
 import type { CardEntry, HandDraft } from '@poker-journal/poker/recorder/draft';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CardPicker } from '../../../ui/cards/CardPicker.tsx';
+import { CardPicker, formatPickerPrompt } from '../../../ui/cards/CardPicker.tsx';
 import { CardSlot } from '../../../ui/cards/CardSlot.tsx';
 import { Chip } from '../../../ui/controls/Chip.tsx';
 import { Row } from '../../../ui/layout/Row.tsx';
@@ -35,8 +34,8 @@ function useSlotWidth(slotCount: number): number {
 }
 
 function getPrompt(pendingRank: Rank | null, isFull: boolean): string {
-  if (pendingRank) return `Pick a suit for the ${RANK_NAMES[pendingRank].toLowerCase()}`;
-  return isFull ? 'Tap a card, then pick its replacement' : 'Pick a rank, then a suit';
+  if (isFull && !pendingRank) return 'Tap a card, then pick its replacement';
+  return formatPickerPrompt(pendingRank);
 }
 
 /** The cards of one seat, or the board, above the card picker. */

@@ -7,11 +7,7 @@ import {
 } from '@poker-journal/poker/hand/hand';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import {
-  CARD_HEIGHT_RATIO,
-  CARD_RADIUS_RATIO,
-  PlayingCard,
-} from '../../../ui/cards/PlayingCard.tsx';
+import { getCardShape, PlayingCard } from '../../../ui/cards/PlayingCard.tsx';
 import { Touchable } from '../../../ui/controls/Touchable.tsx';
 import { FittedText } from '../../../ui/FittedText.tsx';
 import { Row } from '../../../ui/layout/Row.tsx';
@@ -41,11 +37,7 @@ export function TableCenter({
   const availableWidth = useWindowDimensions().width - RESERVED_WIDTH;
   const width = Math.min(Math.floor(availableWidth / BOARD_CARD_COUNTS.river), MAX_CARD_WIDTH);
   const potWidth = Math.max(3 * width, MIN_POT_WIDTH);
-  const slotSize = {
-    width,
-    height: width * CARD_HEIGHT_RATIO,
-    borderRadius: width * CARD_RADIUS_RATIO,
-  };
+  const slotSize = getCardShape(width);
   const slots = (
     <Row gap="xs">
       {Array.from({ length: BOARD_CARD_COUNTS.river }, (_, index) => {

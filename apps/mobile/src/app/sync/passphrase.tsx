@@ -1,1 +1,1 @@
-export { ChangePassphraseScreen as default } from '../../features/sync/ChangePassphraseScreen.tsx';
+export { ChangePassphraseScreen as default } from '../../features/sync/passphrase/ChangePassphraseScreen.tsx';

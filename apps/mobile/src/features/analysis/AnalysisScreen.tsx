@@ -20,9 +20,9 @@ import { AnalysisStatus } from './AnalysisStatus.tsx';
 import { DecisionScorePicker } from './DecisionScorePicker.tsx';
 import { useAnalysisListQuery } from './queries.ts';
 import { ShareAnalysisButton } from './ShareAnalysisButton.tsx';
-import { StreetList } from './StreetList.tsx';
-import { StyleChips } from './StyleChips.tsx';
-import { useOpenStylePicker } from './useOpenStylePicker.tsx';
+import { StreetList } from './streets/StreetList.tsx';
+import { StyleChips } from './style/StyleChips.tsx';
+import { useOpenStylePicker } from './style/useOpenStylePicker.tsx';
 
 const TITLE = 'Analysis';
 
@@ -33,13 +33,17 @@ interface Selection {
 }
 
 export function AnalysisScreen(): ReactNode {
-  const params = useLocalSearchParams<{ handId: string; analysisId?: string; isNew?: string }>();
+  const parameters = useLocalSearchParams<{
+    handId: string;
+    analysisId?: string;
+    isNew?: string;
+  }>();
   const [selection, setSelection] = useState<Selection>({
-    analysisId: params.analysisId,
-    isNew: params.isNew === 'true',
+    analysisId: parameters.analysisId,
+    isNew: parameters.isNew === 'true',
   });
-  const record = useHandQuery(params.handId);
-  const analyses = useAnalysisListQuery(params.handId);
+  const record = useHandQuery(parameters.handId);
+  const analyses = useAnalysisListQuery(parameters.handId);
   if (record === undefined || !analyses) return <Screen header={<Header title={TITLE} />} />;
 
   const analysis = analyses.find(({ id }) => id === selection.analysisId) ?? analyses[0];

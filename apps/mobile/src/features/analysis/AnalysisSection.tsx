@@ -12,7 +12,7 @@ import { RowChevron } from '../../ui/lists/RowAccessories.tsx';
 import { SectionHeader } from '../../ui/lists/SectionHeader.tsx';
 import { DecisionScorePicker } from './DecisionScorePicker.tsx';
 import { useAnalysisListQuery } from './queries.ts';
-import { formatAnalysisName } from './styleNames.ts';
+import { formatAnalysisName } from './style/styleNames.ts';
 
 const STATUS_BADGES = {
   queued: { label: 'Queued', color: 'info' },

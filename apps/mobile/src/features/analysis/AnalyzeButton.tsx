@@ -4,7 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useOpenStylePicker } from './useOpenStylePicker.tsx';
+import { useOpenStylePicker } from './style/useOpenStylePicker.tsx';
 
 export function AnalyzeButton({ record }: { record: HandRecord }): ReactNode {
   const router = useRouter();

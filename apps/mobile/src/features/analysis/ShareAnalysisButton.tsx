@@ -8,7 +8,7 @@ import { useAction } from '../../ui/useAction.ts';
 import { formatKnownCards } from '../handDetail/handText.ts';
 import { STREET_NAMES } from '../hands/descriptions.ts';
 import { formatRating } from './ratings.ts';
-import { listStreetReviews } from './streetReviews.ts';
+import { listStreetReviews } from './streets/streetReviews.ts';
 
 /** Leaves out the advice that comes from the player's tags, which is private. */
 function formatAnalysisText(analysis: Analysis): string {

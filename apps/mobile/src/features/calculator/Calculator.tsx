@@ -20,7 +20,7 @@ import { useOpenSheet } from '../../ui/sheets/useOpenSheet.ts';
 import { Text } from '../../ui/Text.tsx';
 import { CallAmountFields } from './CallAmountFields.tsx';
 import { CallVerdictPanel } from './CallVerdictPanel.tsx';
-import { createCursor } from './cards/CardEntry.tsx';
+import { createCursor } from './cards/CardListEntry.tsx';
 import { TableCardsPanel, TableCardsPicker } from './cards/TableCardsPanel.tsx';
 import { useTableCards } from './cards/useTableCards.ts';
 import { EquityFailureNotice } from './EquityFailureNotice.tsx';

@@ -11,7 +11,7 @@ import { useOpenSheet } from '../../ui/sheets/useOpenSheet.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createStyles, radius, spacing } from '../../ui/theme.ts';
 
-interface AmountFieldProps {
+interface CallAmountFieldProps {
   label: string;
   hint: string;
   amount: number | null;
@@ -20,14 +20,14 @@ interface AmountFieldProps {
   onChange: (amount: number | null) => void;
 }
 
-function AmountField({
+function CallAmountField({
   label,
   hint,
   amount,
   currency,
   hasError,
   onChange,
-}: AmountFieldProps): ReactNode {
+}: CallAmountFieldProps): ReactNode {
   const styles = useStyles();
   const openSheet = useOpenSheet();
   const text = amount === null ? 'Add' : formatMoney(amount, currency);
@@ -73,7 +73,7 @@ export function CallAmountFields({
   return (
     <>
       <Row gap="md">
-        <AmountField
+        <CallAmountField
           label="Pot, with their bet"
           hint="Everything in the middle before you call"
           amount={amounts.potBeforeCall}
@@ -81,7 +81,7 @@ export function CallAmountFields({
           hasError={hasError}
           onChange={(potBeforeCall) => onChange({ potBeforeCall })}
         />
-        <AmountField
+        <CallAmountField
           label="To call"
           hint="What it costs you to stay in"
           amount={amounts.callAmount}

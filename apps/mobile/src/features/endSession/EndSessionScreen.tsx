@@ -9,7 +9,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useStore } from '../../data/store.ts';
 import { useServices } from '../../services/services.ts';
-import { AmountDisplay } from '../../ui/amounts/AmountSheet.tsx';
+import { AmountDisplay } from '../../ui/amounts/AmountDisplay.tsx';
 import { Keypad } from '../../ui/amounts/Keypad.tsx';
 import { useAmountEntry } from '../../ui/amounts/useAmountEntry.ts';
 import { Button } from '../../ui/controls/Button.tsx';

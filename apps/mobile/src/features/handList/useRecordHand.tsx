@@ -1,7 +1,7 @@
 import { formatStartDate } from '@poker-journal/journal/sessions/session';
 import { OptionSheet } from '../../ui/sheets/OptionSheet.tsx';
 import { useOpenSheet } from '../../ui/sheets/useOpenSheet.ts';
-import { useOpenRecorder } from '../hands/sessionHands.tsx';
+import { useOpenRecorder } from '../hands/RecordHandControls.tsx';
 import { useRecentSessionsQuery } from '../sessions/queries.ts';
 import { formatSessionTitle } from '../sessions/sessionText.ts';
 

@@ -6,7 +6,7 @@ import { ActionTile } from '../../ui/controls/ActionTile.tsx';
 import { Row } from '../../ui/layout/Row.tsx';
 import { useOpenSheet } from '../../ui/sheets/useOpenSheet.ts';
 import { CalculatorTile } from '../calculator/CalculatorTile.tsx';
-import { RecordHandButton } from '../hands/sessionHands.tsx';
+import { RecordHandButton } from '../hands/RecordHandControls.tsx';
 import type { SessionProps } from '../sessions/SessionLoader.tsx';
 import { QuickTags } from '../tags/QuickTags.tsx';
 import { SessionTagSheet } from '../tags/SessionTagSheet.tsx';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { TextButton } from '../../ui/controls/Button.tsx';
 import { Header } from '../../ui/layout/Header.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
-import { SessionDrafts } from '../hands/sessionHands.tsx';
+import { SessionDrafts } from '../hands/SessionDrafts.tsx';
 import type { SessionProps } from '../sessions/SessionLoader.tsx';
 import { formatSessionTitle } from '../sessions/sessionText.ts';
 import { StackChart } from '../sessions/StackChart.tsx';

@@ -49,7 +49,7 @@ export function RequestStatusNotice({
   const { colors } = useTheme();
   const { network } = useServices();
   const isOnline = useSyncExternalStore(network.subscribe, network.isOnline);
-  const retry = useAction(() => retryRequest(store, request.id));
+  const retryAction = useAction(() => retryRequest(store, request.id));
 
   if (isWaitingForNetwork(request)) {
     const message = isOnline ? FAILURE_MESSAGES.network : OFFLINE_MESSAGE;
@@ -59,7 +59,7 @@ export function RequestStatusNotice({
     const message = FAILURE_MESSAGES[request.failureReason];
     return (
       <Notice icon={CircleAlert} color="loss" title={failedTitle} message={message}>
-        <Button label="Retry" icon={RotateCw} size="small" onPress={retry.run} />
+        <Button label="Retry" icon={RotateCw} size="small" onPress={retryAction.run} />
       </Notice>
     );
   }

@@ -10,8 +10,8 @@ import { Header } from '../../ui/layout/Header.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
 import { useTheme } from '../../ui/theme.ts';
 import { useShowToast } from '../../ui/Toast.tsx';
-import { NewPassphraseForm } from './NewPassphraseForm.tsx';
-import { UnlockForm } from './UnlockForm.tsx';
+import { NewPassphraseForm } from './passphrase/NewPassphraseForm.tsx';
+import { UnlockForm } from './passphrase/UnlockForm.tsx';
 import { useSyncManager } from './useSync.ts';
 
 const SUCCESS_MESSAGE = 'Cloud sync is on';

@@ -7,7 +7,7 @@ import {
 } from '@poker-journal/journal/sessions/stackSeries';
 import { saveStackUpdate } from '@poker-journal/storage/sessions/entries';
 import { useState, type ReactNode } from 'react';
-import { AmountDisplay } from '../../ui/amounts/AmountSheet.tsx';
+import { AmountDisplay } from '../../ui/amounts/AmountDisplay.tsx';
 import { Keypad } from '../../ui/amounts/Keypad.tsx';
 import { useAmountEntry } from '../../ui/amounts/useAmountEntry.ts';
 import { getProfitColor } from '../../ui/theme.ts';

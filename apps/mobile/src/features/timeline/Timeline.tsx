@@ -1,8 +1,8 @@
 import type { Session } from '@poker-journal/journal/sessions/session';
 import { Fragment, type ReactNode } from 'react';
 import { ListPanel } from '../../ui/lists/ListPanel.tsx';
-import { useCalculationItems } from '../calculator/saved/useCalculationItems.tsx';
-import { useHandTimelineItems } from '../hands/sessionHands.tsx';
+import { useCalculationTimelineItems } from '../calculator/saved/useCalculationTimelineItems.tsx';
+import { useHandTimelineItems } from '../hands/useHandTimelineItems.tsx';
 import type { SessionProps } from '../sessions/SessionLoader.tsx';
 import { BreakRow, BuyInRow, QuickNoteRow, RebuyRow, StackRow, TagRow } from './EntryRows.tsx';
 
@@ -45,7 +45,7 @@ function getSortTime({ at }: TimelineItem): number {
 
 /** Everything logged in a session: latest first while it is live, in playing order afterwards. */
 export function Timeline({ session }: SessionProps): ReactNode {
-  const calculationItems = useCalculationItems(session);
+  const calculationItems = useCalculationTimelineItems(session);
   const handItems = useHandTimelineItems(session);
   const entryItems = [...handItems, ...listEntryItems(session), ...calculationItems].sort(
     (a, b) => getSortTime(a) - getSortTime(b),

@@ -1,39 +1,19 @@
 import type { Currency } from '@poker-journal/journal/currency';
 import { findAmountError } from '@poker-journal/journal/fieldValidation';
-import { formatMoney } from '@poker-journal/journal/money';
 import { useState, type ReactNode } from 'react';
 import { Button, TextButton } from '../controls/Button.tsx';
 import { SegmentedControl } from '../controls/SegmentedControl.tsx';
-import { ErrorMessage } from '../ErrorMessage.tsx';
-import { FittedText } from '../FittedText.tsx';
 import { useClose } from '../layout/useClose.ts';
 import { Sheet } from '../sheets/Sheet.tsx';
 import { useAction } from '../useAction.ts';
+import { AmountDisplay } from './AmountDisplay.tsx';
 import { Keypad } from './Keypad.tsx';
-import { useAmountEntry, type AmountEntry } from './useAmountEntry.ts';
+import { useAmountEntry } from './useAmountEntry.ts';
 
 const SIGN_OPTIONS = [
   { value: false, label: 'Won' },
   { value: true, label: 'Lost' },
 ];
-
-/** The large readout of the only amount that a Keypad edits, with its error. */
-export function AmountDisplay({ entry, error }: { entry: AmountEntry; error?: string }): ReactNode {
-  const textColor = entry.displayText === null ? 'textSecondary' : 'text';
-  return (
-    <>
-      <FittedText
-        variant="display"
-        align="center"
-        aria-live="polite"
-        color={error === undefined ? textColor : 'loss'}
-      >
-        {entry.displayText ?? formatMoney(0, entry.currency)}
-      </FittedText>
-      <ErrorMessage message={error} />
-    </>
-  );
-}
 
 /** Amounts are in minor units. */
 interface AmountSheetProps {

@@ -5,7 +5,12 @@ import { formatPickerPrompt } from '../../../ui/cards/CardPicker.tsx';
 import { Row } from '../../../ui/layout/Row.tsx';
 import { FeltPanel } from '../../../ui/Panel.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { CardEntryPicker, CardEntrySlots, createCursor, type CardEntry } from './CardEntry.tsx';
+import {
+  CardListEntryPicker,
+  CardListEntrySlots,
+  createCursor,
+  type CardListEntry,
+} from './CardListEntry.tsx';
 
 const LABELS = ['Their first card', 'Their second card'];
 
@@ -22,7 +27,7 @@ export function OpponentCardsEditor({
 }: OpponentCardsEditorProps): ReactNode {
   const [cursor, setCursor] = useState(createCursor(cards.length % LABELS.length));
   const cardWidth = Math.round(useWindowDimensions().height / 10);
-  const entry: CardEntry = {
+  const entry: CardListEntry = {
     cards,
     cursor,
     onCardsChange: onChange,
@@ -34,13 +39,13 @@ export function OpponentCardsEditor({
     <>
       <FeltPanel style={styles.felt}>
         <Row gap="md">
-          <CardEntrySlots entry={entry} labels={LABELS} cardWidth={cardWidth} />
+          <CardListEntrySlots entry={entry} labels={LABELS} cardWidth={cardWidth} />
         </Row>
         <Text color="textSecondary" align="center" aria-live="polite">
           {formatPickerPrompt(cursor.pendingRank)}
         </Text>
       </FeltPanel>
-      <CardEntryPicker
+      <CardListEntryPicker
         entry={entry}
         cursor={cursor}
         knownCards={knownCards}

@@ -9,7 +9,7 @@ import { FeltPanel } from '../../../ui/Panel.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, spacing, useTheme } from '../../../ui/theme.ts';
 import { usePanelPadding } from '../usePanelPadding.ts';
-import { CardEntryPicker, CardEntrySlots, type CardEntry } from './CardEntry.tsx';
+import { CardListEntryPicker, CardListEntrySlots, type CardListEntry } from './CardListEntry.tsx';
 import type { TableCards } from './useTableCards.ts';
 
 const HERO_LABELS = ['Your first card', 'Your second card'];
@@ -22,7 +22,7 @@ const RESERVED_WIDTH = 2 * spacing.lg + 2 * spacing.md + spacing.lg;
 
 interface CardGroupProps {
   title: string;
-  entry: CardEntry;
+  entry: CardListEntry;
   labels: string[];
 }
 
@@ -43,7 +43,7 @@ function CardGroup({ title, entry, labels }: CardGroupProps): ReactNode {
         {title}
       </Text>
       <Row style={{ gap }}>
-        <CardEntrySlots entry={entry} labels={labels} cardWidth={cardWidth} />
+        <CardListEntrySlots entry={entry} labels={labels} cardWidth={cardWidth} />
       </Row>
     </View>
   );
@@ -80,7 +80,7 @@ export function TableCardsPicker({ tableCards, knownCards }: TableCardsPickerPro
         </Fill>
         <TextButton label="Done" onPress={() => entry.onCursorChange(null)} />
       </Row>
-      <CardEntryPicker
+      <CardListEntryPicker
         entry={entry}
         cursor={cursor}
         knownCards={knownCards}

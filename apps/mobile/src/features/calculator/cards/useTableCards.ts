@@ -1,6 +1,6 @@
 import type { CalculationDraft } from '@poker-journal/poker/equity/calculationDraft';
 import { useState } from 'react';
-import { createCursor, type CardCursor, type CardEntry } from './CardEntry.tsx';
+import { createCursor, type CardCursor, type CardListEntry } from './CardListEntry.tsx';
 
 type CardField = 'heroCards' | 'board';
 
@@ -9,7 +9,7 @@ interface Focus {
   cursor: CardCursor;
 }
 
-export interface TableCards extends Record<CardField, CardEntry> {
+export interface TableCards extends Record<CardField, CardListEntry> {
   /** Null while the picker is closed. */
   focus: Focus | null;
 }
@@ -23,7 +23,7 @@ export function useTableCards(
     draft.heroCards.length === 0 ? { field: 'heroCards', cursor: createCursor(0) } : null,
   );
 
-  function createEntry(field: CardField): CardEntry {
+  function createEntry(field: CardField): CardListEntry {
     return {
       cards: draft[field],
       cursor: focus?.field === field ? focus.cursor : null,

@@ -7,7 +7,7 @@ import { FieldRow } from '../../../ui/lists/FieldRow.tsx';
 import { ListPanel } from '../../../ui/lists/ListPanel.tsx';
 import { useOpenSheet } from '../../../ui/sheets/useOpenSheet.ts';
 import { TagSelectionSheet } from '../../tags/TagPickerSheet.tsx';
-import { AmountField } from '../AmountField.tsx';
+import { DraftAmountField } from '../DraftAmountField.tsx';
 import type { StepProps } from '../useRecorder.ts';
 
 type ResultFieldsProps = StepProps & Pick<Settlement, 'pots' | 'heroResult'>;
@@ -49,7 +49,7 @@ export function ResultFields({ recorder, pots, heroResult }: ResultFieldsProps):
         onPress={() => openSheet(resultSheet)}
       />
       {(pots.length > 0 || draft.rake > 0) && (
-        <AmountField
+        <DraftAmountField
           isOptional
           label="Rake"
           amount={draft.rake}

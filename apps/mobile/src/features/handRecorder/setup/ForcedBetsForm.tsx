@@ -14,7 +14,7 @@ import { Chip, ChipScroller } from '../../../ui/controls/Chip.tsx';
 import { ListPanel } from '../../../ui/lists/ListPanel.tsx';
 import { SectionHeader } from '../../../ui/lists/SectionHeader.tsx';
 import { SwitchRow } from '../../../ui/lists/SwitchRow.tsx';
-import { AmountField, findZeroAmountError } from '../AmountField.tsx';
+import { DraftAmountField, findZeroAmountError } from '../DraftAmountField.tsx';
 import type { StepProps } from '../useRecorder.ts';
 
 function findStraddleError(amount: number, bigBlind: number): string | undefined {
@@ -66,7 +66,7 @@ function SeatBets({
       </ChipScroller>
       <ListPanel>
         {bets.map((bet, index) => (
-          <AmountField
+          <DraftAmountField
             key={bet.seatIndex}
             label={`${getSeatLabel(bet.seatIndex)} ${noun}`}
             amount={bet.amount}
@@ -89,14 +89,14 @@ export function ForcedBetsForm({ recorder }: StepProps): ReactNode {
   return (
     <>
       <ListPanel>
-        <AmountField
+        <DraftAmountField
           isOptional
           label="Small blind"
           amount={smallBlind}
           currency={currency}
           onChange={(amount) => changeDraft(setSmallBlind(draft, amount))}
         />
-        <AmountField
+        <DraftAmountField
           label="Big blind"
           amount={bigBlind}
           currency={currency}
@@ -108,7 +108,7 @@ export function ForcedBetsForm({ recorder }: StepProps): ReactNode {
           isOn={isBombPot}
           onChange={(isOn) => changeDraft(setBombPot(draft, isOn))}
         />
-        <AmountField
+        <DraftAmountField
           isOptional={!isBombPot}
           label="Ante from each player"
           amount={ante}
@@ -116,7 +116,7 @@ export function ForcedBetsForm({ recorder }: StepProps): ReactNode {
           onChange={(amount) => changeDraft(updateSetup(draft, { ante: amount }))}
         />
         {!isBombPot && (
-          <AmountField
+          <DraftAmountField
             isOptional
             label="Big-blind ante"
             amount={bigBlindAnte}

@@ -9,7 +9,7 @@ import { ListPanel } from '../../../ui/lists/ListPanel.tsx';
 import { ListRow } from '../../../ui/lists/ListRow.tsx';
 import { useOpenSheet } from '../../../ui/sheets/useOpenSheet.ts';
 import { PokerTable } from '../../hands/table/PokerTable.tsx';
-import { findZeroAmountError } from '../AmountField.tsx';
+import { findZeroAmountError } from '../DraftAmountField.tsx';
 import type { StepProps } from '../useRecorder.ts';
 import { TablePrompt } from './TablePrompt.tsx';
 

@@ -9,7 +9,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { Notice } from '../../../ui/Notice.tsx';
 import { useNow } from '../../../ui/useNow.ts';
-import { TotalsPanel } from './TotalsPanel.tsx';
+import { ImportTotalsPanel } from './ImportTotalsPanel.tsx';
 
 interface ImportSummaryProps {
   newSessions: readonly ImportedSession[];
@@ -28,7 +28,9 @@ export function ImportSummary({
   const futureCount = newSessions.filter(({ startedAt }) => startedAt > now + DAY_MS).length;
   return (
     <>
-      {newSessions.length > 0 && <TotalsPanel sessions={newSessions} skippedCount={skippedCount} />}
+      {newSessions.length > 0 && (
+        <ImportTotalsPanel sessions={newSessions} skippedCount={skippedCount} />
+      )}
       {newSessions.length + duplicateCount === 0 && (
         <Notice
           icon={FileX}

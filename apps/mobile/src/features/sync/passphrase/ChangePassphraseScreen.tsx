@@ -1,7 +1,7 @@
 import type { PassphraseInput } from '@poker-journal/storage/sync/keyRecord';
 import type { ReactNode } from 'react';
+import { useSyncManager } from '../useSync.ts';
 import { NewPassphraseForm } from './NewPassphraseForm.tsx';
-import { useSyncManager } from './useSync.ts';
 
 export function ChangePassphraseScreen(): ReactNode {
   const manager = useSyncManager();

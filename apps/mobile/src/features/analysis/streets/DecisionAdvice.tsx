@@ -7,9 +7,9 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../ui/Icon.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { createStyles, radius, spacing, type ColorName } from '../../ui/theme.ts';
+import { Icon } from '../../../ui/Icon.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { createStyles, radius, spacing, type ColorName } from '../../../ui/theme.ts';
 import type { ReviewedDecision } from './streetReviews.ts';
 
 interface DecisionAdviceProps {

@@ -2,7 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
-import { IconButton } from '../../ui/controls/Button.tsx';
+import { IconButton } from '../../../ui/controls/Button.tsx';
 
 interface PassphraseFields {
   /** For each passphrase field of the form. */

@@ -2,8 +2,8 @@ import type { AmountUnit } from '@poker-journal/api/amountUnit';
 import type { DecisionReview } from '@poker-journal/api/analysis';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Badge } from '../../ui/Badge.tsx';
-import { formatRating, getWorstRating, RATING_COLORS } from './ratings.ts';
+import { Badge } from '../../../ui/Badge.tsx';
+import { formatRating, getWorstRating, RATING_COLORS } from '../ratings.ts';
 
 interface RatingBadgeProps {
   reviews: DecisionReview[];

@@ -5,7 +5,7 @@ import { AmountSheet } from '../../ui/amounts/AmountSheet.tsx';
 import { FieldRow } from '../../ui/lists/FieldRow.tsx';
 import { useOpenSheet } from '../../ui/sheets/useOpenSheet.ts';
 
-interface AmountFieldProps {
+interface DraftAmountFieldProps {
   label: string;
   amount: number;
   currency: Currency;
@@ -22,7 +22,7 @@ export function findZeroAmountError(amount: number): string | undefined {
 }
 
 /** A row that edits one amount of the draft on the keypad. */
-export function AmountField({
+export function DraftAmountField({
   label,
   amount,
   currency,
@@ -30,7 +30,7 @@ export function AmountField({
   isOptional = false,
   findError = isOptional ? undefined : findZeroAmountError,
   onChange,
-}: AmountFieldProps): ReactNode {
+}: DraftAmountFieldProps): ReactNode {
   const openSheet = useOpenSheet();
   return (
     <FieldRow

@@ -1,9 +1,9 @@
 import { CONSENTED_PROVIDER } from '@poker-journal/storage/analyses/analysisPreferences';
 import type { ReactNode } from 'react';
-import { useLocalValue, useSaveLocalValue } from '../../data/localValues.ts';
-import { SwitchRow } from '../../ui/lists/SwitchRow.tsx';
-import { SheetRows } from '../../ui/sheets/Sheet.tsx';
-import { useProviderNameQuery } from './queries.ts';
+import { useLocalValue, useSaveLocalValue } from '../../../data/localValues.ts';
+import { SwitchRow } from '../../../ui/lists/SwitchRow.tsx';
+import { SheetRows } from '../../../ui/sheets/Sheet.tsx';
+import { useProviderNameQuery } from '../queries.ts';
 
 /** Asks for consent to the server's language model provider. Renders nothing if it has none. */
 export function ProviderConsentRow(): ReactNode {

@@ -1,13 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/controls/Button.tsx';
-import { Header } from '../../ui/layout/Header.tsx';
-import { Screen } from '../../ui/layout/Screen.tsx';
-import { ScreenIntroduction } from '../../ui/layout/ScreenIntroduction.tsx';
-import { ProgressBar } from '../../ui/Meter.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { spacing } from '../../ui/theme.ts';
+import { Button } from '../../../ui/controls/Button.tsx';
+import { Header } from '../../../ui/layout/Header.tsx';
+import { Screen } from '../../../ui/layout/Screen.tsx';
+import { ScreenIntroduction } from '../../../ui/layout/ScreenIntroduction.tsx';
+import { ProgressBar } from '../../../ui/Meter.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { spacing } from '../../../ui/theme.ts';
 import type { PassphraseAction } from './usePassphraseAction.ts';
 
 export interface PassphraseText {

@@ -1,11 +1,11 @@
 import type { PassphraseInput } from '@poker-journal/storage/sync/keyRecord';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useServices } from '../../services/services.ts';
-import { useClose } from '../../ui/layout/useClose.ts';
-import { useShowToast } from '../../ui/Toast.tsx';
-import { useAction, type Action } from '../../ui/useAction.ts';
-import { CONNECTION_FAILURE_MESSAGE } from './syncText.ts';
+import { useServices } from '../../../services/services.ts';
+import { useClose } from '../../../ui/layout/useClose.ts';
+import { useShowToast } from '../../../ui/Toast.tsx';
+import { useAction, type Action } from '../../../ui/useAction.ts';
+import { CONNECTION_FAILURE_MESSAGE } from '../syncText.ts';
 
 /** scrypt reports its progress 10,000 times, and each distinct value costs a render. */
 const PROGRESS_STEP_COUNT = 50;

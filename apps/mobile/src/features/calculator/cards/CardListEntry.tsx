@@ -9,7 +9,7 @@ export interface CardCursor {
   pendingRank: Rank | null;
 }
 
-export interface CardEntry {
+export interface CardListEntry {
   cards: readonly Card[];
   /** Null while the picker does not edit these cards. */
   cursor: CardCursor | null;
@@ -21,14 +21,18 @@ export function createCursor(index: number): CardCursor {
   return { index, pendingRank: null };
 }
 
-interface CardEntrySlotsProps {
-  entry: CardEntry;
+interface CardListEntrySlotsProps {
+  entry: CardListEntry;
   /** One per slot. */
   labels: readonly string[];
   cardWidth: number;
 }
 
-export function CardEntrySlots({ entry, labels, cardWidth }: CardEntrySlotsProps): ReactNode {
+export function CardListEntrySlots({
+  entry,
+  labels,
+  cardWidth,
+}: CardListEntrySlotsProps): ReactNode {
   const { cards, cursor, onCursorChange } = entry;
   return labels.map((label, index) => (
     <CardSlot
@@ -43,20 +47,20 @@ export function CardEntrySlots({ entry, labels, cardWidth }: CardEntrySlotsProps
   ));
 }
 
-interface CardEntryPickerProps {
-  entry: CardEntry;
+interface CardListEntryPickerProps {
+  entry: CardListEntry;
   cursor: CardCursor;
   knownCards: readonly Card[];
   /** A pick that leaves at least this many cards clears the cursor. */
   minCardCount: number;
 }
 
-export function CardEntryPicker({
+export function CardListEntryPicker({
   entry,
   cursor,
   knownCards,
   minCardCount,
-}: CardEntryPickerProps): ReactNode {
+}: CardListEntryPickerProps): ReactNode {
   const { cards, onCardsChange, onCursorChange } = entry;
 
   function handlePick(card: Card): void {

@@ -2,16 +2,16 @@ import type { PassphraseInput } from '@poker-journal/storage/sync/keyRecord';
 import type { SetupResult } from '@poker-journal/storage/sync/vaultSetup';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
-import { useServices } from '../../services/services.ts';
-import { Button } from '../../ui/controls/Button.tsx';
-import { TextField } from '../../ui/controls/TextField.tsx';
-import { Fill } from '../../ui/layout/Row.tsx';
-import { Panel } from '../../ui/Panel.tsx';
-import { Text } from '../../ui/Text.tsx';
+import { useServices } from '../../../services/services.ts';
+import { Button } from '../../../ui/controls/Button.tsx';
+import { TextField } from '../../../ui/controls/TextField.tsx';
+import { Fill } from '../../../ui/layout/Row.tsx';
+import { Panel } from '../../../ui/Panel.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { useResetCloudData } from '../useResetCloudData.ts';
 import { PassphraseLayout } from './PassphraseLayout.tsx';
 import { usePassphraseAction } from './usePassphraseAction.ts';
 import { usePassphraseFields } from './usePassphraseFields.tsx';
-import { useResetCloudData } from './useResetCloudData.ts';
 
 interface UnlockFormProps {
   successMessage: string;

@@ -13,7 +13,7 @@ import { StatGrid, type Stat } from '../../../ui/StatGrid.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { getProfitColor } from '../../../ui/theme.ts';
 
-interface TotalsPanelProps {
+interface ImportTotalsPanelProps {
   /** At least one. */
   sessions: readonly ImportedSession[];
   skippedCount: number;
@@ -26,7 +26,7 @@ function formatDateSpan(sessions: readonly ImportedSession[]): string {
   return firstDate === lastDate ? firstDate : `${firstDate} – ${lastDate}`;
 }
 
-export function TotalsPanel({ sessions, skippedCount }: TotalsPanelProps): ReactNode {
+export function ImportTotalsPanel({ sessions, skippedCount }: ImportTotalsPanelProps): ReactNode {
   const profits = [...sumProfitByCurrency(sessions)];
   const durationMs = sessions.reduce((total, session) => total + (session.durationMs ?? 0), 0);
   const stats: Stat[] = [

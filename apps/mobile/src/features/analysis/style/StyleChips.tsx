@@ -1,7 +1,7 @@
 import type { Analysis } from '@poker-journal/storage/analyses/analyses';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { Chip, ChipScroller } from '../../ui/controls/Chip.tsx';
+import { Chip, ChipScroller } from '../../../ui/controls/Chip.tsx';
 import { formatAnalysisName } from './styleNames.ts';
 
 interface StyleChipsProps {

@@ -3,18 +3,18 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Touchable } from '../../ui/controls/Touchable.tsx';
-import { Icon } from '../../ui/Icon.tsx';
-import { Row } from '../../ui/layout/Row.tsx';
-import { RowDivider } from '../../ui/lists/ListPanel.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { createStyles, radius, spacing } from '../../ui/theme.ts';
-import { DecisionStats } from '../hands/DecisionStats.tsx';
-import { STREET_NAMES } from '../hands/descriptions.ts';
+import { Touchable } from '../../../ui/controls/Touchable.tsx';
+import { Icon } from '../../../ui/Icon.tsx';
+import { Row } from '../../../ui/layout/Row.tsx';
+import { RowDivider } from '../../../ui/lists/ListPanel.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { createStyles, radius, spacing } from '../../../ui/theme.ts';
+import { DecisionStats } from '../../hands/DecisionStats.tsx';
+import { STREET_NAMES } from '../../hands/descriptions.ts';
+import { formatRating } from '../ratings.ts';
 import { AnalysisParagraph } from './AnalysisParagraph.tsx';
 import { DecisionAdvice } from './DecisionAdvice.tsx';
 import { RatingBadge } from './RatingBadge.tsx';
-import { formatRating } from './ratings.ts';
 import type { StreetReview } from './streetReviews.ts';
 
 interface StreetSectionProps {

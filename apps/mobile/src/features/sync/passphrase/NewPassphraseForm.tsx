@@ -6,10 +6,10 @@ import {
 import KeyRound from 'lucide-react-native/icons/key-round';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
-import { TextField } from '../../ui/controls/TextField.tsx';
-import { useDiscardGuard } from '../../ui/layout/useDiscardGuard.ts';
-import { Notice } from '../../ui/Notice.tsx';
-import { useFieldErrors } from '../../ui/useFieldErrors.ts';
+import { TextField } from '../../../ui/controls/TextField.tsx';
+import { useDiscardGuard } from '../../../ui/layout/useDiscardGuard.ts';
+import { Notice } from '../../../ui/Notice.tsx';
+import { useFieldErrors } from '../../../ui/useFieldErrors.ts';
 import { PassphraseLayout, type PassphraseText } from './PassphraseLayout.tsx';
 import { usePassphraseAction, type PassphraseHandler } from './usePassphraseAction.ts';
 import { usePassphraseFields } from './usePassphraseFields.tsx';

@@ -30,7 +30,7 @@ function CalculationRow({ session, saved }: SessionProps & { saved: SavedCalcula
 }
 
 /** Returns a timeline item for each calculation that was saved to session. */
-export function useCalculationItems(session: Session): TimelineItem[] {
+export function useCalculationTimelineItems(session: Session): TimelineItem[] {
   const calculations = useCalculationsQuery(session) ?? [];
   return calculations.map((saved) => ({
     id: saved.id,

@@ -1,19 +1,15 @@
 import { getTimeInSession, type Session } from '@poker-journal/journal/sessions/session';
 import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
 import { useRouter } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import Spade from 'lucide-react-native/icons/spade';
 import type { ReactNode } from 'react';
 import { CardRow } from '../../ui/cards/PlayingCard.tsx';
-import { Button } from '../../ui/controls/Button.tsx';
-import { Chip } from '../../ui/controls/Chip.tsx';
 import type { SessionProps } from '../sessions/SessionLoader.tsx';
 import type { TimelineItem } from '../timeline/Timeline.tsx';
 import { TimelineRow } from '../timeline/TimelineRow.tsx';
 import { describeResult } from './descriptions.ts';
-import { DraftList } from './DraftList.tsx';
 import { useHandFormat } from './handFormat.ts';
-import { useDraftsQuery, useSessionHandsQuery } from './queries.ts';
+import { useSessionHandsQuery } from './queries.ts';
 
 function HandTimelineRow({ session, record }: SessionProps & { record: HandRecord }): ReactNode {
   const router = useRouter();
@@ -38,31 +34,4 @@ export function useHandTimelineItems(session: Session): TimelineItem[] {
     at: getTimeInSession(session, record.createdAt),
     row: <HandTimelineRow session={session} record={record} />,
   }));
-}
-
-export function SessionDrafts({ session }: SessionProps): ReactNode {
-  return <DraftList drafts={useDraftsQuery({ sessionId: session.id }) ?? []} />;
-}
-
-export function useOpenRecorder(): (sessionId: string) => void {
-  const router = useRouter();
-  return (sessionId) => router.navigate(`/session/${sessionId}/record-hand`);
-}
-
-export function RecordHandButton({ session }: SessionProps): ReactNode {
-  const openRecorder = useOpenRecorder();
-  return <Button icon={Spade} label="Record hand" onPress={() => openRecorder(session.id)} />;
-}
-
-export function AddHandChip({ session }: SessionProps): ReactNode {
-  const openRecorder = useOpenRecorder();
-  return (
-    <Chip
-      icon={Plus}
-      label="Hand"
-      accessibilityLabel="Add hand"
-      color="accentText"
-      onPress={() => openRecorder(session.id)}
-    />
-  );
 }

@@ -1,7 +1,7 @@
 import { LAST_ANALYSIS_STYLE } from '@poker-journal/storage/analyses/analysisPreferences';
 import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
-import { useLocalValue } from '../../data/localValues.ts';
-import { useOpenSheet } from '../../ui/sheets/useOpenSheet.ts';
+import { useLocalValue } from '../../../data/localValues.ts';
+import { useOpenSheet } from '../../../ui/sheets/useOpenSheet.ts';
 import { StylePickerSheet } from './StylePickerSheet.tsx';
 
 /** Returns the function that opens the style picker, or null if hero made no decision to review. */

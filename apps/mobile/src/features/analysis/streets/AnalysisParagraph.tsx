@@ -3,10 +3,10 @@ import { SUIT_NAMES, SUIT_SYMBOLS } from '@poker-journal/poker/cardNames';
 import { SUITS, type Suit } from '@poker-journal/poker/cards';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CardAppearanceContext } from '../../ui/cards/cardAppearance.ts';
-import { SuitIcon } from '../../ui/cards/SuitIcon.tsx';
-import { MAX_FONT_SCALES, Text } from '../../ui/Text.tsx';
-import { useTheme, type ColorName } from '../../ui/theme.ts';
+import { CardAppearanceContext } from '../../../ui/cards/cardAppearance.ts';
+import { SuitIcon } from '../../../ui/cards/SuitIcon.tsx';
+import { MAX_FONT_SCALES, Text } from '../../../ui/Text.tsx';
+import { useTheme, type ColorName } from '../../../ui/theme.ts';
 
 const SUIT_ICON_SIZE = 11;
 const SUIT_SYMBOL_PATTERN = /([♣♦♥♠])/;

@@ -3,9 +3,9 @@ import type { Street } from '@poker-journal/poker/hand/hand';
 import type { Analysis } from '@poker-journal/storage/analyses/analyses';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListPanelItem } from '../../ui/lists/ListPanel.tsx';
-import { spacing } from '../../ui/theme.ts';
-import { getWorstRating } from './ratings.ts';
+import { ListPanelItem } from '../../../ui/lists/ListPanel.tsx';
+import { spacing } from '../../../ui/theme.ts';
+import { getWorstRating } from '../ratings.ts';
 import { listStreetReviews, type StreetReview } from './streetReviews.ts';
 import { StreetSection } from './StreetSection.tsx';
 

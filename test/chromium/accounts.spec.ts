@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buyPro, signIn } from '../support/browser/accountActions.ts';
+import { buyPro, redeemCode, signIn } from '../support/browser/accountActions.ts';
 import { openTab, pressButton } from '../support/browser/actions.ts';
 import { expect, test } from '../support/browser/fixtures.ts';
 
@@ -52,8 +52,7 @@ test('the sample club code adds a membership to Account', async ({ page }) => {
   await pressButton(page, new RegExp(`^${appleAccount}`));
 
   await pressButton(page, 'Redeem a promo code');
-  await page.getByRole('textbox', { name: 'Code' }).fill('team-aces-test');
-  await pressButton(page, 'Redeem');
+  await redeemCode(page, 'team-aces-test');
   await pressButton(page, 'Done');
 
   await expect(page.getByText(/^Club member since/)).toBeVisible();

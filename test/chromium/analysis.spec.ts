@@ -2,7 +2,8 @@ import { preventSignBreaks } from '@poker-journal/journal/numberFormat';
 import { pressButton } from '../support/browser/actions.ts';
 import { pauseAnalysisRequests, submitStyle } from '../support/browser/analysisActions.ts';
 import { expect, expectAccessible, test } from '../support/browser/fixtures.ts';
-import { recordFullHand, startLiveSession } from '../support/browser/handActions.ts';
+import { recordFullHand } from '../support/browser/handActions.ts';
+import { startLiveSession } from '../support/browser/sessionActions.ts';
 
 test('acceptance check 7: Math/Brief shows the metrics, then each street, and is done', async ({
   page,

@@ -1,5 +1,5 @@
-import { pressButton } from '../support/browser/actions.ts';
-import { enterAmount, enterBoard, typeRange } from '../support/browser/calculatorActions.ts';
+import { enterAmount, pressButton } from '../support/browser/actions.ts';
+import { enterBoard, typeRange } from '../support/browser/calculatorActions.ts';
 import { pickCards } from '../support/browser/cardActions.ts';
 import { expect, expectAccessible, test } from '../support/browser/fixtures.ts';
 

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/browser/fixtures.ts';
-import { recordFullHand, startLiveSession } from '../support/browser/handActions.ts';
+import { recordFullHand } from '../support/browser/handActions.ts';
+import { startLiveSession } from '../support/browser/sessionActions.ts';
 
 test('a four-street hand is recorded and saved in at most 40 taps', async ({ page }) => {
   await startLiveSession(page);

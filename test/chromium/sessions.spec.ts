@@ -1,20 +1,6 @@
-import type { Page } from '@playwright/test';
 import { pressButton, typeAmount } from '../support/browser/actions.ts';
 import { expect, expectAccessible, test } from '../support/browser/fixtures.ts';
-
-/** Starts the usual game of the sample journal: in for $500 at River Club. */
-async function startSession(page: Page) {
-  await page.goto('/?sample=one');
-  await pressButton(page, 'Start session');
-  await pressButton(page, 'Start playing');
-}
-
-async function enterRebuy(page: Page, amount: string, stackAfter: string) {
-  await pressButton(page, 'Rebuy');
-  await typeAmount(page, amount);
-  await page.getByRole('radio', { name: /^Stack after rebuy/ }).click();
-  await typeAmount(page, stackAfter);
-}
+import { enterRebuy, startLiveSession } from '../support/browser/sessionActions.ts';
 
 test('acceptance check 1: a fresh install used offline in EUR shows no sessions', async ({
   page,
@@ -30,7 +16,7 @@ test('acceptance check 1: a fresh install used offline in EUR shows no sessions'
 test('acceptance check 2: a rebuy of 200 with 250 after shows 50 before and one rebuy', async ({
   page,
 }) => {
-  await startSession(page);
+  await startLiveSession(page);
 
   await enterRebuy(page, '200', '250');
   await expect(page.getByLabel('Stack before: $50')).toBeVisible();
@@ -43,7 +29,7 @@ test('acceptance check 2: a rebuy of 200 with 250 after shows 50 before and one 
 test('acceptance check 3: a rebuy of 300 with 100 after turns red and cannot be saved', async ({
   page,
 }) => {
-  await startSession(page);
+  await startLiveSession(page);
 
   await enterRebuy(page, '300', '100');
 
@@ -55,7 +41,7 @@ test('acceptance check 3: a rebuy of 300 with 100 after turns red and cannot be 
 test('acceptance check 4: in for 500 and 200, out for 900, shows a profit of 200', async ({
   page,
 }) => {
-  await startSession(page);
+  await startLiveSession(page);
   await enterRebuy(page, '200', '250');
   await pressButton(page, 'Save rebuy');
 

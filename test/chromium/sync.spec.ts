@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { buyPro } from '../support/browser/accountActions.ts';
-import { openTab, pressButton, typeAmount } from '../support/browser/actions.ts';
+import { openTab, pressButton } from '../support/browser/actions.ts';
 import { collectErrors, expect, expectAccessible, test } from '../support/browser/fixtures.ts';
+import { enterRebuy } from '../support/browser/sessionActions.ts';
 import {
   openSignedInSettings,
   pressSyncToggle,
@@ -38,10 +39,7 @@ test('a live session started on the phone continues on the tablet', async ({
   await expectAccessible(tablet);
   await openTab(tablet, 'Home');
   await pressButton(tablet, /^Live session/);
-  await pressButton(tablet, 'Rebuy');
-  await typeAmount(tablet, '300');
-  await tablet.getByRole('radio', { name: /^Stack after rebuy/ }).click();
-  await typeAmount(tablet, '350');
+  await enterRebuy(tablet, '300', '350');
   const upload = tablet.waitForResponse('**/v1/sync/push');
   await pressButton(tablet, 'Save rebuy');
   await upload;

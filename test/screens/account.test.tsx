@@ -1,19 +1,16 @@
 import { DELETE_ACCOUNT } from '@poker-journal/api/accounts';
 import { DAY_MS } from '@poker-journal/journal/time/duration';
-import { startSession } from '@poker-journal/storage/sessions/sessions';
 import { deleteAllData } from '@poker-journal/storage/sync/deletion';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { createErrorResponse } from '../../dev/fakes/fakeServer.ts';
 import { advanceTime, openTab, pressButton, typeText } from '../support/screens/actions.ts';
-import { createTestDevice } from '../support/screens/testDevice.tsx';
+import { createDeviceWithLiveSession, createTestDevice } from '../support/screens/testDevice.tsx';
 import { createSyncedDevice } from '../support/screens/testVault.ts';
-import { buildLiveSession } from '../support/sessionBuilders.ts';
 
 const EXPIRY_TIME = new Date(2028, 2, 15, 12).getTime();
 
 async function openAccount(subscription = null) {
-  const device = await createTestDevice();
-  await startSession(device.store, buildLiveSession());
+  const device = await createDeviceWithLiveSession();
   await device.account.manager.signIn();
   if (subscription) await device.account.entitlementService.grantSubscription(subscription);
   await device.launchApp('/settings');

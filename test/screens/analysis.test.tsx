@@ -50,7 +50,7 @@ async function completeAnalysis() {
 }
 
 describe('requesting an analysis', () => {
-  it('shows the metrics first, then the text of each street', async () => {
+  test('shows the metrics first, then the text of each street', async () => {
     const { server, engine } = await openHandWithEngine();
     const responseGate = Promise.withResolvers<undefined>();
     server.setHandler(ANALYZE_HAND, (request) =>
@@ -65,7 +65,7 @@ describe('requesting an analysis', () => {
     expect(screen.getByText(CANNED_GOOD_TEXT)).toBeOnTheScreen();
   });
 
-  it('sends the metrics and the tags, and not the notes', async () => {
+  test('sends the metrics and the tags, and not the notes', async () => {
     const { engine } = await openHandWithEngine({ tagIds: [CHASING_LOSSES_ID], notes: 'Private' });
     await completeAnalysis();
     expect(engine.requests).toMatchObject([
@@ -77,7 +77,7 @@ describe('requesting an analysis', () => {
     ]);
   });
 
-  it('runs the hand again in another style and keeps both', async () => {
+  test('runs the hand again in another style and keeps both', async () => {
     const { engine } = await openHandWithEngine();
     await completeAnalysis();
     await pressButton('Run another style');
@@ -91,7 +91,7 @@ describe('requesting an analysis', () => {
     expect(engine.requests[1]).toMatchObject({ perspective: 'math', length: 'brief' });
   });
 
-  it('offers no analysis of a hand without actions', async () => {
+  test('offers no analysis of a hand without actions', async () => {
     await openHandWithEngine({ hand: buildHand(buildPlay('')) });
     expect(await screen.findByText(/to get an analysis/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Analyse' })).toBeNull();
@@ -99,7 +99,7 @@ describe('requesting an analysis', () => {
 });
 
 describe('a finished analysis', () => {
-  it('shows the cost, better play, assumed range and tag advice of a mistake', async () => {
+  test('shows the cost, better play, assumed range and tag advice of a mistake', async () => {
     await openHandWithEngine({ tagIds: [CHASING_LOSSES_ID] });
     await completeAnalysis();
     expect(screen.getByRole('button', { name: 'Flop, Call $20, Mistake · −$95' })).toBeExpanded();
@@ -108,7 +108,7 @@ describe('a finished analysis', () => {
     expect(screen.getByText(/^You tagged Chasing losses recently/)).toBeOnTheScreen();
   });
 
-  it('shows amounts in big blinds under that setting', async () => {
+  test('shows amounts in big blinds under that setting', async () => {
     const { store } = await openHandWithEngine();
     const settings = { ...DISPLAY_SETTINGS.defaultValue, units: 'bb' };
     await act(() => store.write((writer) => writeLocalValue(writer, DISPLAY_SETTINGS, settings)));
@@ -118,29 +118,41 @@ describe('a finished analysis', () => {
     ).toBeOnTheScreen();
   });
 
-  it('reopens with its good streets collapsed', async () => {
+  test('reopens with its good streets collapsed', async () => {
     const { reopenHand } = await openHandWithEngine();
     await completeAnalysis();
     await reopenHand();
     await pressButton(/^Coach · Standard,.*Done/);
     expect(await screen.findByText(CANNED_MISTAKE_TEXT)).toBeOnTheScreen();
     expect(screen.queryByText(CANNED_GOOD_TEXT)).toBeNull();
+  });
+
+  test('expands a collapsed street on a press', async () => {
+    const { reopenHand } = await openHandWithEngine();
+    await completeAnalysis();
+    await reopenHand();
+    await pressButton(/^Coach · Standard,.*Done/);
 
     await pressButton('Preflop, Call $15, Good');
     expect(screen.getByText(CANNED_GOOD_TEXT)).toBeOnTheScreen();
   });
 
-  it('suggests a score and saves only the one that the player picks', async () => {
+  test('suggests a score without saving it', async () => {
     const { store, handId } = await openHandWithEngine();
     await completeAnalysis();
     expect(screen.getByText('Suggested: 2 of 5')).toBeOnTheScreen();
     expect(await findHand(store, handId)).toMatchObject({ decisionScore: null });
+  });
+
+  test('saves the score that the player picks', async () => {
+    const { store, handId } = await openHandWithEngine();
+    await completeAnalysis();
 
     await pressControl('radio', 'Score 3 of 5');
     expect(await findHand(store, handId)).toMatchObject({ decisionScore: 3 });
   });
 
-  it('keeps the hand that it reviewed, and says so after an edit', async () => {
+  test('keeps the hand that it reviewed, and says so after an edit', async () => {
     const { store, sessionId, handId, reopenHand } = await openHandWithEngine();
     await completeAnalysis();
     await addHand(store, sessionId, { id: handId, hand: buildHand(buildPlay('f f f f 2500 c')) });
@@ -150,7 +162,7 @@ describe('a finished analysis', () => {
     expect(screen.getByRole('button', { name: /^Preflop, Call \$15/ })).toBeOnTheScreen();
   });
 
-  it('is shared as text, without the tag advice', async () => {
+  test('is shared as text, without the tag advice', async () => {
     const { services } = await openHandWithEngine({ tagIds: [CHASING_LOSSES_ID] });
     await completeAnalysis();
     await pressButton('Share analysis');
@@ -163,7 +175,7 @@ describe('a finished analysis', () => {
     );
   });
 
-  it('is deleted after a confirmation', async () => {
+  test('is deleted after a confirmation', async () => {
     await openHandWithEngine();
     await completeAnalysis();
     await pressButton('Delete analysis');
@@ -174,7 +186,7 @@ describe('a finished analysis', () => {
 });
 
 describe('the queue', () => {
-  it('keeps a request across a restart and runs it when the network returns', async () => {
+  test('keeps a request across a restart and runs it when the network returns', async () => {
     const { setOnline, reopenHand } = await openHandWithEngine();
     await setOnline(false);
     await submitAnalysis();
@@ -187,7 +199,7 @@ describe('the queue', () => {
     ).toBeOnTheScreen();
   });
 
-  it("stays queued through any number of the phone's fetch errors", async () => {
+  test("stays queued through any number of the phone's fetch errors", async () => {
     const { server, restoreServer } = await openHandWithEngine();
     server.setResponder(ANALYZE_HAND, rejectWithPhoneFetchError);
     await submitAnalysis();
@@ -200,7 +212,7 @@ describe('the queue', () => {
     expect(screen.getByText('Analysis done')).toBeOnTheScreen();
   });
 
-  it('runs a waiting request when the app enters the foreground', async () => {
+  test('runs a waiting request when the app enters the foreground', async () => {
     const { server, restoreServer } = await openHandWithEngine();
     server.setResponder(ANALYZE_HAND, rejectWithPhoneFetchError);
     await submitAnalysis();
@@ -214,7 +226,7 @@ describe('the queue', () => {
     expect(await screen.findByText('Analysis done')).toBeOnTheScreen();
   });
 
-  it('sends nothing for a cancelled request', async () => {
+  test('sends nothing for a cancelled request', async () => {
     const { server, setOnline } = await openHandWithEngine();
     await setOnline(false);
     await submitAnalysis();
@@ -224,7 +236,7 @@ describe('the queue', () => {
     expect(server.countRequests(ANALYZE_HAND)).toBe(0);
   });
 
-  it('sends nothing for a hand that was deleted while queued', async () => {
+  test('sends nothing for a hand that was deleted while queued', async () => {
     const { server, store, handId, setOnline } = await openHandWithEngine();
     await setOnline(false);
     await submitAnalysis();
@@ -235,7 +247,7 @@ describe('the queue', () => {
     expect(server.countRequests(ANALYZE_HAND)).toBe(0);
   });
 
-  it.each([
+  test.each([
     ['429', async () => createErrorResponse(429, 'rate_limited'), 4, /a lot of requests/],
     ['5xx', async () => createErrorResponse(503, 'overloaded'), 4, /having trouble/],
     ['a timeout', () => new Promise<Response>(() => undefined), 1, /took too long/],
@@ -249,7 +261,7 @@ describe('the queue', () => {
     expect(server.countRequests(ANALYZE_HAND)).toBe(expectedCount);
   });
 
-  it('runs a failed request again on Retry', async () => {
+  test('runs a failed request again on Retry', async () => {
     const { server, restoreServer } = await openHandWithEngine();
     server.setResponder(ANALYZE_HAND, async () => new Response('<html></html>'));
     await submitAnalysis();
@@ -273,7 +285,7 @@ describe('consent to a language model provider', () => {
     return device;
   }
 
-  it('is sent with the notes once the player turns it on', async () => {
+  test('is sent with the notes once the player turns it on', async () => {
     const { engine } = await openPickerWithProvider();
     expect(await screen.findByLabelText('Let Example AI write it')).not.toBeChecked();
     await setConsent(true);
@@ -284,7 +296,7 @@ describe('consent to a language model provider', () => {
     ]);
   });
 
-  it('does not carry over to another provider', async () => {
+  test('does not carry over to another provider', async () => {
     const { engine } = await openPickerWithProvider();
     await setConsent(true);
     await pressButton('Close');
@@ -293,7 +305,7 @@ describe('consent to a language model provider', () => {
     expect(await screen.findByLabelText('Let Other AI write it')).not.toBeChecked();
   });
 
-  it('can be withdrawn offline, for a request that is already queued', async () => {
+  test('can be withdrawn offline, for a request that is already queued', async () => {
     const { engine, setOnline } = await openPickerWithProvider();
     await setConsent(true);
     await setOnline(false);

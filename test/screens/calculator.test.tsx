@@ -1,9 +1,8 @@
 import { act, screen } from 'expo-router/testing-library';
 import { runWorkletOnMainThread } from '../../dev/fakes/fakeWorkletRunner.ts';
-import { advanceTime, pressButton, pressControl } from '../support/screens/actions.ts';
+import { advanceTime, enterAmount, pressButton, pressControl } from '../support/screens/actions.ts';
 import {
   ACES_EQUITY,
-  enterAmount,
   enterBoard,
   enterRange,
   openCalculator,

@@ -1,9 +1,8 @@
 import { startSession } from '@poker-journal/storage/sessions/sessions';
 import { screen } from 'expo-router/testing-library';
-import { pressButton } from '../support/screens/actions.ts';
+import { enterAmount, pressButton } from '../support/screens/actions.ts';
 import {
   ACES_EQUITY,
-  enterAmount,
   enterBoard,
   enterRange,
   openCalculator,

@@ -24,7 +24,7 @@ describe('Delete all data', () => {
     return device;
   }
 
-  it.each([
+  test.each([
     ['with accounts', {}],
     ['without accounts', { account: null }],
   ])('returns to Welcome with an empty journal on a platform %s', async (_platform, services) => {
@@ -33,12 +33,12 @@ describe('Delete all data', () => {
     expect(await listSessions(store)).toEqual([]);
   });
 
-  it('deletes nothing if the player cancels', async () => {
+  test('deletes nothing if the player cancels', async () => {
     const { store } = await requestDeletion(await createTestDevice(), 'Cancel');
     expect(await listSessions(store)).toHaveLength(1);
   });
 
-  it('keeps the cloud data of an unlock that finishes after the confirmation', async () => {
+  test('keeps the cloud data of an unlock that finishes after the confirmation', async () => {
     const device = await createProDevice();
     const { promise: derivationAllowed, resolve: allowDerivation } = Promise.withResolvers();
     device.services.deriveKey = async (...parameters) => {
@@ -63,7 +63,7 @@ describe('Delete all data', () => {
     expect(device.server.countRequests(DELETE_VAULT)).toBe(0);
   });
 
-  it('stops mentioning cloud data once a pending deletion completes', async () => {
+  test('stops mentioning cloud data once a pending deletion completes', async () => {
     const { launchApp, network, services, store } = await createSyncedDevice();
     await deleteAllData({ store, secureStorage: services.secureStorage });
     network.setOnline(false);
@@ -73,7 +73,7 @@ describe('Delete all data', () => {
     expect(await screen.findByText(/^Your journal stays on this device/)).toBeOnTheScreen();
   });
 
-  it('deletes the cloud data of a synced journal', async () => {
+  test('deletes the cloud data of a synced journal', async () => {
     const { server } = await requestDeletion(await createSyncedDevice(), 'Delete');
     expect(server.countRequests(DELETE_VAULT)).toBe(1);
   });

@@ -1,10 +1,10 @@
 import { screen } from 'expo-router/testing-library';
-import { pressButton, pressControl } from '../support/screens/actions.ts';
+import { enterAmount, pressButton, pressControl } from '../support/screens/actions.ts';
 import { pickCards } from '../support/screens/cardActions.ts';
-import { createDeviceWithSession, enterAmount } from '../support/screens/handActions.ts';
+import { createDeviceWithLiveSession } from '../support/screens/testDevice.tsx';
 
 async function startRecording() {
-  const device = await createDeviceWithSession();
+  const device = await createDeviceWithLiveSession();
   await device.launchApp(`/session/${device.sessionId}`);
   await pressButton('Record hand');
   await pressButton(/^You · BTN/);

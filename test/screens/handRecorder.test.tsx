@@ -10,15 +10,16 @@ import {
   FULL_SCRIPT,
   PREFLOP_SCRIPT,
 } from '../support/handBuilders.ts';
-import { pressButton, pressControl, typeAmount, typeText } from '../support/screens/actions.ts';
-import { pickCards } from '../support/screens/cardActions.ts';
 import {
-  createDeviceWithSession,
   enterAmount,
-  openDraft,
-  openHand,
-} from '../support/screens/handActions.ts';
-import { createTestDevice } from '../support/screens/testDevice.tsx';
+  pressButton,
+  pressControl,
+  typeAmount,
+  typeText,
+} from '../support/screens/actions.ts';
+import { pickCards } from '../support/screens/cardActions.ts';
+import { openDraft, openHand } from '../support/screens/handActions.ts';
+import { createDeviceWithLiveSession, createTestDevice } from '../support/screens/testDevice.tsx';
 import { buildEndedSession } from '../support/sessionBuilders.ts';
 
 const SHOWDOWN_DRAFT = buildDraft(FULL_SCRIPT, {
@@ -27,7 +28,7 @@ const SHOWDOWN_DRAFT = buildDraft(FULL_SCRIPT, {
 });
 
 async function openNewHand() {
-  const device = await createDeviceWithSession();
+  const device = await createDeviceWithLiveSession();
   await device.launchApp(`/session/${device.sessionId}/record-hand`);
   return device;
 }
@@ -69,7 +70,7 @@ describe('set-up', () => {
   });
 
   test('a session of another game says what the recorder covers', async () => {
-    const { store, sessionId, launchApp } = await createDeviceWithSession();
+    const { store, sessionId, launchApp } = await createDeviceWithLiveSession();
     await updateSession(store, sessionId, { game: 'PLO' });
 
     await launchApp(`/session/${sessionId}/record-hand`);

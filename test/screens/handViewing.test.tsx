@@ -5,8 +5,8 @@ import { saveLocalValue } from '@poker-journal/storage/localValues';
 import { screen, waitFor } from 'expo-router/testing-library';
 import { addHand, buildDraft, buildHand, buildPlay } from '../support/handBuilders.ts';
 import { pressButton, pressControl } from '../support/screens/actions.ts';
-import { createDeviceWithSession, openDraft, openHand } from '../support/screens/handActions.ts';
-import { createTestDevice } from '../support/screens/testDevice.tsx';
+import { openDraft, openHand } from '../support/screens/handActions.ts';
+import { createDeviceWithLiveSession, createTestDevice } from '../support/screens/testDevice.tsx';
 
 const WON_HAND = buildHand(buildPlay(), {
   shownCards: [{ seatIndex: 6, cards: ['Jc', 'Jd'] }],
@@ -92,7 +92,7 @@ Snap call`);
 
 describe('Hands tab', () => {
   test('a filter keeps only the matching hands', async () => {
-    const { store, sessionId, launchApp } = await createDeviceWithSession();
+    const { store, sessionId, launchApp } = await createDeviceWithLiveSession();
     await addHand(store, sessionId);
     await addHand(store, sessionId, { hand: WON_HAND });
     await launchApp('/hands');
@@ -116,7 +116,7 @@ describe('Hands tab', () => {
 
 describe('Hand history settings', () => {
   async function openHandWithSettings(settings) {
-    const { store, sessionId, launchApp } = await createDeviceWithSession();
+    const { store, sessionId, launchApp } = await createDeviceWithLiveSession();
     await saveLocalValue(store, DISPLAY_SETTINGS, {
       ...DISPLAY_SETTINGS.defaultValue,
       ...settings,

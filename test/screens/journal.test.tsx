@@ -1,7 +1,13 @@
 import { addPastSession } from '@poker-journal/storage/sessions/sessions';
 import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { pressButton, pressControl, typeAmount, typeText } from '../support/screens/actions.ts';
+import {
+  enterAmount,
+  pressButton,
+  pressControl,
+  typeAmount,
+  typeText,
+} from '../support/screens/actions.ts';
 import {
   launchWithSessions,
   RIVER_SESSION,
@@ -11,12 +17,6 @@ import { createTestDevice } from '../support/screens/testDevice.tsx';
 import { buildEndedSession } from '../support/sessionBuilders.ts';
 
 const TABLET_WINDOW = { width: 1024, height: 1366 };
-
-async function enterAmount(fieldLabel: RegExp, text: string) {
-  await pressButton(fieldLabel);
-  await typeAmount(text);
-  await pressButton('Done');
-}
 
 describe('Home', () => {
   test('totals the month in one currency', async () => {

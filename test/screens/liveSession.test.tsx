@@ -1,22 +1,20 @@
 import { HOUR_MS, MINUTE_MS } from '@poker-journal/journal/time/duration';
 import { getSession } from '@poker-journal/storage/sessions/sessionDetail';
-import { startSession } from '@poker-journal/storage/sessions/sessions';
 import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import {
   advanceTime,
+  enterAmount,
   pressButton,
   pressControl,
   typeAmount,
   typeText,
 } from '../support/screens/actions.ts';
-import { createTestDevice } from '../support/screens/testDevice.tsx';
-import { buildLiveSession } from '../support/sessionBuilders.ts';
+import { createDeviceWithLiveSession } from '../support/screens/testDevice.tsx';
 
 /** Opens a session that started five hours ago, at 6 PM. */
 async function openLiveSession() {
-  const device = await createTestDevice();
-  const sessionId = await startSession(device.store, buildLiveSession());
+  const { sessionId, ...device } = await createDeviceWithLiveSession();
   const url = `/session/${sessionId}`;
   await device.launchApp(url);
   return { ...device, url, readSession: () => getSession(device.store, sessionId) };
@@ -221,9 +219,7 @@ test('Change game opens the next session with the same stack', async () => {
   await pressButton('More options');
   await pressButton(/^Change game/);
 
-  await pressButton(/^Your stack/);
-  await typeAmount('820');
-  await pressButton('Done');
+  await enterAmount(/^Your stack/, '820');
   await pressButton(/^Blinds/);
   await pressButton('5/10');
   await pressButton('Start next game');

@@ -3,8 +3,8 @@ import { addPastSession, startSession } from '@poker-journal/storage/sessions/se
 import { screen } from 'expo-router/testing-library';
 import { sql } from 'kysely';
 import { buildCalculation } from '../support/calculationBuilders.ts';
-import { pressButton } from '../support/screens/actions.ts';
-import { enterAmount, openCalculator } from '../support/screens/calculatorActions.ts';
+import { enterAmount, pressButton } from '../support/screens/actions.ts';
+import { openCalculator } from '../support/screens/calculatorActions.ts';
 import { pickCards } from '../support/screens/cardActions.ts';
 import { createTestDevice } from '../support/screens/testDevice.tsx';
 import { buildEndedSession, buildLiveSession } from '../support/sessionBuilders.ts';

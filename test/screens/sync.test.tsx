@@ -44,18 +44,18 @@ async function openUnlockForm() {
 }
 
 describe('the sync toggle', () => {
-  it('acceptance check 11: shows a free user the paywall', async () => {
+  test('acceptance check 11: shows a free user the paywall', async () => {
     await openSetup(await createTestDevice());
     expect(await screen.findByRole('button', { name: 'Get Pro' })).toBeOnTheScreen();
   });
 
-  it('turns sync on with a new passphrase', async () => {
+  test('turns sync on with a new passphrase', async () => {
     await openSetup(await createProDevice());
     await submitNewPassphrase('Turn on sync');
     expect(await screen.findByRole('button', { name: 'Up to date' })).toBeOnTheScreen();
   });
 
-  it('turns sync off and on again without a passphrase', async () => {
+  test('turns sync off and on again without a passphrase', async () => {
     await (await createSyncedDevice()).launchApp('/settings');
     await setSyncToggle(false);
     await screen.findByText('Sync is off');
@@ -63,7 +63,7 @@ describe('the sync toggle', () => {
     expect(await screen.findByText('Up to date')).toBeOnTheScreen();
   });
 
-  it('offers a retry if set-up starts offline', async () => {
+  test('offers a retry if set-up starts offline', async () => {
     const device = await createProDevice();
     device.network.setOnline(false);
     await openSetup(device);
@@ -75,7 +75,7 @@ describe('the sync toggle', () => {
 });
 
 describe('shortcuts to sync', () => {
-  it('leads from the purchase confirmation to the passphrase', async () => {
+  test('leads from the purchase confirmation to the passphrase', async () => {
     const device = await createTestDevice();
     device.server.setHandler(GET_VAULT, () => ({ vault: null }));
     await device.account.manager.signIn();
@@ -85,7 +85,7 @@ describe('shortcuts to sync', () => {
     expect(await screen.findByText('Choose a passphrase')).toBeOnTheScreen();
   });
 
-  it('leads from the empty Home of a new phone to the passphrase', async () => {
+  test('leads from the empty Home of a new phone to the passphrase', async () => {
     const device = await createProDevice();
     await setUpOtherDevice(device);
     await device.launchApp();
@@ -93,7 +93,7 @@ describe('shortcuts to sync', () => {
     expect(await screen.findByText('Unlock your journal')).toBeOnTheScreen();
   });
 
-  it('syncs from the empty Home after a reinstall, without the passphrase', async () => {
+  test('syncs from the empty Home after a reinstall, without the passphrase', async () => {
     const { launchApp, store } = await createSyncedDevice();
     await eraseDatabase(store);
     await saveLocalValue(store, DEFAULT_CURRENCY, 'USD');
@@ -105,13 +105,13 @@ describe('shortcuts to sync', () => {
 });
 
 describe('the passphrase', () => {
-  it('must be repeated exactly', async () => {
+  test('must be repeated exactly', async () => {
     await openSetup(await createProDevice());
     await submitNewPassphrase('Turn on sync', 'something else');
     expect(screen.getByText('The two passphrases don’t match.')).toBeOnTheScreen();
   });
 
-  it('is asked for if another device sets one first', async () => {
+  test('is asked for if another device sets one first', async () => {
     const device = await createProDevice();
     await openSetup(device);
     await screen.findByText('Choose a passphrase');
@@ -120,7 +120,7 @@ describe('the passphrase', () => {
     expect(await screen.findByText('Unlock your journal')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     [TEST_PASSPHRASE, 'Up to date'],
     ['a wrong passphrase', /^That’s not your passphrase/],
     ['', 'Enter your passphrase.'],
@@ -131,14 +131,14 @@ describe('the passphrase', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('can be chosen again after a reset, if it is forgotten', async () => {
+  test('can be chosen again after a reset, if it is forgotten', async () => {
     await openUnlockForm();
     await pressButton('Reset cloud data');
     await pressButton('Reset');
     expect(await screen.findByText('Choose a passphrase')).toBeOnTheScreen();
   });
 
-  it('can be changed', async () => {
+  test('can be changed', async () => {
     const { launchApp, server } = await createSyncedDevice();
     await launchApp('/sync');
     await pressButton(/^Change passphrase/);
@@ -149,7 +149,7 @@ describe('the passphrase', () => {
 });
 
 describe('sync triggers', () => {
-  it('uploads after a write', async () => {
+  test('uploads after a write', async () => {
     const { launchApp, server, store } = await createSyncedDevice();
     await launchApp(`/session/${await startSession(store, buildLiveSession())}`);
     await pressButton('Quick note');
@@ -160,7 +160,7 @@ describe('sync triggers', () => {
     expect(server.countRequests(PUSH_BATCH)).toBe(2);
   });
 
-  it('shows Waiting with the pending count until the network returns', async () => {
+  test('shows Waiting with the pending count until the network returns', async () => {
     const { launchApp, network, store } = await createSyncedDevice();
     await addPastSession(store, buildEndedSession());
     network.setOnline(false);
@@ -170,7 +170,7 @@ describe('sync triggers', () => {
     expect(await screen.findByText('Synced')).toBeOnTheScreen();
   });
 
-  it.each(['/', '/sessions'])('downloads on pull to refresh at %s', async (url) => {
+  test.each(['/', '/sessions'])('downloads on pull to refresh at %s', async (url) => {
     const { launchApp, server, store } = await createSyncedDevice();
     await addPastSession(store, buildEndedSession());
     await launchApp(url);
@@ -183,7 +183,7 @@ describe('sync triggers', () => {
 });
 
 describe('a merged journal', () => {
-  it('asks the player to end one of two live sessions', async () => {
+  test('asks the player to end one of two live sessions', async () => {
     const { launchApp, store } = await createTestDevice();
     const tabletStore = await createTestStore({ deviceId: 'tablet' });
     await startSession(store, buildLiveSession());
@@ -204,7 +204,7 @@ describe('a stopped sync', () => {
     return device;
   }
 
-  it.each([
+  test.each([
     [403, 'pro_required', 'Pro has ended'],
     [401, 'unauthorized', 'You’re signed out'],
     [413, 'vault_full', 'Cloud storage is full'],
@@ -214,7 +214,7 @@ describe('a stopped sync', () => {
     expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
   });
 
-  it('leads from the Locked badge to the passphrase', async () => {
+  test('leads from the Locked badge to the passphrase', async () => {
     const { launchApp, services } = await createSyncedDevice();
     await services.secureStorage.deleteItem('sync_data_key');
     await launchApp();
@@ -223,7 +223,7 @@ describe('a stopped sync', () => {
     expect(await screen.findByText('Unlock your journal')).toBeOnTheScreen();
   });
 
-  it('asks before uploading to a different account', async () => {
+  test('asks before uploading to a different account', async () => {
     const { launchApp, server, setUpSync, store } = await createProDevice();
     await addPastSession(store, buildEndedSession());
     await setUpSync({ getAccount: () => ({ userId: randomUUID(), isPro: true }) });
@@ -232,13 +232,13 @@ describe('a stopped sync', () => {
     expect(server.countRequests(PUSH_BATCH)).toBe(0);
   });
 
-  it('offers to upload the journal after a reset on another device', async () => {
+  test('offers to upload the journal after a reset on another device', async () => {
     await launchWithRefusal(409, 'generation_mismatch');
     await pressButton('Upload this journal');
     expect(await screen.findByText('Unlock your journal')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     [409, 'generation_mismatch'],
     [403, 'user_mismatch'],
   ])('offers to erase the device after %i %s', async (status, code) => {

@@ -27,13 +27,13 @@ async function openPreview(text) {
   return device;
 }
 
-async function createDeviceWithSession() {
+async function createDeviceWithPastSession() {
   const device = await createTestDevice();
   return { ...device, sessionId: await addPastSession(device.store, buildEndedSession()) };
 }
 
 describe('import', () => {
-  it('leads from the empty Home to the imported sessions', async () => {
+  test('leads from the empty Home to the imported sessions', async () => {
     const device = await createTestDevice();
     await device.launchApp();
     await pressButton('Import from another tracker');
@@ -43,40 +43,40 @@ describe('import', () => {
     expect(await screen.findByText(/This profit comes from your imported file/)).toBeVisible();
   });
 
-  it('previews the profit, the skipped row and the profit that disagrees', async () => {
+  test('previews the profit, the skipped row and the profit that disagrees', async () => {
     await openPreview(CSV_TEXT);
     expect(await screen.findByText('+$200')).toBeVisible();
     expect(screen.getByText('Line 4')).toBeVisible();
     expect(screen.getByText('Using the file’s profit for 1 session')).toBeVisible();
   });
 
-  it('asks for an ambiguous date order', async () => {
+  test('asks for an ambiguous date order', async () => {
     await openPreview('Date,Profit\n03/04/2026,5\n05/06/2026,7');
     await pressButton('Apr 3, 2026, Day first');
     expect(await screen.findByText('Jun 5, 2026')).toBeVisible();
   });
 
-  it('asks for an ambiguous decimal separator', async () => {
+  test('asks for an ambiguous decimal separator', async () => {
     await openPreview('Date,Profit\n2026-03-14,€1.275\n2026-03-15,€25');
     await pressButton('€1275, Decimal comma');
     expect(await screen.findByText('+€1,300')).toBeVisible();
   });
 
-  it('lets the player map an unknown column', async () => {
+  test('lets the player map an unknown column', async () => {
     await openPreview('Date,Damage\n2026-03-14,-75');
     await pressButton('Damage, e.g. -75, Left out');
     await pressControl('radio', 'Profit');
     expect(await screen.findByRole('button', { name: 'Import 1 session' })).toBeVisible();
   });
 
-  it('lets the player replace the default currency', async () => {
+  test('lets the player replace the default currency', async () => {
     await openPreview(CSV_TEXT);
     await pressButton('Currency, USD');
     await pressControl('radio', /^EUR/);
     expect(await screen.findByText('+€200')).toBeVisible();
   });
 
-  it('offers nothing to import from a file that is already imported', async () => {
+  test('offers nothing to import from a file that is already imported', async () => {
     const device = await createTestDevice();
     await importSessions(device.store, (await parseCompleteCsv(CSV_TEXT)).sessions);
     await device.launchApp('/import');
@@ -85,12 +85,12 @@ describe('import', () => {
     expect(screen.queryByRole('button', { name: /^Import \d/ })).toBeNull();
   });
 
-  it('says why a file is refused', async () => {
+  test('says why a file is refused', async () => {
     await openPreview('');
     expect(await screen.findByText('This file is empty.')).toBeVisible();
   });
 
-  it('keeps the preview if saving fails', async () => {
+  test('keeps the preview if saving fails', async () => {
     const { store } = await openPreview(CSV_TEXT);
     await screen.findByText('+$200');
     await sql`pragma query_only = on`.execute(store.database);
@@ -101,8 +101,8 @@ describe('import', () => {
 });
 
 describe('export', () => {
-  it('shares the sessions as a CSV file with a byte order mark', async () => {
-    const { services, launchApp } = await createDeviceWithSession();
+  test('shares the sessions as a CSV file with a byte order mark', async () => {
+    const { services, launchApp } = await createDeviceWithPastSession();
     await launchApp('/settings');
     await pressButton(/^Export sessions/);
     expect(services.shareFile).toHaveBeenCalledWith({
@@ -112,15 +112,15 @@ describe('export', () => {
     });
   });
 
-  it('says that an empty journal has no session to export', async () => {
+  test('says that an empty journal has no session to export', async () => {
     const { launchApp } = await createTestDevice();
     await launchApp('/settings');
     await pressButton(/^Export sessions/);
     expect(await screen.findByText('Finish a session first, then export it.')).toBeOnTheScreen();
   });
 
-  it('is offered before deleting all data', async () => {
-    const { services, launchApp } = await createDeviceWithSession();
+  test('is offered before deleting all data', async () => {
+    const { services, launchApp } = await createDeviceWithPastSession();
     await launchApp('/delete-data');
     await pressButton('Export a backup first');
     expect(JSON.parse(services.shareFile.mock.calls[0][0].text).records).toHaveLength(2);
@@ -128,8 +128,8 @@ describe('export', () => {
 });
 
 describe('restore', () => {
-  it('offers to bring back a session deleted since the backup', async () => {
-    const { store, services, launchApp, sessionId } = await createDeviceWithSession();
+  test('offers to bring back a session deleted since the backup', async () => {
+    const { store, services, launchApp, sessionId } = await createDeviceWithPastSession();
     services.pickFile.mockResolvedValue(createInputFile((await createBackup(store)).text));
     await deleteSession(store, sessionId);
     await launchApp('/restore');

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { buyPro, signIn } from '../support/browser/accountActions.ts';
+import { buyPro, redeemCode, signIn } from '../support/browser/accountActions.ts';
 import { pressButton } from '../support/browser/actions.ts';
 import { captureScreen, test } from '../support/browser/screenshots.ts';
 
@@ -8,11 +8,6 @@ const SETTINGS_URL = '/settings?sample=one';
 /** Answers with an empty body, which fails in the app without an error in the console. */
 function failRequests(page: Page, urlPattern: string) {
   return page.route(urlPattern, (route) => route.fulfill({ body: '' }));
-}
-
-async function redeemCode(page: Page, code: string) {
-  await page.getByRole('textbox', { name: 'Code' }).fill(code);
-  await pressButton(page, 'Redeem');
 }
 
 test('failed sign-in', async ({ page }) => {

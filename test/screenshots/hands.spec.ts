@@ -1,8 +1,9 @@
-import { openTab, pressButton, typeAmount } from '../support/browser/actions.ts';
+import { enterAmount, openTab, pressButton, typeAmount } from '../support/browser/actions.ts';
 import { pickCards } from '../support/browser/cardActions.ts';
 import { expectAccessible } from '../support/browser/fixtures.ts';
-import { recordCallAndFlop, startLiveSession } from '../support/browser/handActions.ts';
+import { recordCallAndFlop } from '../support/browser/handActions.ts';
 import { captureScreen, test } from '../support/browser/screenshots.ts';
+import { startLiveSession } from '../support/browser/sessionActions.ts';
 
 test('recording a hand', async ({ page }) => {
   await startLiveSession(page);
@@ -73,9 +74,7 @@ test('a hand of just cards and a result', async ({ page }) => {
   await pressButton(page, /^BB,/);
   await pickCards(page, 'KhKd');
   await pressButton(page, 'Save just cards and a result');
-  await pressButton(page, /^Your result/);
-  await typeAmount(page, '320');
-  await pressButton(page, 'Done');
+  await enterAmount(page, /^Your result/, '320');
   await page.getByRole('textbox', { name: 'Notes' }).fill('All-in preflop, held against queens.');
   await captureScreen(page, 'recorder-quick', '+$320');
   await pressButton(page, 'Save hand');

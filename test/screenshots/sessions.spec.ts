@@ -1,5 +1,6 @@
 import { openTab, pressButton, typeAmount } from '../support/browser/actions.ts';
 import { captureScreen, test } from '../support/browser/screenshots.ts';
+import { enterRebuy } from '../support/browser/sessionActions.ts';
 
 test('first run', async ({ page }) => {
   await page.goto('/');
@@ -35,10 +36,7 @@ test('live session', async ({ page }) => {
   await captureScreen(page, 'home-live', 'In for');
   await pressButton(page, /^Live session/);
   await captureScreen(page, 'live', 'Update stack');
-  await pressButton(page, 'Rebuy');
-  await typeAmount(page, '300');
-  await page.getByRole('radio', { name: /^Stack after rebuy/ }).click();
-  await typeAmount(page, '100');
+  await enterRebuy(page, '300', '100');
   await captureScreen(page, 'live-rebuy-error', 'at least $300');
   await pressButton(page, 'Close');
   await pressButton(page, 'Quick note');

@@ -24,3 +24,9 @@ export async function buyPro(page: Page) {
   await pressButton(page, 'Subscribe');
   await pressButton(page, 'Not now');
 }
+
+/** Submits code in the open promo code sheet. */
+export async function redeemCode(page: Page, code: string) {
+  await page.getByRole('textbox', { name: 'Code' }).fill(code);
+  await pressButton(page, 'Redeem');
+}

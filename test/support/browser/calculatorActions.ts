@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { pressButton, typeAmount } from './actions.ts';
 import { pickCards } from './cardActions.ts';
 
 /** streets are the flop's three cards, then optionally the turn and the river. */
@@ -13,10 +12,4 @@ export async function enterBoard(page: Page, ...streets: string[]) {
 
 export async function typeRange(page: Page, notation: string) {
   await page.getByRole('textbox', { name: 'Range' }).fill(notation);
-}
-
-export async function enterAmount(page: Page, fieldName: RegExp, amount: string) {
-  await pressButton(page, fieldName);
-  await typeAmount(page, amount);
-  await pressButton(page, 'Done');
 }

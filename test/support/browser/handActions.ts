@@ -1,13 +1,6 @@
 import type { Page } from '@playwright/test';
-import { pressButton, typeAmount } from './actions.ts';
+import { enterAmount, pressButton } from './actions.ts';
 import { pickCards } from './cardActions.ts';
-
-/** Opens a new live session at 2/5, in for $500. */
-export async function startLiveSession(page: Page) {
-  await page.goto('/?sample=one');
-  await pressButton(page, 'Start session');
-  await pressButton(page, 'Start playing');
-}
 
 /** After hero's raise to $50: CO calls, then check-calls $55 on Qh9s4s. */
 export async function recordCallAndFlop(page: Page) {
@@ -28,9 +21,7 @@ export async function recordFullHand(page: Page) {
 
   await pressButton(page, /^CO,/);
   await pressButton(page, /^Raise to \$15,/);
-  await pressButton(page, 'Raise…');
-  await typeAmount(page, '50');
-  await pressButton(page, 'Done');
+  await enterAmount(page, 'Raise…', '50');
   await recordCallAndFlop(page);
 
   await pickCards(page, '2d');

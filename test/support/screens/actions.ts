@@ -25,6 +25,13 @@ export async function typeAmount(text: string) {
   for (const key of text) await pressButton(key === '.' ? 'Decimal point' : key);
 }
 
+/** Opens the keypad with the button called name, and submits text. */
+export async function enterAmount(name: string | RegExp, text: string) {
+  await pressButton(name);
+  await typeAmount(text);
+  await pressButton('Done');
+}
+
 /** Replaces the text of a field. A date picker takes "2027-01-22" or "2027-01-22T19:42". */
 export async function typeText(label: string, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -1,4 +1,4 @@
-import { pressButton, pressControl, typeAmount, typeText } from './actions.ts';
+import { pressButton, pressControl, typeText } from './actions.ts';
 import { pickCards } from './cardActions.ts';
 import { createTestDevice } from './testDevice.tsx';
 
@@ -30,10 +30,4 @@ export async function enterRange(notation: string, submitLabel = 'Done') {
   await pressButton(/^Opponent( 1)?,/);
   await typeText('Range notation', notation);
   await pressButton(submitLabel);
-}
-
-export async function enterAmount(fieldName: RegExp, amount: string) {
-  await pressButton(fieldName);
-  await typeAmount(amount);
-  await pressButton('Done');
 }

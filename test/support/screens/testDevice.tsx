@@ -2,11 +2,12 @@ import { AppProviders } from '@poker-journal/mobile/features/shell/AppProviders.
 import type { Services } from '@poker-journal/mobile/services/services.ts';
 import { saveLocalValue } from '@poker-journal/storage/localValues';
 import { DEFAULT_CURRENCY } from '@poker-journal/storage/preferences';
+import { startSession } from '@poker-journal/storage/sessions/sessions';
 import { renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { Dimensions, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createFakeAlerts } from '../../../dev/fakes/fakeAlerts.tsx';
-import { TEST_NOW } from '../sessionBuilders.ts';
+import { buildLiveSession, TEST_NOW } from '../sessionBuilders.ts';
 import { createTestStore } from '../testStore.ts';
 import { openNodeSqlite } from '../nodeSqlite.ts';
 import { createTestAccount } from './testAccount.ts';
@@ -69,4 +70,10 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
 
   // store arranges data before a launch and reads it after: the app is not told of its writes.
   return { store, connection, services, network, server, account, launchApp, restartApp };
+}
+
+/** Returns a device, not yet launched, with a live 2/5 session. */
+export async function createDeviceWithLiveSession() {
+  const device = await createTestDevice();
+  return { ...device, sessionId: await startSession(device.store, buildLiveSession()) };
 }

@@ -14,15 +14,12 @@ import {
 import type { RandomGenerator } from '@poker-journal/poker/random';
 import { toHand } from '@poker-journal/poker/recorder/conversion';
 import { createDraft } from '@poker-journal/poker/recorder/draft';
+import { getRandomInteger } from './randomValues.ts';
 import { chooseAction } from './sampleStrategy.ts';
 
 const UTG_SEAT_INDEX = 2;
 /** Players record the hands in which they won or lost a sizeable pot. */
 const MIN_RESULT_BIG_BLINDS = 8;
-
-function getRandomInteger(getRandom: RandomGenerator, min: number, max: number): number {
-  return min + Math.floor(getRandom() * (max - min + 1));
-}
 
 function createRandomSetup(blinds: Blinds, getRandom: RandomGenerator): HandSetup {
   const { bigBlind } = blinds;

@@ -11,6 +11,7 @@ import { insertRecords, type Writer } from '@poker-journal/storage/records/write
 import { toSessionColumns } from '@poker-journal/storage/sessions/sessionColumns';
 import { resolveVenueId } from '@poker-journal/storage/sessions/venues';
 import type { Store } from '@poker-journal/storage/store';
+import { getRandomItem } from './randomValues.ts';
 import {
   getTagId,
   HABITS,
@@ -43,32 +44,28 @@ interface SimulatedSession {
   quickNotes: { at: number; text: string }[];
 }
 
-function pickItem<Item>(random: RandomGenerator, items: [Item, ...Item[]]): Item {
-  return items[Math.floor(random() * items.length)] ?? items[0];
-}
-
 /** Returns an approximately standard normal number. */
-function sampleNormal(random: RandomGenerator): number {
-  return (random() + random() + random() - 1.5) * 2;
+function sampleNormal(getRandom: RandomGenerator): number {
+  return (getRandom() + getRandom() + getRandom() - 1.5) * 2;
 }
 
 /** Plays a random walk with one step an hour, and rebuys below a quarter of the buy-in. */
 function simulateSession(
-  random: RandomGenerator,
+  getRandom: RandomGenerator,
   game: SampleGame,
   startedAt: number,
   edge: number,
 ): SimulatedSession {
-  const durationMs = (90 + Math.floor(random() * 70) * 5) * MINUTE_MS;
+  const durationMs = (90 + Math.floor(getRandom() * 70) * 5) * MINUTE_MS;
   const endedAt = startedAt + durationMs;
-  const habits = HABITS.filter(({ probability }) => random() < probability);
+  const habits = HABITS.filter(({ probability }) => getRandom() < probability);
   const winRate = habits.reduce((total, { effect }) => total + effect, edge);
 
   const rebuys: SimulatedSession['rebuys'] = [];
   const stackUpdates: SimulatedSession['stackUpdates'] = [];
   let stack = game.buyIn;
   for (let at = startedAt + HOUR_MS; at < endedAt + HOUR_MS; at += HOUR_MS) {
-    const result = (winRate + sampleNormal(random) * HOURLY_DEVIATION) * game.bigBlind;
+    const result = (winRate + sampleNormal(getRandom) * HOURLY_DEVIATION) * game.bigBlind;
     stack = Math.max(0, stack + roundToMajorUnit(result, game.currency));
     if (at >= endedAt) break;
     if (stack < game.buyIn / 4) {
@@ -79,38 +76,42 @@ function simulateSession(
     }
   }
 
-  function pickTime(): number {
-    return startedAt + Math.floor(random() * durationMs);
+  function getRandomTime(): number {
+    return startedAt + Math.floor(getRandom() * durationMs);
   }
 
   const blankInput = createBlankSessionInput({ ...game, ...createDeviceStart(startedAt) });
-  const notes = pickItem(random, SESSION_NOTES);
+  const notes = getRandomItem(getRandom, SESSION_NOTES);
   return {
     input: { ...blankInput, ...game, hasStartTime: true, endedAt, cashOut: stack, notes },
     rebuys,
     stackUpdates,
     tagEvents: habits.map(({ label }) => ({
-      at: pickTime(),
+      at: getRandomTime(),
       tag_id: getTagId(label),
       hand_id: null,
     })),
-    quickNotes: random() < 0.4 ? [{ at: pickTime(), text: pickItem(random, QUICK_NOTES) }] : [],
+    quickNotes:
+      getRandom() < 0.4
+        ? [{ at: getRandomTime(), text: getRandomItem(getRandom, QUICK_NOTES) }]
+        : [],
   };
 }
 
 /** Returns sessions from the day before yesterday backwards. The latest is at River Club. */
 function simulateSessions(now: number, options: SimulationOptions): SimulatedSession[] {
   const { sessionCount, dayCount, edge = 5 } = options;
-  const random = createRandomGenerator(SEED);
+  const getRandom = createRandomGenerator(SEED);
   const lastDayIndex = Math.floor(toDeviceLocalTime(now) / DAY_MS) - 2;
 
   return Array.from({ length: sessionCount }, (_, index) => {
-    const dayIndex = lastDayIndex - Math.floor(((index + random() / 3) * dayCount) / sessionCount);
-    const startMinute = pickItem(random, START_HOURS) * 60 + Math.floor(random() * 60);
+    const dayIndex =
+      lastDayIndex - Math.floor(((index + getRandom() / 3) * dayCount) / sessionCount);
+    const startMinute = getRandomItem(getRandom, START_HOURS) * 60 + Math.floor(getRandom() * 60);
     const startedAt = fromDeviceLocalTime(dayIndex * DAY_MS + startMinute * MINUTE_MS);
-    const regularGame = index === 0 ? RIVER_CLUB : pickItem(random, REGULAR_GAMES);
+    const regularGame = index === 0 ? RIVER_CLUB : getRandomItem(getRandom, REGULAR_GAMES);
     const game = TRIP_SESSION_INDEXES.includes(index) ? TRIP_GAME : regularGame;
-    return simulateSession(random, game, startedAt, edge);
+    return simulateSession(getRandom, game, startedAt, edge);
   });
 }
 

@@ -3,6 +3,7 @@ import { BOARD_CARD_COUNTS } from '@poker-journal/poker/hand/hand';
 import { createRandomGenerator } from '@poker-journal/poker/random';
 import type { Combo } from '@poker-journal/poker/ranges/combos';
 import type { Range } from '@poker-journal/poker/ranges/range';
+import { shuffleItems } from '@poker-journal/poker/shuffle';
 import { averageOverRange } from '../rangeMath.ts';
 import { rankCombos, scoreRankings, type Ranking } from './rankings.ts';
 
@@ -70,9 +71,6 @@ function listRunouts(board: CardIndex[]): CardIndex[][] {
   const unseenCards = [...DECK.keys()].filter((card) => !board.includes(card));
   if (board.length === BOARD_CARD_COUNTS.turn) return unseenCards.map((card) => [card]);
   const getRandom = createRandomGenerator(RUNOUT_SEED);
-  const dealOrder = unseenCards
-    .map((card) => ({ card, sortKey: getRandom() }))
-    .sort((first, second) => first.sortKey - second.sortKey)
-    .map(({ card }) => card);
+  const dealOrder = shuffleItems(unseenCards, getRandom);
   return dealOrder.map((card, index) => [card, dealOrder.at(index - 1) ?? 0]);
 }

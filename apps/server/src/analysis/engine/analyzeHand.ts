@@ -5,6 +5,7 @@ import { getVisibleBoard, type AssumedCard, type HandPlay } from '@poker-journal
 import { listBettingMetrics, type BettingMetrics } from '@poker-journal/poker/hand/metrics';
 import { getCombo } from '@poker-journal/poker/ranges/combos';
 import { listDecisionContexts, narrowRange, type DecisionContext } from './decisionContext.ts';
+import { findBestOption, rateOption } from './evaluation.ts';
 import type { DecisionAnalysis, HandAnalysis } from './handAnalysis.ts';
 import { assessPostflop } from './postflop/assessPostflop.ts';
 import { assessPreflop } from './preflop/assessPreflop.ts';
@@ -12,9 +13,8 @@ import { suggestScore } from './score.ts';
 import {
   personalizeDecision,
   removeRepeatedAdvice,
-  type JudgedDecision,
+  type EvaluatedDecision,
 } from './tags/personalize.ts';
-import { findBestVerdict, rateVerdict } from './verdict.ts';
 
 export const NO_TAGS: TagSummary = { recentTags: [], sessionTagIds: [] };
 
@@ -38,25 +38,25 @@ export function analyzeDecision(
   metrics: BettingMetrics,
   tags: TagSummary,
 ): Omit<DecisionAnalysis, 'assumedCards'> {
-  const judgedDecision = judgeDecision(play, contexts, metrics.actionIndex);
-  const { options, action, ...decision } = personalizeDecision(judgedDecision, tags);
-  const best = findBestVerdict(options);
+  const evaluatedDecision = evaluateDecision(play, contexts, metrics.actionIndex);
+  const { options, action, ...decision } = personalizeDecision(evaluatedDecision, tags);
+  const best = findBestOption(options);
   return {
     ...metrics,
     ...decision,
-    action: rateVerdict(action, best, decision.situation),
-    recommendation: rateVerdict(best, best, decision.situation),
+    action: rateOption(action, best, decision.situation),
+    recommendation: rateOption(best, best, decision.situation),
     alternatives: options
       .filter(({ choice }) => ![action.choice.move, best.choice.move].includes(choice.move))
-      .map((option) => rateVerdict(option, best, decision.situation)),
+      .map((option) => rateOption(option, best, decision.situation)),
   };
 }
 
-function judgeDecision(
+function evaluateDecision(
   { actions, heroCards }: HandPlay,
   contexts: DecisionContext[],
   actionIndex: number,
-): JudgedDecision {
+): EvaluatedDecision {
   const action = actions[actionIndex];
   const context = contexts[actionIndex];
   if (!action || !context) {
@@ -64,15 +64,15 @@ function judgeDecision(
   }
   const hero = getCombo(getCardIndex(heroCards[0]), getCardIndex(heroCards[1]));
   const representedRange = narrowRange(context, action);
-  const { facts, choices, judgeChoice } =
+  const { facts, choices, evaluateChoice } =
     context.board === null
       ? assessPreflop(context, hero, representedRange)
       : assessPostflop(context, hero, representedRange);
   return {
     situation: context.situation,
     facts,
-    options: choices.map(judgeChoice),
-    action: judgeChoice(getChoice(context.betting, action)),
+    options: choices.map(evaluateChoice),
+    action: evaluateChoice(getChoice(context.betting, action)),
   };
 }
 

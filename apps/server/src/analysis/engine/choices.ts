@@ -17,7 +17,7 @@ const CHIP_MULTIPLES = [5, 1];
 /** The rounding unit of a bet is at most this share of it. */
 const MAX_ROUNDING_SHARE = 0.17;
 
-/** Returns one choice for each sensible move. raiseTo is rounded and made legal. */
+/** Returns one choice for each candidate move. raiseTo is rounded and made legal. */
 export function listChoices(context: DecisionContext, raiseTo: number): Choice[] {
   const { betting } = context;
   const { callAmount, raiseRange } = getLegalActions(betting);

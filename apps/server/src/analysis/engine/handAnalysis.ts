@@ -196,7 +196,7 @@ export interface DecisionAnalysis<Facts = PreflopFacts | PostflopFacts> extends 
   /** The legal moves other than those of action and recommendation. */
   alternatives: RatedChoice[];
   /** Whether the decision was close and was settled against the bias of one of the player's tags. */
-  isLeaning: boolean;
+  isTieBreak: boolean;
   /** The assumed cards that first affect this decision. */
   assumedCards: AssumedCard[];
   tagAdvice: TagAdvice | null;

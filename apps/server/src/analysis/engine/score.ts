@@ -5,9 +5,9 @@ import { sumValues } from './numeric.ts';
 
 const PENALTIES_BY_RATING: Record<Rating, number> = { good: 0, marginal: 0.6, mistake: 2 };
 /** A decision that is marginal only because of the player's tags counts for less. */
-const LEAN_PENALTY_FACTOR = 0.5;
+const TIE_BREAK_PENALTY_FACTOR = 0.5;
 /** In blinds. A mistake loses another point for each of these that its cost reaches. */
-const COSTLY_MISTAKE_LEVELS = [10, 40];
+const MISTAKE_COST_THRESHOLDS = [10, 40];
 
 /** Returns null if there is no decision to score. */
 export function suggestScore(decisions: DecisionAnalysis[]): number | null {
@@ -18,9 +18,9 @@ export function suggestScore(decisions: DecisionAnalysis[]): number | null {
   );
 }
 
-function getPenalty({ action: { rating, cost }, situation, isLeaning }: DecisionAnalysis): number {
-  if (isLeaning) return PENALTIES_BY_RATING[rating] * LEAN_PENALTY_FACTOR;
+function getPenalty({ action: { rating, cost }, situation, isTieBreak }: DecisionAnalysis): number {
+  if (isTieBreak) return PENALTIES_BY_RATING[rating] * TIE_BREAK_PENALTY_FACTOR;
   const costInBlinds = rating === 'mistake' ? (cost ?? 0) / situation.blind : 0;
-  const costPenalty = COSTLY_MISTAKE_LEVELS.filter((level) => costInBlinds >= level).length;
+  const costPenalty = MISTAKE_COST_THRESHOLDS.filter((level) => costInBlinds >= level).length;
   return PENALTIES_BY_RATING[rating] + costPenalty;
 }

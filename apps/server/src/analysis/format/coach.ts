@@ -21,7 +21,7 @@ import {
 export function writeCoachText(view: DecisionView): DecisionText {
   const { action, recommendation } = view;
   const isPlanRelevant = action.rating !== 'good' || action.move === recommendation.move;
-  const advice = `${describeVerdict(view)}: ${explainChoice(view, recommendation)}`;
+  const advice = `${describeConclusion(view)}: ${explainChoice(view, recommendation)}`;
   const board = writeByStreet(view, () => null, describeBoard);
   const blockers = writeByStreet(view, () => null, describeBlockers);
   return {
@@ -30,7 +30,7 @@ export function writeCoachText(view: DecisionView): DecisionText {
       view.isFirstOnStreet ? board : null,
       advice,
       recommendation.move === 'fold' ? blockers : null,
-      describeFault(view),
+      describeActionDeviation(view),
       isPlanRelevant ? describePlan(view) : null,
     ]),
     details: [describeRanges(view), describeAlternatives(view)],
@@ -45,12 +45,12 @@ function explainChoice(view: DecisionView, choice: RatedChoice): string {
   );
 }
 
-function describeVerdict(view: DecisionView): string {
-  const { action, recommendation, isLeaning } = view;
+function describeConclusion(view: DecisionView): string {
+  const { action, recommendation, isTieBreak } = view;
   const imperative = formatImperative(view, recommendation);
   if (action.rating === 'mistake') return imperative;
   if (action.rating === 'marginal') {
-    return isLeaning
+    return isTieBreak
       ? `this one is close, so ${formatRecommendation(view)}`
       : `better to ${imperative}`;
   }
@@ -59,11 +59,11 @@ function describeVerdict(view: DecisionView): string {
 }
 
 /** The advice already explains a mistaken call or fold, and its cost is shown with the rating. */
-function describeFault(view: DecisionView): string | null {
+function describeActionDeviation(view: DecisionView): string | null {
   const { rating, deviation } = view.action;
   const isExplained =
     rating === 'mistake' && (deviation === 'looseCall' || deviation === 'tightFold');
-  return rating === 'good' || view.isLeaning || isExplained
+  return rating === 'good' || view.isTieBreak || isExplained
     ? null
     : describeDeviation(view, view.action);
 }

@@ -16,8 +16,8 @@ export function describeDeviation(view: DecisionView, choice: RatedChoice): stri
   if (choice.rating === 'good') return `${subject} is also fine`;
   const predicate = writeByStreet(
     view,
-    (preflopView) => describePreflopFault(preflopView, choice),
-    (postflopView) => describePostflopFault(postflopView, choice),
+    (preflopView) => describePreflopDeviation(preflopView, choice),
+    (postflopView) => describePostflopDeviation(postflopView, choice),
   );
   if (choice.cost === null) return `${subject} ${predicate}`;
   const cost = formatEstimate(choice.cost, view.unit);
@@ -26,7 +26,7 @@ export function describeDeviation(view: DecisionView, choice: RatedChoice): stri
   return `${subject} ${predicate}, at a cost of about ${cost}`;
 }
 
-function describePreflopFault({ situation, facts }: PreflopView, choice: RatedChoice): string {
+function describePreflopDeviation({ situation, facts }: PreflopView, choice: RatedChoice): string {
   switch (choice.deviation) {
     case 'looseCall':
       if (facts.isCommitting) return 'risks a stack without the odds';
@@ -44,11 +44,11 @@ function describePreflopFault({ situation, facts }: PreflopView, choice: RatedCh
     case 'missedBluff':
       return 'leaves you having to hit the flop to win';
     default:
-      return describeGeneralFault(choice);
+      return describeGeneralDeviation(choice);
   }
 }
 
-function describePostflopFault(view: PostflopView, choice: RatedChoice): string {
+function describePostflopDeviation(view: PostflopView, choice: RatedChoice): string {
   const { deviation, betOutcome } = choice;
   if (betOutcome && deviation === 'overplay') {
     return `overplays the hand, which has ${formatShare(betOutcome.equityWhenCalled)} equity once called`;
@@ -74,11 +74,11 @@ function describePostflopFault(view: PostflopView, choice: RatedChoice): string 
         ? 'wins too little from the hands that would pay more'
         : 'is too small to fold out a better hand';
     default:
-      return describeGeneralFault(choice);
+      return describeGeneralDeviation(choice);
   }
 }
 
-function describeGeneralFault({ deviation }: RatedChoice): string {
+function describeGeneralDeviation({ deviation }: RatedChoice): string {
   if (deviation === 'freeFold') return 'throws the hand away when checking is free';
   return deviation === 'oversized'
     ? 'is so large that only strong hands continue'

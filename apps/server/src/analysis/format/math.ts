@@ -28,15 +28,15 @@ const RATING_PHRASES = { good: 'good', marginal: 'marginal', mistake: 'a mistake
 /** A smaller difference between equity and realized equity is not shown. */
 const MIN_REALIZATION_GAP = 0.005;
 
-/** Shows the working, one calculation a line. */
+/** Shows the calculations, one a line. */
 export function writeMathText(view: DecisionView): DecisionText {
-  const keyFigure = writeByStreet(view, describePreflopKeyFigure, describePostflopKeyFigure);
-  const working = writeByStreet(view, listPreflopLines, listPostflopLines);
+  const keyMetric = writeByStreet(view, describePreflopKeyMetric, describePostflopKeyMetric);
+  const calculation = writeByStreet(view, listPreflopLines, listPostflopLines);
   const details = writeByStreet(view, listPreflopDetails, listPostflopDetails);
   const alternatives = view.alternatives.map((choice) => describeRating(view, choice));
   return {
-    brief: joinSentences([`${keyFigure}: ${describeVerdict(view)}`]),
-    standard: joinSentences([...working, describeVerdict(view)], '\n'),
+    brief: joinSentences([`${keyMetric}: ${describeConclusion(view)}`]),
+    standard: joinSentences([...calculation, describeConclusion(view)], '\n'),
     details: [
       joinSentences([...details, ...alternatives], '\n'),
       isUnopenedPot(view) ? '' : describeOpponentRanges(view),
@@ -48,20 +48,20 @@ function describeRating(view: DecisionView, choice: RatedChoice): string {
   const { rating, cost, deviation } = choice;
   const isSecondChoice = rating === 'good' && choice.move !== view.recommendation.move;
   const phrase = isSecondChoice ? 'a close second choice' : RATING_PHRASES[rating];
-  const verdict = `${formatGerund(view, choice)} is ${phrase}`;
-  if (cost !== null) return `${verdict} (${formatSignedEstimate(-cost, view.unit)})`;
+  const conclusion = `${formatGerund(view, choice)} is ${phrase}`;
+  if (cost !== null) return `${conclusion} (${formatSignedEstimate(-cost, view.unit)})`;
   const isSpeculative =
     rating !== 'good' && (deviation === 'overplay' || deviation === 'overbluff');
-  return isSpeculative ? `${verdict} (its EV rests on folds)` : verdict;
+  return isSpeculative ? `${conclusion} (its EV rests on folds)` : conclusion;
 }
 
-function describeVerdict(view: DecisionView): string {
+function describeConclusion(view: DecisionView): string {
   const rating = describeRating(view, view.action);
   if (view.action.rating === 'good') return rating;
   return `${rating}, so ${formatRecommendation(view)}`;
 }
 
-function describePreflopKeyFigure(view: PreflopView): string {
+function describePreflopKeyMetric(view: PreflopView): string {
   return view.facts.isCommitting
     ? describeEquityNeeded(view, view.facts.breakEvenEquity)
     : describeRank(
@@ -72,7 +72,7 @@ function describePreflopKeyFigure(view: PreflopView): string {
       );
 }
 
-function describePostflopKeyFigure(view: PostflopView): string {
+function describePostflopKeyMetric(view: PostflopView): string {
   const { action, recommendation, potOdds, facts } = view;
   const isBetMissed = action.rating !== 'good' && action.deviation === 'missedValue';
   const bet = isBetMissed ? recommendation : action;
@@ -105,8 +105,11 @@ function listPreflopLines(view: PreflopView): Lines {
     return [...priceLines, describeRank(view, 'raising'), continuingRank];
   }
   const { pot, callAmount, stackBehind } = situation;
-  const working = formatCallEv(facts.equity, pot + stackBehind, callAmount + stackBehind, unit);
-  return [...priceLines, `EV of ${stackBehind > 0 ? 'playing for stacks' : 'calling'}: ${working}`];
+  const calculation = formatCallEv(facts.equity, pot + stackBehind, callAmount + stackBehind, unit);
+  return [
+    ...priceLines,
+    `EV of ${stackBehind > 0 ? 'playing for stacks' : 'calling'}: ${calculation}`,
+  ];
 }
 
 function listPreflopDetails(view: PreflopView): Lines {

@@ -39,7 +39,7 @@ export function explainPostflopChoice(view: PostflopView, choice: RatedChoice): 
     case 'checkShowdownValue':
       return explainPotControl(view);
     case 'checkDraw':
-      return `with ${holding} you want to see the next card cheaply, and ${describeFoldResistance(view)}`;
+      return `with ${holding} you want to see the next card cheaply, and ${describeBluffObstacle(view)}`;
     case 'checkWeakHand':
       return explainWeakCheck(view);
     case 'valueCall':
@@ -140,24 +140,24 @@ function explainPotControl(view: PostflopView): string {
     return `with ${holding} you win ${equity} of showdowns, but too few worse hands would call a bet`;
   }
   if (view.street === 'turn') {
-    return `with ${holding} and ${equity} equity you want a cheap showdown, not a big pot${describeThreat(view, ' against')}`;
+    return `with ${holding} and ${equity} equity you want a cheap showdown, not a big pot${describeBetterHands(view, ' against')}`;
   }
-  return `with ${holding} you have ${equity} equity, but a bet mostly folds out what you beat${describeThreat(view, ' and is called by')}`;
+  return `with ${holding} you have ${equity} equity, but a bet mostly folds out what you beat${describeBetterHands(view, ' and is called by')}`;
 }
 
 function explainWeakCheck(view: PostflopView): string {
   const holding = describeHolding(view);
-  const resistance = describeFoldResistance(view);
+  const bluffObstacle = describeBluffObstacle(view);
   if (view.street === 'river') {
-    return `with ${holding} you can let this one go, since ${resistance}`;
+    return `with ${holding} you can let this one go, since ${bluffObstacle}`;
   }
   if (view.street === 'turn') {
-    return `with ${holding} you have ${formatShare(view.facts.equity)} equity, and ${resistance}`;
+    return `with ${holding} you have ${formatShare(view.facts.equity)} equity, and ${bluffObstacle}`;
   }
-  return `with ${holding} few worse hands would call, and ${resistance}`;
+  return `with ${holding} few worse hands would call, and ${bluffObstacle}`;
 }
 
-function describeFoldResistance(view: PostflopView): string {
+function describeBluffObstacle(view: PostflopView): string {
   switch (view.facts.bluffObstacle) {
     case 'allInOpponent':
       return 'no bluff can win the main pot from a player who is all-in';
@@ -181,7 +181,7 @@ function describeFoldShortfall(view: PostflopView): string | null {
 }
 
 /** Returns prefix and the main hands that beat hero, or '' if almost none does. */
-function describeThreat(view: PostflopView, prefix: string): string {
+function describeBetterHands(view: PostflopView, prefix: string): string {
   const { betterHands } = view.facts;
   if (sumShares(betterHands) < MIN_NAMED_SHARE) return '';
   return `${prefix} ${describeComparedGroups(betterHands, view.facts.holding, 'better')}`;
@@ -219,5 +219,5 @@ function explainFold(view: PostflopView): string {
       : ', and one river bet cannot make up the difference';
   }
   const isThreatNamed = view.isFirstOnStreet && isOvertaken(view);
-  return isThreatNamed ? '' : describeThreat(view, ', and too often run into');
+  return isThreatNamed ? '' : describeBetterHands(view, ', and too often run into');
 }

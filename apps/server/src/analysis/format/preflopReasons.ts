@@ -91,14 +91,14 @@ const REASON_WRITERS: Partial<Record<Reason, (view: PreflopView) => string>> = {
       ? `${describeTrait(view, 'weakness')}, which is costly in a multiway pot however cheap the flop`
       : `${view.facts.handClass} is outside the ${formatRaiseShare(view.facts)} of hands worth opening with ${spellCount(view.situation.pendingCount, 'player')} still to act`,
   foldToRaise: (view) =>
-    `against ${getMainOpponentName(view)}’s ${getRaiseName(view.situation.raiseCount)}, ${describeTrait(view, 'weakness')}${describeHandicap(view)}`,
+    `against ${getMainOpponentName(view)}’s ${getRaiseName(view.situation.raiseCount)}, ${describeTrait(view, 'weakness')}${describeDisadvantage(view)}`,
   allInFold: (view) =>
     `${describeEquity(view)}, and you need ${formatPercent(view.facts.breakEvenEquity)} to play for stacks${view.situation.pendingCount > 0 ? ', or more with players still to act' : ''}`,
 };
 
 /** Returns a clause that says why choice is right. */
 export function explainPreflopChoice(view: PreflopView, { reason }: RatedChoice): string {
-  if (view.isLeaning && !view.facts.isCommitting) {
+  if (view.isTieBreak && !view.facts.isCommitting) {
     return `${view.facts.handClass} is a borderline hand here, and either choice earns about the same`;
   }
   return (REASON_WRITERS[reason] ?? describeEquity)(view);
@@ -125,7 +125,7 @@ function describePrice({ situation, unit }: PreflopView): string {
   return `${formatAmount(situation.callAmount, unit)} to win ${formatAmount(situation.pot, unit)}`;
 }
 
-function describeHandicap({ situation, facts }: PreflopView): string {
+function describeDisadvantage({ situation, facts }: PreflopView): string {
   const needsImpliedOdds = SPECULATIVE_KINDS.includes(getHandKind(facts.handClass));
   if (needsImpliedOdds && getSprAfterCall(situation) < SHALLOW_SPR) {
     return ', and the stacks are too short to make up for it';

@@ -3,14 +3,14 @@ import { hasDraw } from '../engine/board/holding.ts';
 import type { DecisionAnalysis, Deviation, TagAdvice } from '../engine/handAnalysis.ts';
 import { joinSentences } from './wording.ts';
 
-const FIRST_IN_HABIT = 'when you are first in, allow yourself only a raise or a fold';
+const FIRST_IN_TIP = 'when you are first in, allow yourself only a raise or a fold';
 
 /** Names the tag, and gives one thing to do in decisions like this one. */
 export function formatTagAdvice(decision: DecisionAnalysis, advice: TagAdvice): string {
   const history = describeTagHistory(advice);
   return joinSentences([
     advice.isAvoided ? `${history}, and it did not sway this close decision` : history,
-    getHabit(decision, advice.deviation),
+    getTip(decision, advice.deviation),
   ]);
 }
 
@@ -21,17 +21,17 @@ function describeTagHistory({ tagId, recentCount, isFromSession }: TagAdvice): s
   return `${opening} earlier in this session${recentCount > 1 ? ` and ${frequency}` : ''}`;
 }
 
-function getHabit(decision: DecisionAnalysis, deviation: Deviation): string {
+function getTip(decision: DecisionAnalysis, deviation: Deviation): string {
   return decision.street === 'preflop'
-    ? getPreflopHabit(decision, deviation)
-    : getPostflopHabit(decision, deviation);
+    ? getPreflopTip(decision, deviation)
+    : getPostflopTip(decision, deviation);
 }
 
-function getPreflopHabit({ situation }: DecisionAnalysis, deviation: Deviation): string {
+function getPreflopTip({ situation }: DecisionAnalysis, deviation: Deviation): string {
   const isRaised = situation.raiseCount > 0;
   switch (deviation) {
     case 'looseCall':
-      if (situation.raiseCount + situation.callerCount === 0) return FIRST_IN_HABIT;
+      if (situation.raiseCount + situation.callerCount === 0) return FIRST_IN_TIP;
       return isRaised
         ? 'before calling a raise, name two worse hands that this player raises, and fold if you cannot'
         : 'limp behind only with pairs and suited hands that can make the nuts';
@@ -42,13 +42,13 @@ function getPreflopHabit({ situation }: DecisionAnalysis, deviation: Deviation):
     case 'tightFold':
       return 'set your range for the seat before you look, then play every hand in it';
     case 'openLimp':
-      return FIRST_IN_HABIT;
+      return FIRST_IN_TIP;
     default:
       return 'with a hand this good, count out the raise before you reach for calling chips';
   }
 }
 
-function getPostflopHabit(
+function getPostflopTip(
   { street, facts, situation }: DecisionAnalysis,
   deviation: Deviation,
 ): string {

@@ -155,7 +155,7 @@ export function formatImperative(view: DecisionView, choice: Choice): string {
 /** Returns the imperative of the recommendation. It names no tag, since the text can be shared. */
 export function formatRecommendation(view: DecisionView): string {
   const imperative = formatImperative(view, view.recommendation);
-  return view.isLeaning ? `given your tags, ${imperative}` : imperative;
+  return view.isTieBreak ? `given your tags, ${imperative}` : imperative;
 }
 
 /** Returns hero's postflop bet or raise, or else the one that the engine considered. */

@@ -11,7 +11,7 @@ const POKER_TERM_PATTERN = /\b[3-5]-bet|\b[2-9AKQJT]{1,2}[cdhos]\b|\b[AKQJT][2-9
 const CRITICISM_PATTERN = /\b(mistake|blunder|misplay)/i;
 const PRAISE_PATTERN = /\b(well played|(good|great|correct|nice) (bet|call|check|fold|raise))\b/i;
 
-function listFigures(text: string): string[] {
+function listNumbers(text: string): string[] {
   return text.replace(POKER_TERM_PATTERN, '').match(NUMBER_PATTERN) ?? [];
 }
 
@@ -29,14 +29,14 @@ function contradictsRatings(text: string, { decisions, draft }: StreetFacts): bo
  * with a verdict that contradicts the street's ratings.
  */
 export function createOutputSchema(streets: StreetFacts[]): Schema<StreetTexts> {
-  const knownFigures = new Set(listFigures(JSON.stringify(streets)));
+  const knownNumbers = new Set(listNumbers(JSON.stringify(streets)));
   const createTextSchema = (facts: StreetFacts): Joi.Schema =>
     Joi.string()
       .trim()
       .max(MAX_STREET_TEXT_LENGTH)
       .custom((text: string, helpers) => {
-        const hasUnknownFigure = listFigures(text).some((figure) => !knownFigures.has(figure));
-        const isInvalid = hasUnknownFigure || contradictsRatings(text, facts);
+        const hasUnknownNumber = listNumbers(text).some((number) => !knownNumbers.has(number));
+        const isInvalid = hasUnknownNumber || contradictsRatings(text, facts);
         return isInvalid ? helpers.error('any.invalid') : text;
       });
   const schema = Joi.object<StreetTexts>(

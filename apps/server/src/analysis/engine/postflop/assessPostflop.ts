@@ -6,14 +6,14 @@ import { classifyHolding } from '../board/holding.ts';
 import { classifyBoard } from '../board/texture.ts';
 import { listChoices } from '../choices.ts';
 import { listContenders, type PostflopContext } from '../decisionContext.ts';
+import type { Assessment } from '../evaluation.ts';
 import type { BetOutcome } from '../handAnalysis.ts';
 import { calculatePotEquity } from '../heroEquity.ts';
 import { averageOverRange, averageRanges } from '../rangeMath.ts';
-import type { Assessment } from '../verdict.ts';
 import { estimateBetOutcome } from './betOutcome.ts';
 import { calculateComboStrengths, getRangePercentile } from './comboStrength.ts';
+import { evaluatePostflop } from './evaluatePostflop.ts';
 import { collectPostflopFacts } from './facts.ts';
-import { judgePostflop } from './judgePostflop.ts';
 import { holdsNuts } from './matchups.ts';
 import { calculateRealizedEquity } from './realization.ts';
 import { findReasonToBet, getPostflopRaiseTo, type PostflopHand } from './strategy.ts';
@@ -37,7 +37,7 @@ export function assessPostflop(
   return {
     facts: collectPostflopFacts(context, hero, hand, representedRange),
     choices,
-    judgeChoice: (choice) => judgePostflop(hand, bestBet, choice, getBetOutcome(choice)),
+    evaluateChoice: (choice) => evaluatePostflop(hand, bestBet, choice, getBetOutcome(choice)),
   };
 }
 

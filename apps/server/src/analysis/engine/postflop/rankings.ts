@@ -44,9 +44,9 @@ export function scoreRankings(rankings: readonly Ranking[], range: Range): Ranki
   const meanShares = new Float64Array(COMBO_COUNT);
   const meanFourthPowers = new Float64Array(COMBO_COUNT);
   for (const ranking of rankings) {
-    const totalWeight = sweepRanking(ranking, range, beatenWeights, weightsByCard.fill(0));
-    for (let position = 0; position < ranking.entries.length; position++) {
-      const entry = ranking.entries[position] ?? 0;
+    const totalWeight = accumulateWeights(ranking, range, beatenWeights, weightsByCard.fill(0));
+    for (let entryIndex = 0; entryIndex < ranking.entries.length; entryIndex++) {
+      const entry = ranking.entries[entryIndex] ?? 0;
       const index = entry >> 12;
       // Both of the combo's cards subtract its own weight.
       const weight = totalWeight - getBlockedWeight(weightsByCard, entry) + (range[index] ?? 0);
@@ -68,7 +68,7 @@ export function scoreRankings(rankings: readonly Ranking[], range: Range): Ranki
  * Adds range up from its weakest combo. Writes to beatenWeights the weight that each combo beats,
  * with half of what it ties, and to weightsByCard the weight that holds each card. Returns the total.
  */
-function sweepRanking(
+function accumulateWeights(
   { entries, groupEnds }: Ranking,
   range: Range,
   beatenWeights: Float64Array,
@@ -77,19 +77,19 @@ function sweepRanking(
   let totalWeight = 0;
   let groupStart = 0;
   for (const groupEnd of groupEnds) {
-    for (let position = groupStart; position < groupEnd; position++) {
-      const entry = entries[position] ?? 0;
+    for (let entryIndex = groupStart; entryIndex < groupEnd; entryIndex++) {
+      const entry = entries[entryIndex] ?? 0;
       beatenWeights[entry >> 12] = (totalWeight - getBlockedWeight(weightsByCard, entry)) / 2;
     }
-    for (let position = groupStart; position < groupEnd; position++) {
-      const entry = entries[position] ?? 0;
+    for (let entryIndex = groupStart; entryIndex < groupEnd; entryIndex++) {
+      const entry = entries[entryIndex] ?? 0;
       const weight = range[entry >> 12] ?? 0;
       totalWeight += weight;
       addValue(weightsByCard, (entry >> 6) & 63, weight);
       addValue(weightsByCard, entry & 63, weight);
     }
-    for (let position = groupStart; position < groupEnd; position++) {
-      const entry = entries[position] ?? 0;
+    for (let entryIndex = groupStart; entryIndex < groupEnd; entryIndex++) {
+      const entry = entries[entryIndex] ?? 0;
       const lowerOrTiedWeight =
         totalWeight - getBlockedWeight(weightsByCard, entry) + (range[entry >> 12] ?? 0);
       addValue(beatenWeights, entry >> 12, lowerOrTiedWeight / 2);

@@ -5,8 +5,8 @@ import { createRange, getComboWeight, type Range } from '@poker-journal/poker/ra
 import type { PreflopContext } from '../decisionContext.ts';
 import { calculateLogistic, calculateLogit, scaleOdds } from '../numeric.ts';
 import { getPotFraction, type Situation } from '../situation.ts';
+import { isCommitting } from './evaluateByEquity.ts';
 import { getPercentile } from './handOrders.ts';
-import { isCommitting } from './judgeByEquity.ts';
 import { getPreflopStrategy, isShortStacked, type Cutoff } from './strategy.ts';
 
 /** In log odds. Players disagree about the hands near a cutoff. */

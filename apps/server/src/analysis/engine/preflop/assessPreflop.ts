@@ -2,14 +2,14 @@ import type { Combo } from '@poker-journal/poker/ranges/combos';
 import { createRange, type Range } from '@poker-journal/poker/ranges/range';
 import { listChoices } from '../choices.ts';
 import { listContenders, type PreflopContext } from '../decisionContext.ts';
+import type { Assessment } from '../evaluation.ts';
 import type { CutoffRank } from '../handAnalysis.ts';
 import { calculatePotEquity } from '../heroEquity.ts';
 import { mergeSimilarRanges, summarizePreflopRange } from '../rangeSummary.ts';
-import type { Assessment } from '../verdict.ts';
 import { getCutoffMargin } from './actionModel.ts';
+import { getBreakEvenEquity, isCommitting, evaluateByEquity } from './evaluateByEquity.ts';
+import { evaluateByRank, type PreflopHand } from './evaluateByRank.ts';
 import { getPercentile } from './handOrders.ts';
-import { getBreakEvenEquity, isCommitting, judgeByEquity } from './judgeByEquity.ts';
-import { judgeByRank, type PreflopHand } from './judgeByRank.ts';
 import { getPreflopRaiseTo } from './sizing.ts';
 import { getPreflopStrategy, type Cutoff } from './strategy.ts';
 
@@ -38,10 +38,10 @@ export function assessPreflop(
   const raisingRange = createRange((combo) =>
     Number(getCutoffMargin(combo.handClass, raiseCutoff) >= 0),
   );
-  const judgeHand = isCommitting(situation) ? judgeByEquity : judgeByRank;
+  const evaluatePreflopChoice = isCommitting(situation) ? evaluateByEquity : evaluateByRank;
   return {
     choices,
-    judgeChoice: (choice) => judgeHand(hand, choice),
+    evaluateChoice: (choice) => evaluatePreflopChoice(hand, choice),
     facts: {
       kind: 'preflop',
       handClass,

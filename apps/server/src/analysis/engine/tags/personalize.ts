@@ -1,41 +1,44 @@
 import { RATINGS, type TagSummary } from '@poker-journal/api/analysis';
+import { findBestOption, findDeviation, SEVERITY, type EvaluatedOption } from '../evaluation.ts';
 import type { DecisionAnalysis, TagAdvice } from '../handAnalysis.ts';
-import { findBestVerdict, findDeviation, SEVERITY, type Verdict } from '../verdict.ts';
 import { compareTagMatches, findRelevantTag, type TagMatch } from './relevance.ts';
 
-export interface JudgedDecision extends Pick<DecisionAnalysis, 'situation' | 'facts'> {
-  /** One for each sensible move. */
-  options: Verdict[];
-  action: Verdict;
+export interface EvaluatedDecision extends Pick<DecisionAnalysis, 'situation' | 'facts'> {
+  /** One for each candidate move. */
+  options: EvaluatedOption[];
+  action: EvaluatedOption;
 }
 
-export interface PersonalDecision extends JudgedDecision {
-  isLeaning: boolean;
+export interface PersonalDecision extends EvaluatedDecision {
+  isTieBreak: boolean;
   tagAdvice: TagAdvice | null;
 }
 
 /** Two nearly equal options, of which the tag's bias draws the player to one. */
-interface Lean {
-  biased: Verdict;
-  unbiased: Verdict;
+interface TieBreak {
+  biased: EvaluatedOption;
+  unbiased: EvaluatedOption;
   match: TagMatch;
 }
 
 /** Settles a close decision against the player's bias, and links an error to a tag. */
-export function personalizeDecision(decision: JudgedDecision, tags: TagSummary): PersonalDecision {
-  const lean = findLean(decision, tags);
-  if (!lean) {
+export function personalizeDecision(
+  decision: EvaluatedDecision,
+  tags: TagSummary,
+): PersonalDecision {
+  const tieBreak = findTieBreak(decision, tags);
+  if (!tieBreak) {
     const isError = decision.action.severity >= SEVERITY.marginal;
-    const best = findBestVerdict(decision.options);
+    const best = findBestOption(decision.options);
     const match = isError ? matchTag(decision, decision.action, best, tags) : null;
-    return { ...decision, isLeaning: false, tagAdvice: match && { ...match, isAvoided: false } };
+    return { ...decision, isTieBreak: false, tagAdvice: match && { ...match, isAvoided: false } };
   }
   return {
     ...decision,
-    options: decision.options.map((option) => applyLean(option, lean)),
-    action: applyLean(decision.action, lean),
-    isLeaning: true,
-    tagAdvice: { ...lean.match, isAvoided: hasSameMove(decision.action, lean.unbiased) },
+    options: decision.options.map((option) => applyTieBreak(option, tieBreak)),
+    action: applyTieBreak(decision.action, tieBreak),
+    isTieBreak: true,
+    tagAdvice: { ...tieBreak.match, isAvoided: hasSameMove(decision.action, tieBreak.unbiased) },
   };
 }
 
@@ -53,14 +56,14 @@ export function removeRepeatedAdvice(decisions: DecisionAnalysis[]): DecisionAna
 }
 
 /** Considers only a pair of options that includes hero's move, and never excuses a mistake. */
-function findLean(decision: JudgedDecision, tags: TagSummary): Lean | null {
+function findTieBreak(decision: EvaluatedDecision, tags: TagSummary): TieBreak | null {
   const { options, action } = decision;
   if (action.severity >= SEVERITY.minor) return null;
-  const best = findBestVerdict(options);
+  const best = findBestOption(options);
   const closeOptions = options.filter(
     (option) => option.isClose && (hasSameMove(action, option) || hasSameMove(action, best)),
   );
-  const [lean] = closeOptions
+  const [tieBreak] = closeOptions
     .flatMap((option) => [
       { biased: option, unbiased: best },
       { biased: best, unbiased: option },
@@ -70,24 +73,24 @@ function findLean(decision: JudgedDecision, tags: TagSummary): Lean | null {
       return match ? [{ ...pair, match }] : [];
     })
     .sort((first, second) => compareTagMatches(first.match, second.match));
-  return lean ?? null;
+  return tieBreak ?? null;
 }
 
-function applyLean(verdict: Verdict, { biased, unbiased }: Lean): Verdict {
-  if (hasSameMove(verdict, unbiased)) return { ...verdict, severity: SEVERITY.best };
-  return hasSameMove(verdict, biased) ? { ...verdict, severity: SEVERITY.marginal } : verdict;
+function applyTieBreak(option: EvaluatedOption, { biased, unbiased }: TieBreak): EvaluatedOption {
+  if (hasSameMove(option, unbiased)) return { ...option, severity: SEVERITY.best };
+  return hasSameMove(option, biased) ? { ...option, severity: SEVERITY.marginal } : option;
 }
 
 function matchTag(
-  { situation, facts }: JudgedDecision,
-  verdict: Verdict,
-  best: Verdict,
+  { situation, facts }: EvaluatedDecision,
+  option: EvaluatedOption,
+  best: EvaluatedOption,
   tags: TagSummary,
 ): TagMatch | null {
-  const deviation = findDeviation(verdict, best, situation);
+  const deviation = findDeviation(option, best, situation);
   return deviation && findRelevantTag(tags, { situation, facts, deviation });
 }
 
-function hasSameMove(first: Verdict, second: Verdict): boolean {
+function hasSameMove(first: EvaluatedOption, second: EvaluatedOption): boolean {
   return first.choice.move === second.choice.move;
 }

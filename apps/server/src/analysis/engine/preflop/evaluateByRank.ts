@@ -1,17 +1,17 @@
 import type { Choice } from '@poker-journal/api/analysis';
 import { isAggressiveMove, type Move } from '@poker-journal/poker/betting/legalActions';
+import {
+  createEvaluation,
+  evaluateAggression,
+  evaluateShortfall,
+  limitSeverity,
+  selectWorseEvaluation,
+  SEVERITY,
+  type Evaluation,
+  type EvaluatedOption,
+} from '../evaluation.ts';
 import type { PreflopReason } from '../handAnalysis.ts';
 import { isMultiway, type Situation } from '../situation.ts';
-import {
-  createJudgement,
-  judgeAggression,
-  judgeShortfall,
-  limitSeverity,
-  pickWorse,
-  SEVERITY,
-  type Judgement,
-  type Verdict,
-} from '../verdict.ts';
 import { isShortStacked } from './strategy.ts';
 
 export interface PreflopHand {
@@ -32,66 +32,69 @@ const RAISE_OR_CALL_MISTAKE_MARGIN = 2.2;
 const SIZE_RATIO = { min: 0.6, max: 2.1, mistake: 6 };
 const VALUE_EQUITY_EDGE = 1.08;
 
-export function judgeByRank(hand: PreflopHand, choice: Choice): Verdict {
+export function evaluateByRank(hand: PreflopHand, choice: Choice): EvaluatedOption {
   const reason = getReason(hand, choice.move);
-  return { ...judgeMove(hand, choice), choice, reason, betOutcome: null };
+  return { ...evaluateMove(hand, choice), choice, reason, betOutcome: null };
 }
 
-function judgeMove(hand: PreflopHand, choice: Choice): Judgement {
+function evaluateMove(hand: PreflopHand, choice: Choice): Evaluation {
   const { situation, raiseMargin, continueMargin, raiseTo } = hand;
   const playMargin = Math.max(raiseMargin, continueMargin);
   const isFree = situation.callAmount === 0;
   if (choice.move === 'fold') {
-    if (isFree) return createJudgement(SEVERITY.mistake);
+    if (isFree) return createEvaluation(SEVERITY.mistake);
     return playMargin < 0
-      ? createJudgement(SEVERITY.best)
-      : judgeShortfall(playMargin, MISTAKE_MARGIN);
+      ? createEvaluation(SEVERITY.best)
+      : evaluateShortfall(playMargin, MISTAKE_MARGIN);
   }
-  if (playMargin < 0 && !isFree) return judgeLoosePlay(hand, choice, -playMargin);
+  if (playMargin < 0 && !isFree) return evaluateLoosePlay(hand, choice, -playMargin);
 
   const shouldRaise = raiseMargin >= 0 && raiseTo !== null;
   if (!isAggressiveMove(choice.move)) {
-    return shouldRaise ? judgeMissedRaise(hand) : createJudgement(SEVERITY.best);
+    return shouldRaise ? evaluateMissedRaise(hand) : createEvaluation(SEVERITY.best);
   }
-  const sizeJudgement = judgeSize(hand, choice);
-  if (shouldRaise) return sizeJudgement;
+  const sizeEvaluation = evaluateSize(hand, choice);
+  if (shouldRaise) return sizeEvaluation;
   // In position against a lone limper, any two cards can raise.
   const canRaiseAnyHand = isFree && situation.isInPosition && situation.callerCount === 1;
-  const handJudgement = limitSeverity(
-    judgeAggression(-raiseMargin, RAISE_OR_CALL_MISTAKE_MARGIN),
+  const handEvaluation = limitSeverity(
+    evaluateAggression(-raiseMargin, RAISE_OR_CALL_MISTAKE_MARGIN),
     canRaiseAnyHand ? SEVERITY.acceptable : Infinity,
   );
-  return pickWorse(handJudgement, sizeJudgement);
+  return selectWorseEvaluation(handEvaluation, sizeEvaluation);
 }
 
-function judgeLoosePlay(hand: PreflopHand, choice: Choice, shortfall: number): Judgement {
+function evaluateLoosePlay(hand: PreflopHand, choice: Choice, shortfall: number): Evaluation {
   const { situation } = hand;
-  const judgement = judgeShortfall(shortfall, MISTAKE_MARGIN);
-  if (isAggressiveMove(choice.move)) return pickWorse(judgement, judgeSize(hand, choice));
+  const evaluation = evaluateShortfall(shortfall, MISTAKE_MARGIN);
+  if (isAggressiveMove(choice.move))
+    return selectWorseEvaluation(evaluation, evaluateSize(hand, choice));
   // Completing the small blind risks too little to be a mistake.
-  if (situation.callAmount < situation.blind) return limitSeverity(judgement, SEVERITY.minor);
-  return isOpenLimp(situation) ? pickWorse(judgement, createJudgement(SEVERITY.minor)) : judgement;
+  if (situation.callAmount < situation.blind) return limitSeverity(evaluation, SEVERITY.minor);
+  return isOpenLimp(situation)
+    ? selectWorseEvaluation(evaluation, createEvaluation(SEVERITY.minor))
+    : evaluation;
 }
 
-function judgeMissedRaise({ situation, raiseMargin, continueMargin }: PreflopHand): Judgement {
-  if (isOpenLimp(situation)) return createJudgement(SEVERITY.minor);
+function evaluateMissedRaise({ situation, raiseMargin, continueMargin }: PreflopHand): Evaluation {
+  if (isOpenLimp(situation)) return createEvaluation(SEVERITY.minor);
   // Against the big blind alone, the small blind can complete with any hand that it plays.
   const isBlindLimp =
     situation.raiseCount === 0 && situation.callAmount > 0 && !isMultiway(situation);
-  if (isBlindLimp && !isShortStacked(situation)) return createJudgement(SEVERITY.acceptable);
-  const judgement = pickWorse(
-    judgeAggression(raiseMargin, RAISE_OR_CALL_MISTAKE_MARGIN),
-    judgeShortfall(-continueMargin, MISTAKE_MARGIN),
+  if (isBlindLimp && !isShortStacked(situation)) return createEvaluation(SEVERITY.acceptable);
+  const evaluation = selectWorseEvaluation(
+    evaluateAggression(raiseMargin, RAISE_OR_CALL_MISTAKE_MARGIN),
+    evaluateShortfall(-continueMargin, MISTAKE_MARGIN),
   );
   // Heads-up, a premium hand can trap. With callers in, it invites a multiway pot.
-  return situation.callerCount === 0 ? limitSeverity(judgement, SEVERITY.minor) : judgement;
+  return situation.callerCount === 0 ? limitSeverity(evaluation, SEVERITY.minor) : evaluation;
 }
 
-function judgeSize({ situation, raiseTo }: PreflopHand, { amount }: Choice): Judgement {
+function evaluateSize({ situation, raiseTo }: PreflopHand, { amount }: Choice): Evaluation {
   const ratio = Math.min(amount, situation.effectiveStack) / (raiseTo ?? amount);
-  if (ratio > SIZE_RATIO.mistake) return createJudgement(SEVERITY.mistake);
+  if (ratio > SIZE_RATIO.mistake) return createEvaluation(SEVERITY.mistake);
   const isTooSmall = ratio < SIZE_RATIO.min && !isShortStacked(situation);
-  return createJudgement(isTooSmall || ratio > SIZE_RATIO.max ? SEVERITY.minor : SEVERITY.best);
+  return createEvaluation(isTooSmall || ratio > SIZE_RATIO.max ? SEVERITY.minor : SEVERITY.best);
 }
 
 function isOpenLimp({ raiseCount, callerCount, streetBet }: Situation): boolean {
@@ -105,6 +108,6 @@ function getReason({ situation, equity }: PreflopHand, move: Move): PreflopReaso
   if (move === 'call') return isRaised ? 'flatCall' : 'limp';
   if (isShortStacked(situation)) return 'shortStackShove';
   if (!isRaised) return situation.callerCount > 0 ? 'isolate' : 'open';
-  const fairShare = 1 / (situation.contenderSeatIndexes.length + 1);
-  return equity > fairShare * VALUE_EQUITY_EDGE ? 'valueReraise' : 'pressureReraise';
+  const equalShare = 1 / (situation.contenderSeatIndexes.length + 1);
+  return equity > equalShare * VALUE_EQUITY_EDGE ? 'valueReraise' : 'pressureReraise';
 }

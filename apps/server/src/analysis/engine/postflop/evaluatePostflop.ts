@@ -8,18 +8,18 @@ import {
   hasTopPairOrBetter,
   isDrawing,
 } from '../board/holding.ts';
+import {
+  createEvaluation,
+  evaluateAggression,
+  evaluateShortfall,
+  limitSeverity,
+  selectWorseEvaluation,
+  SEVERITY,
+  type Evaluation,
+  type EvaluatedOption,
+} from '../evaluation.ts';
 import type { BetOutcome, PostflopReason } from '../handAnalysis.ts';
 import { getPotFraction, isMultiway, isTokenBet, type Situation } from '../situation.ts';
-import {
-  createJudgement,
-  judgeAggression,
-  judgeShortfall,
-  limitSeverity,
-  pickWorse,
-  SEVERITY,
-  type Judgement,
-  type Verdict,
-} from '../verdict.ts';
 import {
   calculatePassiveEv,
   classifyBluff,
@@ -55,70 +55,76 @@ const VALUE_EQUITY = 0.55;
 const SHOWDOWN_VALUE_RATIO = 0.7;
 
 /** betOutcome is that of choice, or null unless it is a bet or raise. */
-export function judgePostflop(
+export function evaluatePostflop(
   hand: PostflopHand,
   bestBet: RecommendedBet | null,
   choice: Choice,
   betOutcome: BetOutcome | null,
-): Verdict {
+): EvaluatedOption {
   if (betOutcome) {
-    const judgement = bestBet
-      ? judgeSize(hand, bestBet, choice, betOutcome)
-      : judgeBet(hand, betOutcome);
+    const evaluation = bestBet
+      ? evaluateSize(hand, bestBet, choice, betOutcome)
+      : evaluateBet(hand, betOutcome);
     const reason = bestBet?.reason ?? getBetReason(hand);
-    return { ...pickWorse(judgement, judgeExtremeSize(hand, choice)), choice, reason, betOutcome };
+    return {
+      ...selectWorseEvaluation(evaluation, evaluateExtremeSize(hand, choice)),
+      choice,
+      reason,
+      betOutcome,
+    };
   }
-  const judgement = choice.move === 'fold' ? judgeFold(hand, bestBet) : judgePassive(hand, bestBet);
-  return { ...judgement, choice, reason: getPassiveReason(hand, choice.move), betOutcome };
+  const evaluation =
+    choice.move === 'fold' ? evaluateFold(hand, bestBet) : evaluatePassive(hand, bestBet);
+  return { ...evaluation, choice, reason: getPassiveReason(hand, choice.move), betOutcome };
 }
 
-function judgeFold(hand: PostflopHand, bestBet: RecommendedBet | null): Judgement {
+function evaluateFold(hand: PostflopHand, bestBet: RecommendedBet | null): Evaluation {
   const cost = bestBet ? Math.max(calculatePassiveEv(hand), bestBet.outcome.ev) : getCallEv(hand);
-  const isBlunder = hand.situation.callAmount === 0 || hand.hasNuts;
-  if (isBlunder) return createJudgement(SEVERITY.mistake, cost);
+  const isAlwaysMistake = hand.situation.callAmount === 0 || hand.hasNuts;
+  if (isAlwaysMistake) return createEvaluation(SEVERITY.mistake, cost);
   const margin = getCallMargin(hand);
-  if (margin < 0 && !bestBet) return createJudgement(SEVERITY.best);
-  return judgeShortfall(margin, MISTAKE_FOLD_MARGIN, cost);
+  if (margin < 0 && !bestBet) return createEvaluation(SEVERITY.best);
+  return evaluateShortfall(margin, MISTAKE_FOLD_MARGIN, cost);
 }
 
-function judgePassive(hand: PostflopHand, bestBet: RecommendedBet | null): Judgement {
+function evaluatePassive(hand: PostflopHand, bestBet: RecommendedBet | null): Evaluation {
   const margin = getCallMargin(hand);
   if (margin < 0 && !hand.hasNuts) {
-    return judgeShortfall(-margin, MISTAKE_CALL_MARGIN, -getCallEv(hand));
+    return evaluateShortfall(-margin, MISTAKE_CALL_MARGIN, -getCallEv(hand));
   }
-  if (!bestBet) return createJudgement(SEVERITY.best);
-  if (bestBet.reason !== 'valueBet') return createJudgement(SEVERITY.acceptable);
+  if (!bestBet) return createEvaluation(SEVERITY.best);
+  if (bestBet.reason !== 'valueBet') return createEvaluation(SEVERITY.acceptable);
 
   const { pendingCount } = hand.situation;
   // An opponent who is still to act may put the bet in instead.
   const cost = pendingCount === 0 ? bestBet.outcome.ev - calculatePassiveEv(hand) : null;
-  const judgement = judgeAggression(
+  const evaluation = evaluateAggression(
     getValueMargin(hand, bestBet.outcome),
     MISTAKE_VALUE_MARGIN,
     cost,
   );
   // Until the last action of the hand, a slow-play can still win the bets back.
-  return isLastAction(hand.situation) ? judgement : limitSeverity(judgement, SEVERITY.minor);
+  return isLastAction(hand.situation) ? evaluation : limitSeverity(evaluation, SEVERITY.minor);
 }
 
-function judgeSize(
+function evaluateSize(
   hand: PostflopHand,
   bestBet: RecommendedBet,
   { amount }: Choice,
   outcome: BetOutcome,
-): Judgement {
+): Evaluation {
   const loss = Math.max(0, bestBet.outcome.ev - outcome.ev);
-  const judgement = createJudgement(loss / hand.situation.pot / MISTAKE_SIZE_LOSS, loss);
+  const evaluation = createEvaluation(loss / hand.situation.pot / MISTAKE_SIZE_LOSS, loss);
   const sizeRatio = getPotFraction(hand.situation, amount) / getBetSize(hand);
   if (sizeRatio >= USUAL_SIZE_RATIO.min && sizeRatio <= USUAL_SIZE_RATIO.max) {
-    return limitSeverity(judgement, SEVERITY.acceptable);
+    return limitSeverity(evaluation, SEVERITY.acceptable);
   }
   const beatsPassiveLine = outcome.ev >= calculatePassiveEv(hand);
-  return beatsPassiveLine ? limitSeverity(judgement, SEVERITY.minor) : judgement;
+  return beatsPassiveLine ? limitSeverity(evaluation, SEVERITY.minor) : evaluation;
 }
 
-/** Judges a bet or raise where the strategy makes none. */
-function judgeBet(hand: PostflopHand, outcome: BetOutcome): Judgement {
+/** Evaluates a bet or raise where the strategy makes none. */
+function evaluateBet(hand: PostflopHand, outcome: BetOutcome): Evaluation {
   const { situation, holding } = hand;
   const loss = calculatePassiveEv(hand) - outcome.ev;
   const mistakeLoss = isNaturalBluff(hand) ? MISTAKE_NATURAL_BLUFF_LOSS : MISTAKE_BET_LOSS;
@@ -129,7 +135,7 @@ function judgeBet(hand: PostflopHand, outcome: BetOutcome): Judgement {
     !hasDraw(holding) &&
     (situation.callAmount > 0 || (isMultiway(situation) && !hasPairOrBetter(holding)));
   const minSeverity = isSpeculative ? SEVERITY.marginal : SEVERITY.acceptable;
-  const { isClose } = judgeAggression(-getValueMargin(hand, outcome), MISTAKE_VALUE_MARGIN);
+  const { isClose } = evaluateAggression(-getValueMargin(hand, outcome), MISTAKE_VALUE_MARGIN);
   return {
     severity: Math.max(minSeverity, loss / situation.pot / mistakeLoss),
     isClose: isClose && hasPairOrBetter(holding) && !isLeadIntoAggressor(situation),
@@ -137,11 +143,11 @@ function judgeBet(hand: PostflopHand, outcome: BetOutcome): Judgement {
   };
 }
 
-function judgeExtremeSize({ situation }: PostflopHand, { amount }: Choice): Judgement {
+function evaluateExtremeSize({ situation }: PostflopHand, { amount }: Choice): Evaluation {
   const isTooSmall = isTokenBet(situation, amount);
   const isTooLarge =
     getPotFraction(situation, amount) > MAX_POT_FRACTION && amount > situation.blind;
-  return createJudgement(isTooSmall || isTooLarge ? SEVERITY.marginal : SEVERITY.best);
+  return createEvaluation(isTooSmall || isTooLarge ? SEVERITY.marginal : SEVERITY.best);
 }
 
 function isLastAction({ street, pendingCount }: Situation): boolean {

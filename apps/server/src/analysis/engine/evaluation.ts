@@ -10,7 +10,7 @@ import type {
 } from './handAnalysis.ts';
 import { isTokenBet, type Situation } from './situation.ts';
 
-/** Levels of Judgement.severity. */
+/** Levels of Evaluation.severity. */
 export const SEVERITY = { best: 0, acceptable: 0.2, marginal: 0.4, minor: 0.9, mistake: 1 };
 
 /** A margin is within the error of the range estimates up to these severities. */
@@ -25,7 +25,7 @@ const VALUE_REASONS: readonly Reason[] = [
   'valueBet',
 ];
 
-export interface Judgement {
+export interface Evaluation {
   /** How much worse than the best choice this one is. */
   severity: number;
   /** Whether a small error in the estimates would make this choice the best. */
@@ -33,7 +33,7 @@ export interface Judgement {
   cost: number | null;
 }
 
-export interface Verdict extends Judgement {
+export interface EvaluatedOption extends Evaluation {
   choice: Choice;
   reason: Reason;
   betOutcome: BetOutcome | null;
@@ -42,50 +42,54 @@ export interface Verdict extends Judgement {
 /** One decision, before the player's tags are considered. */
 export interface Assessment {
   facts: PreflopFacts | PostflopFacts;
-  /** One for each sensible move, at the recommended size. */
+  /** One for each candidate move, at the recommended size. */
   choices: Choice[];
   /** Accepts any legal choice. */
-  judgeChoice: (choice: Choice) => Verdict;
+  evaluateChoice: (choice: Choice) => EvaluatedOption;
 }
 
-export function createJudgement(severity: number, cost: number | null = null): Judgement {
+export function createEvaluation(severity: number, cost: number | null = null): Evaluation {
   return { severity, isClose: false, cost };
 }
 
-/** Judges a choice that misses its threshold by shortfall. It is a mistake from mistakeShortfall. */
-export function judgeShortfall(
+/** Evaluates a choice that misses its threshold by shortfall. It is a mistake from mistakeShortfall. */
+export function evaluateShortfall(
   shortfall: number,
   mistakeShortfall: number,
   cost: number | null = null,
-): Judgement {
+): Evaluation {
   const severity = Math.max(Number.EPSILON, shortfall / mistakeShortfall);
   return { severity, isClose: severity < MAX_CLOSE_SEVERITY, cost };
 }
 
-/** Like judgeShortfall, for the threshold between a passive and an aggressive move. */
-export function judgeAggression(
+/** Like evaluateShortfall, for the threshold between a passive and an aggressive move. */
+export function evaluateAggression(
   shortfall: number,
   mistakeShortfall: number,
   cost: number | null = null,
-): Judgement {
-  const judgement = judgeShortfall(shortfall, mistakeShortfall, cost);
-  return { ...judgement, isClose: judgement.severity < MAX_CLOSE_AGGRESSION_SEVERITY };
+): Evaluation {
+  const evaluation = evaluateShortfall(shortfall, mistakeShortfall, cost);
+  return { ...evaluation, isClose: evaluation.severity < MAX_CLOSE_AGGRESSION_SEVERITY };
 }
 
-export function limitSeverity(judgement: Judgement, maxSeverity: number): Judgement {
-  return { ...judgement, severity: Math.min(judgement.severity, maxSeverity) };
+export function limitSeverity(evaluation: Evaluation, maxSeverity: number): Evaluation {
+  return { ...evaluation, severity: Math.min(evaluation.severity, maxSeverity) };
 }
 
-export function pickWorse(first: Judgement, second: Judgement): Judgement {
+export function selectWorseEvaluation(first: Evaluation, second: Evaluation): Evaluation {
   return second.severity > first.severity ? second : first;
 }
 
-export function findBestVerdict(verdicts: Verdict[]): Verdict {
-  return verdicts.reduce((best, verdict) => (verdict.severity < best.severity ? verdict : best));
+export function findBestOption(options: EvaluatedOption[]): EvaluatedOption {
+  return options.reduce((best, option) => (option.severity < best.severity ? option : best));
 }
 
-export function rateVerdict(verdict: Verdict, best: Verdict, situation: Situation): RatedChoice {
-  const { choice, severity, cost, reason, betOutcome } = verdict;
+export function rateOption(
+  option: EvaluatedOption,
+  best: EvaluatedOption,
+  situation: Situation,
+): RatedChoice {
+  const { choice, severity, cost, reason, betOutcome } = option;
   const rating = getRating(severity);
   const roundedCost = Math.round(cost ?? 0);
   return {
@@ -93,15 +97,15 @@ export function rateVerdict(verdict: Verdict, best: Verdict, situation: Situatio
     rating,
     cost: rating !== 'good' && roundedCost > 0 ? roundedCost : null,
     reason,
-    deviation: findDeviation(verdict, best, situation),
+    deviation: findDeviation(option, best, situation),
     betOutcome,
   };
 }
 
-/** Returns how verdict differs from best, or null if they are the same choice. */
+/** Returns how option differs from best, or null if they are the same choice. */
 export function findDeviation(
-  { choice, reason }: Verdict,
-  best: Verdict,
+  { choice, reason }: EvaluatedOption,
+  best: EvaluatedOption,
   situation: Situation,
 ): Deviation | null {
   const { street, callAmount } = situation;

@@ -24,7 +24,7 @@ export function createLostHand(): Hand {
 }
 
 /** Ten seats, nine-digit amounts, two side pots and assumed cards. */
-export function createCrowdedHand(): Hand {
+export function createTenSeatHand(): Hand {
   const stacks = [18, 125, 50, 42, 50, 61, 50, 98, 50, 130].map((millions) => millions * 1e6);
   const setup = createSetup(stacks, { smallBlind: 100_000, bigBlind: 200_000 });
   return createHand(setup, '1200000 c c c c c c c 18000000 c f 42000000 f f f f f 130000000 c', {

@@ -15,7 +15,7 @@ import {
 import { addPastSession, startSession } from '@poker-journal/storage/sessions/sessions';
 import type { Store } from '@poker-journal/storage/store';
 import { getTagId, QUICK_NOTES, RIVER_CLUB, TRIP_GAME, type SampleGame } from './sampleContent.ts';
-import { createCrowdedHand, createLostHand } from './scriptedHands.ts';
+import { createTenSeatHand, createLostHand } from './scriptedHands.ts';
 
 const HIGH_STAKES_GAME: SampleGame = {
   venueName: 'The Grand Imperial Walkerhill International Poker Lounge and Members’ Club Seoul',
@@ -76,7 +76,7 @@ export async function insertLongContent(store: Store): Promise<void> {
     id: 'sample-long',
     sessionId,
     createdAt: target.at,
-    hand: createCrowdedHand(),
+    hand: createTenSeatHand(),
     currency: HIGH_STAKES_GAME.currency,
     notes: longNote,
     tagIds: ['Tired', 'Chasing losses'].map(getTagId),

@@ -81,7 +81,7 @@ function playHand(setup: HandSetup, getRandom: RandomGenerator): Hand | null {
 /** Deals and plays random hands until one is worth recording. */
 export function simulateHand(blinds: Blinds, getRandom: RandomGenerator): Hand {
   const hand = playHand(createRandomSetup(blinds, getRandom), getRandom);
-  const isWorthRecording =
+  const shouldRecord =
     hand && Math.abs(hand.outcome.result) >= MIN_RESULT_BIG_BLINDS * blinds.bigBlind;
-  return isWorthRecording ? hand : simulateHand(blinds, getRandom);
+  return shouldRecord ? hand : simulateHand(blinds, getRandom);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buyPro, redeemCode, signIn } from '../support/browser/accountActions.ts';
+import { purchasePro, redeemCode, signIn } from '../support/browser/accountActions.ts';
 import { openTab, pressButton } from '../support/browser/actions.ts';
 import { expect, test } from '../support/browser/fixtures.ts';
 
@@ -10,7 +10,7 @@ test('a sign-in on Welcome and a purchase survive a restart', async ({ page }) =
   await signIn(page, randomUUID());
   await page.getByRole('radio', { name: /^USD/ }).click();
   await openTab(page, 'Settings');
-  await buyPro(page);
+  await purchasePro(page);
 
   await page.reload();
 

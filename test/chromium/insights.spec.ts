@@ -1,5 +1,5 @@
 import { openTab } from '../support/browser/actions.ts';
-import { holdChart } from '../support/browser/charts.ts';
+import { longPressChart } from '../support/browser/charts.ts';
 import { expect, test } from '../support/browser/fixtures.ts';
 
 test.beforeEach(({ page }) => page.goto('/insights?sample=tilted'));
@@ -13,7 +13,7 @@ test('acceptance check 10: three tilted losses and three other wins show 0% agai
 });
 
 test('the profit follows the scrubbed point until release', async ({ page }) => {
-  await holdChart(page, /^Profit curve/, 0.3);
+  await longPressChart(page, /^Profit curve/, 0.3);
   await expect(page.getByLabel('Profit: −$1,500')).toBeVisible();
 
   await page.mouse.up();

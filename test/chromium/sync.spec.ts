@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buyPro } from '../support/browser/accountActions.ts';
+import { purchasePro } from '../support/browser/accountActions.ts';
 import { openTab, pressButton } from '../support/browser/actions.ts';
 import { collectErrors, expect, expectAccessible, test } from '../support/browser/fixtures.ts';
 import { enterRebuy } from '../support/browser/sessionActions.ts';
@@ -24,7 +24,7 @@ test('a live session started on the phone continues on the tablet', async ({
 }) => {
   const appleAccount = randomUUID();
   await openSignedInSettings(phone, appleAccount, 'live');
-  await buyPro(phone);
+  await purchasePro(phone);
   await pressSyncToggle(phone);
   await submitNewPassphrase(phone);
   await waitUntilSynced(phone);

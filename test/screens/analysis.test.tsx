@@ -52,15 +52,15 @@ async function completeAnalysis() {
 describe('requesting an analysis', () => {
   test('shows the metrics first, then the text of each street', async () => {
     const { server, engine } = await openHandWithEngine();
-    const responseGate = Promise.withResolvers<undefined>();
+    const deferredResponse = Promise.withResolvers<undefined>();
     server.setHandler(ANALYZE_HAND, (request) =>
-      responseGate.promise.then(() => engine.analyzeHand(request)),
+      deferredResponse.promise.then(() => engine.analyzeHand(request)),
     );
     await submitAnalysis();
     expect(await screen.findByText('Analysing your hand')).toBeOnTheScreen();
     expect(screen.getByLabelText('Pot odds: 26.0%')).toBeOnTheScreen();
 
-    responseGate.resolve(undefined);
+    deferredResponse.resolve(undefined);
     expect(await screen.findByText(CANNED_MISTAKE_TEXT)).toBeOnTheScreen();
     expect(screen.getByText(CANNED_GOOD_TEXT)).toBeOnTheScreen();
   });

@@ -89,7 +89,7 @@ describe('set-up', () => {
 });
 
 describe('actions', () => {
-  test('Undo takes back a tap on a later seat', async () => {
+  test('Undo reverts a tap on a later seat', async () => {
     await openDraft(buildDraft());
 
     await pressButton(/^CO,/);
@@ -126,7 +126,7 @@ describe('actions', () => {
     expect(screen.getByText(/River: CO bets \$285, all-in. You call \$285, all-in./)).toBeVisible();
   });
 
-  test('cancelling such an edit keeps every action', async () => {
+  test('cancelling an edit that would drop actions keeps them all', async () => {
     const { store } = await openDraft({ ...SHOWDOWN_DRAFT, step: 'stacks' });
 
     await enterAmount(/^CO,/, '40');
@@ -207,7 +207,7 @@ describe('result', () => {
     expect(screen.getByText('+$3')).toBeVisible();
   });
 
-  test('a typed result can give way to the derived one', async () => {
+  test('the derived result can replace a typed one', async () => {
     const { store } = await openDraft({
       ...SHOWDOWN_DRAFT,
       pickedWinners: [[6]],

@@ -154,7 +154,7 @@ describe('Session detail', () => {
     expect(await screen.findByRole('button', { name: /· River Club.*\+\$250 / })).toBeVisible();
   });
 
-  test('sits beside the list on a tablet', async () => {
+  test('is shown beside the list on a tablet', async () => {
     const { store, launchApp } = await createTestDevice({ window: TABLET_WINDOW });
     await addPastSession(store, RIVER_SESSION);
 

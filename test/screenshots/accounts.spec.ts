@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { buyPro, redeemCode, signIn } from '../support/browser/accountActions.ts';
+import { purchasePro, redeemCode, signIn } from '../support/browser/accountActions.ts';
 import { pressButton } from '../support/browser/actions.ts';
 import { captureScreen, test } from '../support/browser/screenshots.ts';
 
@@ -71,7 +71,7 @@ test('account', async ({ page }) => {
   await captureScreen(page, 'promo-redeemed', 'Welcome to River Club');
   await pressButton(page, 'Done');
 
-  await buyPro(page);
+  await purchasePro(page);
   await captureScreen(page, 'settings-pro', 'Renews');
   await pressButton(page, /^Maya Lin/);
   await captureScreen(page, 'account-pro', 'Manage subscription');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { openTab, pressButton } from '../support/browser/actions.ts';
-import { holdChart } from '../support/browser/charts.ts';
+import { longPressChart } from '../support/browser/charts.ts';
 import { expectAccessible } from '../support/browser/fixtures.ts';
 import { captureScreen, test } from '../support/browser/screenshots.ts';
 
@@ -32,7 +32,7 @@ test('a year of results', async ({ page }) => {
 
 test('scrubbing', async ({ page }) => {
   await page.goto('/insights?sample=year');
-  await holdChart(page, /^Profit curve/, 0.6);
+  await longPressChart(page, /^Profit curve/, 0.6);
   await captureScreen(page, 'insights-scrubbing', 'Profit by then');
 });
 

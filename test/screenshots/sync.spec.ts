@@ -1,4 +1,4 @@
-import { buyPro, signIn } from '../support/browser/accountActions.ts';
+import { purchasePro, signIn } from '../support/browser/accountActions.ts';
 import { openTab, pressButton } from '../support/browser/actions.ts';
 import { captureScreen, test } from '../support/browser/screenshots.ts';
 import {
@@ -17,12 +17,12 @@ const VAULT_URL = '**/v1/sync/vault*';
 async function openProSettings(browser, appleAccount) {
   const page = await browser.newPage();
   await openSignedInSettings(page, appleAccount, 'year,live');
-  await buyPro(page);
+  await purchasePro(page);
   return page;
 }
 
-/** Holds the request at requestIndex, and returns the function that lets it continue. */
-async function holdRequest(page, url, requestIndex = 0) {
+/** Pauses the request at requestIndex, and returns the function that resumes it. */
+async function pauseRequest(page, url, requestIndex = 0) {
   const { promise, resolve } = Promise.withResolvers();
   let requestCount = 0;
   await page.route(url, async (route) => {
@@ -49,8 +49,8 @@ test('turning sync on', async ({ browser }) => {
   await page.getByLabel('New passphrase').fill('aces');
   await pressButton(page, 'Turn on sync');
   await captureScreen(page, 'sync-setup-invalid', 'Use at least 12 characters.');
-  const releaseCreation = await holdRequest(page, VAULT_URL, 1);
-  const releaseUpload = await holdRequest(page, '**/v1/sync/push', 2);
+  const releaseCreation = await pauseRequest(page, VAULT_URL, 1);
+  const releaseUpload = await pauseRequest(page, '**/v1/sync/push', 2);
   await submitNewPassphrase(page);
   await captureScreen(page, 'sync-setup-progress', /^Preparing your key/);
   releaseCreation();
@@ -103,7 +103,7 @@ test('interrupted sync', async ({ browser }) => {
 
 test('another account', async ({ page }) => {
   await openSignedInSettings(page, 'Sam Okafor', 'empty');
-  await buyPro(page);
+  await purchasePro(page);
   await openTab(page, 'Home');
   await captureScreen(page, 'sync-home-restore', 'Restore from cloud sync');
   await pressButton(page, 'Restore from cloud sync');

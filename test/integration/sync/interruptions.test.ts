@@ -52,7 +52,7 @@ describe('an interrupted sync', () => {
     expect(await listStoredBatches(server, user)).toHaveLength(1);
   });
 
-  it('loses and doubles nothing after a crash at any step', async ({
+  it('delivers each record exactly once after a crash at any step', async ({
     server,
     user,
     phone,

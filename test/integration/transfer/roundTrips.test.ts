@@ -87,8 +87,8 @@ function assertForJournals(numRuns, checkStore) {
   return fc.assert(property, { seed: 9, numRuns });
 }
 
-async function listFigures(store) {
-  const figures = [];
+async function listSessionValues(store) {
+  const sessionValues = [];
   for (const summary of await listSessions(store)) {
     const { id, venue, rebuys, tagEvents, startedAt, ...values } = await getSession(
       store,
@@ -96,9 +96,9 @@ async function listFigures(store) {
     );
     const start = values.hasStartTime ? startedAt : toLocalDate(getLocalStartTime(summary));
     const tagIds = tagEvents.map(({ tagId }) => tagId);
-    figures.push(JSON.stringify({ ...values, start, venueName: venue?.name, tagIds }));
+    sessionValues.push(JSON.stringify({ ...values, start, venueName: venue?.name, tagIds }));
   }
-  return figures.sort();
+  return sessionValues.sort();
 }
 
 async function importExport(sourceStore, targetStore) {
@@ -111,7 +111,7 @@ describe('a CSV export', () => {
     assertForJournals(100, async (store) => {
       const emptyStore = await createTestStore();
       await importExport(store, emptyStore);
-      expect(await listFigures(emptyStore)).toEqual(await listFigures(store));
+      expect(await listSessionValues(emptyStore)).toEqual(await listSessionValues(store));
     }));
 
   it('adds nothing to the journal that it came from', () =>

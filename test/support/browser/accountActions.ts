@@ -18,7 +18,7 @@ export async function signIn(page: Page, appleAccount: string) {
 }
 
 /** Buys the yearly plan for a signed-in player. It starts and ends in Settings. */
-export async function buyPro(page: Page) {
+export async function purchasePro(page: Page) {
   await pressButton(page, /^Poker Journal Pro/);
   await pressButton(page, 'Get Pro');
   await pressButton(page, 'Subscribe');

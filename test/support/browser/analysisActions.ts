@@ -8,7 +8,7 @@ export async function submitStyle(page: Page, perspective: string, length: strin
   await pressButton(page, 'Run analysis');
 }
 
-/** Holds analysis requests back from the server, and returns the function that releases them. */
+/** Pauses analysis requests, and returns the function that resumes them. */
 export async function pauseAnalysisRequests(page: Page) {
   const { promise, resolve } = Promise.withResolvers<undefined>();
   await page.route('**/v1/analyses', (route) => promise.then(() => route.continue()));

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 /** Presses a chart at a fraction of its width, and leaves the mouse button down. */
-export async function holdChart(page: Page, name: RegExp, fraction: number) {
+export async function longPressChart(page: Page, name: RegExp, fraction: number) {
   const chart = page.getByRole('img', { name });
   await chart.locator('polygon').waitFor();
   const { width, height } = await chart.evaluate((element) => ({

@@ -31,7 +31,7 @@ function findBatchPosition(
 }
 
 /** A restore removes the end of the log, so a vault that has lastBatch has all earlier batches. */
-async function getIntactVaultRow(database: Database, request: BatchRequest): Promise<VaultRow> {
+async function getVerifiedVaultRow(database: Database, request: BatchRequest): Promise<VaultRow> {
   const { userId, lastBatch } = request;
   const vault = await getCurrentVaultRow(database, request);
   if (!lastBatch) return vault;
@@ -54,7 +54,7 @@ export function appendBatch(
   const { userId, batchId } = request;
   const blob = Buffer.from(request.blob, 'base64');
   return runWithUserLock(database, userId, async (transaction) => {
-    const vault = await getIntactVaultRow(transaction, request);
+    const vault = await getVerifiedVaultRow(transaction, request);
     const storedPosition = await findBatchPosition(transaction, userId, batchId);
     if (storedPosition) return storedPosition;
 
@@ -114,7 +114,7 @@ function listPageRows(
 
 export function readBatchPage(database: Database, request: PullRequest): Promise<PullResponse> {
   return runWithUserLock(database, request.userId, async (transaction) => {
-    const vault = await getIntactVaultRow(transaction, request);
+    const vault = await getVerifiedVaultRow(transaction, request);
     const rows = await listPageRows(transaction, request);
     const pageOffset = rows[0]?.byte_offset ?? vault.stored_bytes;
     const pageBytes = rows.reduce((byteCount, { blob }) => byteCount + blob.length, 0);

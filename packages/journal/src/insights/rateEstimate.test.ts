@@ -29,7 +29,7 @@ describe('calculateHourlyRateInterval', () => {
     [[-1000, 100, 1000], 'unclear'],
     [[0, -1000, -2000], 'probablyLosing'],
     [[-900, -1000, -1100], 'losing'],
-  ])('judges profits %j as %s', (profits, expectedVerdict) => {
+  ])('classifies profits %j as %s', (profits, expectedVerdict) => {
     expect(calculateHourlyRateInterval(buildResults(profits))?.verdict).toBe(expectedVerdict);
   });
 });

@@ -2,7 +2,7 @@ import { IllegalActionError, replayActions } from '../betting/replay.ts';
 import { findDuplicateCard, type Card } from '../cards.ts';
 import { BOARD_CARD_COUNTS, type Hand, type HandPlay } from './hand.ts';
 
-// These checks span several fields. The type and bounds of each field are the schema's job.
+// These checks span several fields. The schema checks the type and bounds of each field.
 
 /** Returns the first inconsistency or illegal action in play, or null if there is none. */
 export function findPlayError(play: HandPlay): string | null {

@@ -1,7 +1,7 @@
 import { settleDraft } from './conversion.ts';
 import type { HandDraft } from './draft.ts';
 
-/** Several winners split the pot. A typed result gives way to the one derived from the pots. */
+/** Several winners split the pot. The result derived from the pots replaces a typed one. */
 export function toggleWinner(draft: HandDraft, potIndex: number, seatIndex: number): HandDraft {
   const pickedWinners = settleDraft(draft).pots.map((_, index) => {
     const winners = draft.pickedWinners[index] ?? [];

@@ -30,7 +30,7 @@ export const IS_SYNC_ENABLED: LocalValue<boolean> = { key: 'is_sync_enabled', de
 
 export async function getVaultLink(reader: Reader): Promise<VaultLink> {
   const link = await readLocalValue(reader, VAULT_LINK);
-  if (!link) throw new Error('The journal is not linked to a vault');
+  if (!link) throw new Error('VAULT_LINK must not be null');
   return link;
 }
 

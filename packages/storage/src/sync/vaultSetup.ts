@@ -27,7 +27,8 @@ export type SetupResult = 'linked' | 'wrongPassphrase' | 'vaultChanged';
 
 function getUserId(context: SyncContext): string {
   const account = context.getAccount();
-  if (!account) throw new RuleError('No user is signed in', 'Sign in to use cloud sync.');
+  if (!account)
+    throw new RuleError('context has no signed-in account', 'Sign in to use cloud sync.');
   return account.userId;
 }
 
@@ -36,7 +37,7 @@ async function assertNoOtherLink({ store }: SyncContext, { generation }: VaultId
   const link = await readLocalValue(store, VAULT_LINK);
   if (link && link.generation !== generation) {
     throw new RuleError(
-      `The journal is linked to generation ${link.generation}, not ${generation}`,
+      `generation (${generation}) must equal link.generation (${link.generation})`,
       'This journal was synced with different cloud data. Open Cloud sync in Settings to choose what happens to it.',
     );
   }
@@ -93,7 +94,10 @@ export async function changePassphrase(
   const link = await getVaultLink(context.store);
   const unlockedVault = await findUnlockedVault(context, link);
   if (!unlockedVault) {
-    throw new RuleError('Secure storage has no data key', 'Unlock sync on this device first.');
+    throw new RuleError(
+      `secureStorage has no data key for generation (${link.generation})`,
+      'Unlock sync on this device first.',
+    );
   }
   const { dataKey, ...vaultId } = unlockedVault;
   const keyRecord = await wrapDataKey(context.crypto, vaultId, dataKey, input);

@@ -17,7 +17,8 @@ const BACKUP_VERSION = 1;
 const MAX_BACKUP_MEGABYTES = 200;
 const NOT_BACKUP_MESSAGE =
   'This isn’t a complete Poker Journal backup. Choose a file made with “Back up everything”.';
-const DAMAGED_MESSAGE = 'This backup is damaged, so nothing was restored. Try an earlier one.';
+const CORRUPT_BACKUP_MESSAGE =
+  'This backup is damaged, so nothing was restored. Try an earlier one.';
 
 const headerSchema = Joi.object<{ format: string; version: number }>({
   format: Joi.valid(BACKUP_FORMAT),
@@ -59,7 +60,7 @@ function assertSupportedVersion(json: unknown): void {
 
 function validateRecord(record: unknown): JournalRecord {
   if (isJournalRecord(record)) return record;
-  throw new RuleError('records has an invalid element', DAMAGED_MESSAGE);
+  throw new RuleError('records has an invalid element', CORRUPT_BACKUP_MESSAGE);
 }
 
 /** Throws a RuleError that names the cause unless every record of file is valid. */
@@ -68,7 +69,7 @@ export async function readBackup(file: InputFile): Promise<Backup> {
   const json = parseJson(await readTextFile(file, rules));
   assertSupportedVersion(json);
   const content = contentSchema.validate(json);
-  if (content.error) throw new RuleError(content.error.message, DAMAGED_MESSAGE);
+  if (content.error) throw new RuleError(content.error.message, CORRUPT_BACKUP_MESSAGE);
   const { created_at, records } = content.value;
   return {
     createdAt: created_at.getTime(),

@@ -1,7 +1,7 @@
 import { formatSessionsCsv } from '@poker-journal/journal/csv/csvExport';
 import { RuleError } from '@poker-journal/journal/ruleError';
 import type { OutputFile } from '@poker-journal/journal/textFile';
-import { readSessionBehaviour } from '../insights/behaviour.ts';
+import { readTagsAndScores } from '../insights/tagsAndScores.ts';
 import { listSessions } from '../sessions/sessionSummaries.ts';
 import type { Store } from '../store.ts';
 import { formatFileName } from './fileName.ts';
@@ -12,7 +12,7 @@ export async function exportSessions(store: Store): Promise<OutputFile> {
   if (summaries.length === 0) {
     throw new RuleError('store has no ended session', 'Finish a session first, then export it.');
   }
-  const { tagIdsBySession } = await readSessionBehaviour(store);
+  const { tagIdsBySession } = await readTagsAndScores(store);
   const noteRows = await store.database
     .selectFrom('sessions')
     .select(['id', 'notes_text'])

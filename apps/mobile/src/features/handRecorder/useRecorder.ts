@@ -87,7 +87,7 @@ export function useRecorder(record: DraftRecord): Recorder {
 
   function openStep(step: RecorderStep): void {
     const nextHistory = { ...history, draft: { ...draft, step } };
-    // Looking through an unchanged hand leaves no draft behind.
+    // Navigating an unchanged hand stores no draft.
     if (canUndo) commitHistory(nextHistory);
     else setHistory(nextHistory);
   }

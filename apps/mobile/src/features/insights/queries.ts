@@ -6,17 +6,17 @@ import {
   type LocalTime,
 } from '@poker-journal/journal/time/localTime';
 import {
-  readSessionBehaviour,
-  SESSION_BEHAVIOUR_TABLES,
-  type SessionBehaviour,
-} from '@poker-journal/storage/insights/behaviour';
-import {
   listCurrencyTotals,
   readInsightsSelection,
   type CurrencyTotals,
   type InsightsSelection,
 } from '@poker-journal/storage/insights/selection';
 import { INSIGHTS_FILTER } from '@poker-journal/storage/insights/storedFilter';
+import {
+  readTagsAndScores,
+  TAG_AND_SCORE_TABLES,
+  type TagsAndScores,
+} from '@poker-journal/storage/insights/tagsAndScores';
 import { SESSION_SUMMARY_TABLES } from '@poker-journal/storage/sessions/sessionSummaries';
 import type { Reader } from '@poker-journal/storage/store';
 import { keepPreviousData } from '@tanstack/react-query';
@@ -68,10 +68,10 @@ export function useCurrencyTotalsQuery(filter: InsightsFilter): CurrencyTotals[]
   return useFilteredQuery('currencyTotals', filter, listCurrencyTotals);
 }
 
-export function useSessionBehaviourQuery(): SessionBehaviour | undefined {
+export function useTagsAndScoresQuery(): TagsAndScores | undefined {
   return useFocusedQuery({
     key: ['sessionBehaviour'],
-    tables: SESSION_BEHAVIOUR_TABLES,
-    readData: readSessionBehaviour,
+    tables: TAG_AND_SCORE_TABLES,
+    readData: readTagsAndScores,
   });
 }

@@ -47,7 +47,7 @@ export function LivePanel({ session }: SessionProps): ReactNode {
   const openSheet = useOpenSheet();
   const formatTime = useSessionTimeFormatter(session);
   const { currency } = session;
-  // The first point is the buy-in, which says nothing about how the session is going.
+  // The first point is the buy-in, which is not an observed stack.
   const runningProfit = buildStackSeries(session).slice(1).at(-1)?.profit ?? null;
 
   return (

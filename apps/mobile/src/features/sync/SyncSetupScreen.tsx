@@ -56,7 +56,7 @@ export function SyncSetupScreen(): ReactNode {
     gcTime: 0,
   });
 
-  async function awaitSetup(setup: Promise<SetupResult>): Promise<SetupResult> {
+  async function waitForSetup(setup: Promise<SetupResult>): Promise<SetupResult> {
     const result = await setup;
     if (result === 'vaultChanged') {
       showToast({ message: 'Your cloud data was just set up or reset on another device.' });
@@ -72,7 +72,7 @@ export function SyncSetupScreen(): ReactNode {
     return (
       <UnlockForm
         successMessage={SUCCESS_MESSAGE}
-        onSubmit={(input) => awaitSetup(manager.unlockVault(input))}
+        onSubmit={(input) => waitForSetup(manager.unlockVault(input))}
         onCloudDataReset={vaultQuery.refetch}
       />
     );
@@ -83,7 +83,7 @@ export function SyncSetupScreen(): ReactNode {
       message="It encrypts your journal before anything leaves this device. You enter it once on each device."
       submitLabel="Turn on sync"
       successMessage={SUCCESS_MESSAGE}
-      onSubmit={async (input) => (await awaitSetup(manager.createVault(input))) === 'linked'}
+      onSubmit={async (input) => (await waitForSetup(manager.createVault(input))) === 'linked'}
     />
   );
 }

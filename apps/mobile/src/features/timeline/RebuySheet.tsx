@@ -20,8 +20,8 @@ export function RebuySheet({ session, rebuy }: SessionProps & { rebuy?: Rebuy })
   const [at, setAt] = useState(rebuy?.at ?? null);
   const [isEditingStack, setIsEditingStack] = useState(false);
 
-  const usualAmount = session.rebuys.at(-1)?.amount ?? session.buyIn;
-  const amountEntry = useAmountEntry(rebuy?.amount ?? usualAmount, currency);
+  const defaultAmount = session.rebuys.at(-1)?.amount ?? session.buyIn;
+  const amountEntry = useAmountEntry(rebuy?.amount ?? defaultAmount, currency);
   // A rebuy at the table usually follows a bust, which leaves a stack equal to the amount.
   const stackAfterBust = session.status === 'live' ? amountEntry.amount : null;
   const stackEntry = useAmountEntry(rebuy ? rebuy.stackAfter : stackAfterBust, currency);

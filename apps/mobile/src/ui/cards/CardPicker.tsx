@@ -51,7 +51,7 @@ function SuitKey({
 }: { suit: Suit } & Pick<KeyProps, 'isDisabled' | 'onPress'>): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { faceColor, inkColor } = useSuitColors(suit);
+  const { faceColor, foregroundColor } = useSuitColors(suit);
   return (
     <Key
       {...props}
@@ -59,7 +59,7 @@ function SuitKey({
       widthPercent={25}
       style={!props.isDisabled && [styles.suitKey, { backgroundColor: faceColor }]}
     >
-      <SuitIcon suit={suit} size={28} color={props.isDisabled ? colors.text : inkColor} />
+      <SuitIcon suit={suit} size={28} color={props.isDisabled ? colors.text : foregroundColor} />
     </Key>
   );
 }

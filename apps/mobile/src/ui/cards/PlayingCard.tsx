@@ -29,7 +29,7 @@ interface PlayingCardProps {
 
 export function PlayingCard({ card, width, assumedPart }: PlayingCardProps): ReactNode {
   const suit = getSuit(card);
-  const { faceColor, inkColor } = useSuitColors(suit);
+  const { faceColor, foregroundColor } = useSuitColors(suit);
   const label = formatCardName(card) + (assumedPart ? ASSUMED_LABELS[assumedPart] : '');
   return (
     <View accessible role="img" aria-label={label}>
@@ -47,12 +47,12 @@ export function PlayingCard({ card, width, assumedPart }: PlayingCardProps): Rea
         />
         <Path
           d={RANK_PATHS[getRank(card)]}
-          fill={inkColor}
+          fill={foregroundColor}
           opacity={assumedPart === 'card' ? ASSUMED_OPACITY : 1}
         />
         <Path
           d={SUIT_PATHS[suit]}
-          fill={inkColor}
+          fill={foregroundColor}
           opacity={assumedPart ? ASSUMED_OPACITY : 1}
           transform="translate(26 75) scale(2)"
         />

@@ -26,13 +26,13 @@ export const CardAppearanceContext = createContext<CardAppearance>({
 
 export interface SuitColors {
   faceColor: string;
-  inkColor: string;
+  foregroundColor: string;
 }
 
 export function useSuitColors(suit: Suit): SuitColors {
   const { cardStyle, isFourColor } = use(CardAppearanceContext);
   const suitColor = (isFourColor ? FOUR_SUIT_COLORS : TWO_SUIT_COLORS)[suit];
   return cardStyle === 'classic'
-    ? { faceColor: CARD_FACE_COLOR, inkColor: suitColor }
-    : { faceColor: suitColor, inkColor: CARD_FACE_COLOR };
+    ? { faceColor: CARD_FACE_COLOR, foregroundColor: suitColor }
+    : { faceColor: suitColor, foregroundColor: CARD_FACE_COLOR };
 }

@@ -4,7 +4,7 @@ import { useServices } from '../../services/services.ts';
 
 /**
  * Asks before any navigation, gestures and Android's back button included, removes a screen that
- * has unsaved input. Returns the function that lifts the guard; call it after a successful save.
+ * has unsaved input. Returns the function that disables the guard; call it after a successful save.
  */
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   const { confirmAction } = useServices();

@@ -36,7 +36,7 @@ const MORE =
   '(another|an extra|an additional|a further|a second|a third|a fresh|(a|my|#) (last|final))';
 const EACH =
   '(each( time)?|apiece|a piece|a pop|a time|per( bullet)?|a bullet|every time|both times)';
-const VAGUE_COUNT =
+const INDEFINITE_COUNT =
   '(a few|a couple( of)?|several|a bunch of|multiple|so many|too many|some|NUMBER)( more)?';
 /** "For the max, which is 500". */
 const STANDARD_SIZE =
@@ -88,8 +88,8 @@ export const PURCHASE_RULES: readonly StatementRule[] = [
     }),
   },
   defineRule('unknownRebuy', {
-    'rebought a few times': `(${REBUY_VERB}|${TOP_UP_VERB}|${BUY}) ${VAGUE_COUNT} times`,
-    'several rebuys': `${VAGUE_COUNT} (rebuys|reloads|bullets|top ups|add ons|buy ins)`,
+    'rebought a few times': `(${REBUY_VERB}|${TOP_UP_VERB}|${BUY}) ${INDEFINITE_COUNT} times`,
+    'several rebuys': `${INDEFINITE_COUNT} (rebuys|reloads|bullets|top ups|add ons|buy ins)`,
     'kept reloading': 'kept (on )?(rebuying|reloading|topping (up|off)|adding on)',
     'topped up to 500': `(${REBUY_VERB}|${TOP_UP_VERB})( back)? to #`,
     'rebought for less': `${REBUY_VERB}( for)? (more|less|short|some|half|double|the (max|min)(imum)?(?! (of |, )?#))`,

@@ -127,8 +127,8 @@ const REPAIR_RULES = [
 
 /** Removes hesitations and restores the words that recognizers replace with homophones. */
 export function repairRecognizerErrors(tokens: readonly Token[]): Token[] {
-  const fluentTokens = removePhrases(removePhrases(tokens, HESITATIONS), REPEATED_WORDS);
-  return replacePhrases(fluentTokens, REPAIR_RULES, (phrase) =>
+  const filteredTokens = removePhrases(removePhrases(tokens, HESITATIONS), REPEATED_WORDS);
+  return replacePhrases(filteredTokens, REPAIR_RULES, (phrase) =>
     phrase.rule.replacement.split(' ').map((word) => mergeTokens(phrase.tokens, word)),
   );
 }

@@ -120,7 +120,7 @@ export function detectDateOrder(
   cells: readonly string[],
   sessionSpans: readonly CellPair[] = [],
 ): DateOrderDetection {
-  const provenOrders = new Set<DateOrder>();
+  const detectedOrders = new Set<DateOrder>();
   let exampleCell = '';
   for (const cell of new Set(cells)) {
     if (/^\d{4}|^[\d:]+$/.test(cell)) continue;
@@ -128,13 +128,13 @@ export function detectDateOrder(
     const monthFirstDate = parseTimestamp(cell, 'monthFirst')?.date;
     if (dayFirstDate === monthFirstDate) continue;
     exampleCell ||= cell;
-    if (monthFirstDate === undefined) provenOrders.add('dayFirst');
-    if (dayFirstDate === undefined) provenOrders.add('monthFirst');
+    if (monthFirstDate === undefined) detectedOrders.add('dayFirst');
+    if (dayFirstDate === undefined) detectedOrders.add('monthFirst');
   }
-  if (exampleCell !== '' && provenOrders.size === 0) {
-    for (const order of sessionSpans.map(findOvernightOrder)) if (order) provenOrders.add(order);
+  if (exampleCell !== '' && detectedOrders.size === 0) {
+    for (const order of sessionSpans.map(findOvernightOrder)) if (order) detectedOrders.add(order);
   }
-  const [dateOrder = 'dayFirst'] = provenOrders;
-  const isAmbiguous = exampleCell !== '' && provenOrders.size !== 1;
+  const [dateOrder = 'dayFirst'] = detectedOrders;
+  const isAmbiguous = exampleCell !== '' && detectedOrders.size !== 1;
   return { dateOrder: isAmbiguous ? null : dateOrder, exampleCell };
 }

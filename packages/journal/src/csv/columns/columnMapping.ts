@@ -16,7 +16,7 @@ import { hasUnnamedDates, VALUE_CHECKS } from './valueChecks.ts';
 /** Names of the profit that, beside a buy-in, can also name the cash-out. */
 const WINNINGS_NAMES = ['winnings', 'amountwon', 'won', 'earnings', 'gains'];
 /** Names of the profit that can also name a running total or another amount. */
-const VAGUE_PROFIT_PATTERN = /^total|^(amount|金額|金额|금액)$/;
+const AMBIGUOUS_PROFIT_PATTERN = /^total|^(amount|金額|金额|금액)$/;
 /** A session rarely breaks even exactly, so repeated zeros under "Result" are lost buy-ins. */
 const MIN_ZERO_COUNT = 2;
 
@@ -79,7 +79,7 @@ function isRedundant(column: Column, columns: readonly Column[], mapping: Column
     case 'profit':
       return (
         canDeriveProfit(mapping) &&
-        (VAGUE_PROFIT_PATTERN.test(column.name) ||
+        (AMBIGUOUS_PROFIT_PATTERN.test(column.name) ||
           isConverted(column, columns[mapping.indexOf('currency')]))
       );
     case 'outcome':

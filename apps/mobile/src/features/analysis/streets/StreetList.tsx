@@ -15,15 +15,15 @@ interface StreetListProps {
   isNew: boolean;
 }
 
-function needsAttention({ reviews }: StreetReview): boolean {
+function hasAdvice({ reviews }: StreetReview): boolean {
   return getWorstRating(reviews) !== 'good' || reviews.some(({ tagAdvice }) => tagAdvice !== null);
 }
 
 export function StreetList({ analysis, isNew }: StreetListProps): ReactNode {
   const streets = listStreetReviews(analysis);
   const [expandedStreets, setExpandedStreets] = useState(() => {
-    const opensAll = isNew || !streets.some(needsAttention);
-    return (opensAll ? streets : streets.filter(needsAttention)).map(({ street }) => street);
+    const opensAll = isNew || !streets.some(hasAdvice);
+    return (opensAll ? streets : streets.filter(hasAdvice)).map(({ street }) => street);
   });
 
   function toggleStreet(street: Street): void {

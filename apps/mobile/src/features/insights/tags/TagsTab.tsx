@@ -5,21 +5,21 @@ import { useMemo, type ReactNode } from 'react';
 import { EmptyState } from '../../../ui/EmptyState.tsx';
 import { Columns } from '../../../ui/layout/Columns.tsx';
 import { TabScrollView } from '../layout.tsx';
-import { useSessionBehaviourQuery } from '../queries.ts';
+import { useTagsAndScoresQuery } from '../queries.ts';
 import { TabIllustration } from '../TabIllustration.tsx';
 import { DecisionQualityPanel } from './DecisionQualityPanel.tsx';
 import { PendingTagList } from './PendingTagList.tsx';
 import { TagComparisonList } from './TagComparisonList.tsx';
 
 export function TagsTab({ sessions }: InsightsSelection): ReactNode {
-  const behaviour = useSessionBehaviourQuery();
+  const tagsAndScores = useTagsAndScoresQuery();
   const insights = useMemo(
     () =>
-      behaviour && {
-        ...compareTags(sessions, behaviour.tagIdsBySession),
-        slots: calculateDecisionQuality(sessions, behaviour.scoresBySession),
+      tagsAndScores && {
+        ...compareTags(sessions, tagsAndScores.tagIdsBySession),
+        slots: calculateDecisionQuality(sessions, tagsAndScores.scoresBySession),
       },
-    [sessions, behaviour],
+    [sessions, tagsAndScores],
   );
   if (!insights) return null;
 

@@ -43,7 +43,7 @@ describe('tag advice', () => {
     },
   );
 
-  it('invents nothing without tags', () => {
+  it('gives no tag advice without tags', () => {
     expect(getAdviceLabel(LOOSE_RIVER_CALL, buildTagSummary({}))).toBeNull();
   });
 
@@ -75,7 +75,7 @@ describe('tag advice', () => {
 describe('leaning against a bias', () => {
   const LOOSE_TAGS = buildTagSummary({ 'Playing too many hands': 4 });
 
-  it('leaves a close decision alone without tags', () => {
+  it('does not change a close decision without tags', () => {
     expect(analyzeLastDecision(BORDERLINE_OPEN)).toMatchObject({
       action: { rating: 'good' },
       recommendation: { move: 'raise' },

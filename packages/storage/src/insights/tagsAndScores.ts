@@ -3,10 +3,10 @@ import type { TagIdsBySession } from '@poker-journal/journal/insights/tagCompari
 import { sql } from 'kysely';
 import type { Reader } from '../store.ts';
 
-/** The tables that SessionBehaviour is read from. */
-export const SESSION_BEHAVIOUR_TABLES = ['tag_events', 'hands'] as const;
+/** The tables that TagsAndScores is read from. */
+export const TAG_AND_SCORE_TABLES = ['tag_events', 'hands'] as const;
 
-export interface SessionBehaviour {
+export interface TagsAndScores {
   tagIdsBySession: TagIdsBySession;
   scoresBySession: ScoresBySession;
 }
@@ -22,7 +22,7 @@ function indexBySession(rows: readonly SessionValuesRow[]): Map<string, number[]
 }
 
 /** Returns the tags and decision scores of every session. The calculations apply the filter. */
-export async function readSessionBehaviour({ database }: Reader): Promise<SessionBehaviour> {
+export async function readTagsAndScores({ database }: Reader): Promise<TagsAndScores> {
   const tagRows = await database
     .selectFrom('tag_events')
     .select(['session_id', sql<string>`json_group_array(distinct tag_id)`.as('values_json')])

@@ -5,7 +5,7 @@ import { createTestStore } from '../../../../test/support/testStore.ts';
 import { deleteHand, setDecisionScore } from '../hands/hands.ts';
 import { deleteEntry, saveTagEvent } from '../sessions/entries.ts';
 import { addPastSession } from '../sessions/sessions.ts';
-import { readSessionBehaviour } from './behaviour.ts';
+import { readTagsAndScores } from './tagsAndScores.ts';
 
 async function createJournal() {
   const store = await createTestStore();
@@ -16,14 +16,14 @@ describe('readSessionBehaviour', () => {
   it('counts a tag once for a session', async () => {
     const { store, sessionId } = await createJournal();
     for (const tagId of [2, 2, 7]) await saveTagEvent(store, { sessionId, tagId });
-    const { tagIdsBySession } = await readSessionBehaviour(store);
+    const { tagIdsBySession } = await readTagsAndScores(store);
     expect(tagIdsBySession.get(sessionId)).toEqual([2, 7]);
   });
 
   it('has no entry for a session whose only tag was deleted', async () => {
     const { store, sessionId } = await createJournal();
     await deleteEntry(store, 'tag_events', await saveTagEvent(store, { sessionId, tagId: 2 }));
-    const { tagIdsBySession } = await readSessionBehaviour(store);
+    const { tagIdsBySession } = await readTagsAndScores(store);
     expect(tagIdsBySession.has(sessionId)).toBe(false);
   });
 
@@ -34,7 +34,7 @@ describe('readSessionBehaviour', () => {
     const deletedHandId = await addHand(store, sessionId);
     await setDecisionScore(store, deletedHandId, 1);
     await deleteHand(store, deletedHandId);
-    const { scoresBySession } = await readSessionBehaviour(store);
+    const { scoresBySession } = await readTagsAndScores(store);
     expect(scoresBySession.get(sessionId)).toEqual([4]);
   });
 });

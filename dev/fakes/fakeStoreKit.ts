@@ -56,7 +56,7 @@ export function createFakeStoreKit(options: FakeStoreKitOptions): FakeStoreKit {
       return { status, transaction: buildTransaction(signedTransaction) };
     },
 
-    subscribe(listener) {
+    subscribeToTransactions(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },

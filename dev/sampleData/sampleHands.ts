@@ -50,5 +50,5 @@ export async function insertSampleHands(store: Store): Promise<void> {
       };
     });
   });
-  await store.write((writer) => insertRecords(writer, 'hands', rows));
+  await store.runTransaction((writer) => insertRecords(writer, 'hands', rows));
 }

@@ -171,5 +171,7 @@ async function writeSessions(writer: Writer, simulatedSessions: SimulatedSession
 
 /** Inserts a seeded history in which results follow the player's habits. */
 export function insertSimulatedSessions(store: Store, options: SimulationOptions): Promise<void> {
-  return store.write((writer) => writeSessions(writer, simulateSessions(writer.now, options)));
+  return store.runTransaction((writer) =>
+    writeSessions(writer, simulateSessions(writer.now, options)),
+  );
 }

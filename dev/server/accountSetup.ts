@@ -15,7 +15,7 @@ export async function insertSamplePromoCodes(database: Database): Promise<void> 
 }
 
 /** Returns the SMTP mailer, connected to a local server that prints each mail. */
-export async function startConsoleMailer(): Promise<Mailer & { close: () => Promise<void> }> {
-  const { url, close } = await startSmtpSink(({ source }) => console.log(source));
-  return { ...createSmtpMailer({ url, sender: 'Poker Journal <mail@example.com>' }), close };
+export async function startConsoleMailer(): Promise<Mailer & { closeServer: () => Promise<void> }> {
+  const { url, closeServer } = await startSmtpSink(({ source }) => console.log(source));
+  return { ...createSmtpMailer({ url, sender: 'Poker Journal <mail@example.com>' }), closeServer };
 }

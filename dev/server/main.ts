@@ -21,8 +21,8 @@ const dependencies = await createDevDependencies(connection);
 const app = createApp({ ...dependencies, mailer });
 allowLocalOrigins(app);
 addFakeAppleRoutes(app, dependencies.fakeApple);
-app.addHook('onClose', mailer.close);
-app.addHook('onClose', connection.close);
+app.addHook('onClose', mailer.closeServer);
+app.addHook('onClose', connection.closeConnection);
 closeOnSignal(app);
 
 const port = Number(process.env.PORT || DEFAULT_PORT);

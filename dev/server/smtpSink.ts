@@ -11,7 +11,7 @@ export interface ReceivedMail {
 
 export interface SmtpSink {
   url: string;
-  close: () => Promise<void>;
+  closeServer: () => Promise<void>;
 }
 
 /** Starts an SMTP server on a free loopback port. It delivers nothing. */
@@ -31,6 +31,6 @@ export async function startSmtpSink(onMail: (mail: ReceivedMail) => void): Promi
   const { port } = server.address() as AddressInfo;
   return {
     url: `smtp://127.0.0.1:${port}`,
-    close: () => new Promise((resolve) => smtpServer.close(resolve)),
+    closeServer: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

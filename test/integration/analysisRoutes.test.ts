@@ -9,7 +9,7 @@ let server: TestServer;
 beforeAll(async () => {
   server = await startTestServer();
 });
-afterAll(() => server.close());
+afterAll(() => server.closeServer());
 
 function analyzeHand(overrides = {}) {
   return server.createClient().sendRequest(ANALYZE_HAND, buildAnalysisRequest(overrides));

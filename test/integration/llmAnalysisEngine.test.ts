@@ -32,8 +32,8 @@ beforeAll(async () => {
   rangeResponse = await rangeEngine.analyzeHand(REQUEST);
   return async () => {
     await provider.close();
-    await connection.close();
-    await testDatabase.drop();
+    await connection.closeConnection();
+    await testDatabase.dropDatabase();
   };
 });
 

@@ -8,7 +8,7 @@ beforeAll(async () => {
   // One installation for each address, and two analyses for each token.
   server = await startTestServer({ rateLimitMultiplier: 1 / 60 });
 });
-afterAll(() => server.close());
+afterAll(() => server.closeServer());
 
 function createReplica(overrides: Partial<AppDependencies> = {}) {
   const replica = createApp({ ...server.dependencies, ...overrides });

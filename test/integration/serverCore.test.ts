@@ -6,7 +6,7 @@ let server: TestServer;
 beforeAll(async () => {
   server = await startTestServer();
 });
-afterAll(() => server.close());
+afterAll(() => server.closeServer());
 
 function postInstallation(payload: string, contentType = 'application/json') {
   return server.app.inject({

@@ -30,7 +30,7 @@ beforeAll(async () => {
     ANALYSIS_THREAD_COUNT: '1',
   };
   return async () => {
-    await database.drop();
+    await database.dropDatabase();
     await rm(temporaryDirectory, { recursive: true });
   };
 });
@@ -71,7 +71,7 @@ describe('production entry point', () => {
   it('keeps running and fails the health check when its database is gone', async () => {
     const database = await createTestDatabase();
     const server = startProcess(PRODUCTION_ENTRY_PATH, { DATABASE_URL: database.url });
-    const baseUrl = await server.waitUntilListening().finally(database.drop);
+    const baseUrl = await server.waitUntilListening().finally(database.dropDatabase);
     const response = await fetch(`${baseUrl}/health`);
     expect(response.status).toBe(503);
   });
@@ -136,9 +136,9 @@ describe('production entry point without the Apple and mail variables', () => {
 describe('development entry point', () => {
   it('creates its database', async () => {
     const database = await createTestDatabase();
-    await database.drop();
+    await database.dropDatabase();
     const server = startProcess(DEVELOPMENT_ENTRY_PATH, { DATABASE_URL: database.url });
-    onTestFinished(database.drop);
+    onTestFinished(database.dropDatabase);
     const response = await fetch(`${await server.waitUntilListening()}/health`);
     expect(response.status).toBe(200);
   });

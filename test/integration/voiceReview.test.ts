@@ -41,13 +41,13 @@ beforeAll(async () => {
 beforeEach(async () => {
   store = await createTestStore();
 });
-afterAll(() => server.close());
+afterAll(() => server.closeServer());
 
 async function runQueue({ isOnline = true } = {}) {
   const context = { store, api: server.createClient(), isOnline: () => isOnline };
   const runner = startRequestRunner(context, VOICE_EXTRACTION_HANDLER);
   await runner.resumeRequests();
-  runner.stop();
+  runner.stopRunner();
 }
 
 async function extractForm(transcript: string) {
@@ -230,7 +230,9 @@ describe('earlier session', () => {
 
   it('gains no buy-in if it was imported with only a profit', async () => {
     const input = buildEndedSession({ buyIn: null, cashOut: null, importedProfit: 10_000 });
-    const sessionId = await store.write((writer) => insertSession(writer, input, 'import'));
+    const sessionId = await store.runTransaction((writer) =>
+      insertSession(writer, input, 'import'),
+    );
     expect(await confirmTranscript('lost 300', sessionId)).toMatchObject({
       buyIn: null,
       profit: -30_000,

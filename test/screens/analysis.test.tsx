@@ -111,7 +111,9 @@ describe('a finished analysis', () => {
   test('shows amounts in big blinds under that setting', async () => {
     const { store } = await openHandWithEngine();
     const settings = { ...DISPLAY_SETTINGS.defaultValue, units: 'bb' };
-    await act(() => store.write((writer) => writeLocalValue(writer, DISPLAY_SETTINGS, settings)));
+    await act(() =>
+      store.runTransaction((writer) => writeLocalValue(writer, DISPLAY_SETTINGS, settings)),
+    );
     await completeAnalysis();
     expect(
       screen.getByRole('button', { name: 'Flop, Call 4 bb, Mistake · −19 bb' }),

@@ -116,7 +116,7 @@ describe('storeKit', () => {
 
   test('reports a purchase event to its subscriber', () => {
     const listener = jest.fn();
-    storeKit.subscribe(listener);
+    storeKit.subscribeToTransactions(listener);
     const [, emitPurchase] = nativeIap.addListener.mock.calls[0];
     emitPurchase(NATIVE_PURCHASE);
     expect(listener).toHaveBeenCalledWith(expect.objectContaining(EXPECTED_TRANSACTION));

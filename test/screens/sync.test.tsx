@@ -189,7 +189,7 @@ describe('a merged journal', () => {
     await startSession(store, buildLiveSession());
     await startSession(tabletStore, buildLiveSession());
     const tabletRecords = await listAllRecords(tabletStore);
-    await store.write((writer) => mergeRecords(writer, tabletRecords));
+    await store.runTransaction((writer) => mergeRecords(writer, tabletRecords));
     await launchApp();
     expect(await screen.findByText('More than one session is live')).toBeOnTheScreen();
   });

@@ -24,7 +24,7 @@ export async function fillJournal(store) {
   await saveTagEvent(store, { sessionId, tagId: 1 });
   await pauseSession(store, sessionId);
   const handId = await addHand(store, sessionId);
-  await store.write(async (writer) => {
+  await store.runTransaction(async (writer) => {
     const parent = { session_id: sessionId, created_at: writer.now };
     await insertRecord(writer, 'calculations', {
       ...parent,

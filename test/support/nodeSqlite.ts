@@ -7,6 +7,6 @@ export function openNodeSqlite(filePath = ':memory:'): SqliteConnection {
     // The caller's SQL determines the row type, as with expo-sqlite's getAllAsync.
     executeQuery: async <Row>(sql: string, parameters: SqlValue[]) =>
       database.prepare(sql).all(...parameters) as Row[],
-    close: async () => database.close(),
+    closeConnection: async () => database.close(),
   };
 }

@@ -67,7 +67,7 @@ export class SyncDevice {
       connection: {
         executeQuery: (sql, parameters) =>
           appProcess.runStep(() => this.#connection.executeQuery(sql, parameters)),
-        close: this.#connection.close,
+        closeConnection: this.#connection.closeConnection,
       },
     });
     this.manager = createSyncManager({

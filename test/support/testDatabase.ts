@@ -3,12 +3,12 @@ import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/server/d
 
 export interface TestDatabase {
   url: string;
-  drop: () => Promise<void>;
+  dropDatabase: () => Promise<void>;
 }
 
 /** Creates an empty PostgreSQL database with a unique name. */
 export async function createTestDatabase(): Promise<TestDatabase> {
   const databaseName = `poker_journal_test_${randomUUID().replaceAll('-', '')}`;
   await createDatabase(databaseName);
-  return { url: getDatabaseUrl(databaseName), drop: () => dropDatabase(databaseName) };
+  return { url: getDatabaseUrl(databaseName), dropDatabase: () => dropDatabase(databaseName) };
 }

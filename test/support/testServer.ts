@@ -16,7 +16,7 @@ export interface TestServer {
   /** Returns the client of a new installation. Pass a wrapped fetch to inject faults. */
   createClient: (fetch?: Fetch) => ApiClient;
   /** Stops the server and drops its database. */
-  close: () => Promise<void>;
+  closeServer: () => Promise<void>;
 }
 
 /** Starts the real app on a free loopback port, over a database of its own. */
@@ -34,10 +34,10 @@ export async function startTestServer(
     database: connection.database,
     dependencies,
     createClient: (clientFetch = fetch) => createTestApiClient(clientFetch, { baseUrl }),
-    async close() {
+    async closeServer() {
       await app.close();
-      await connection.close();
-      await testDatabase.drop();
+      await connection.closeConnection();
+      await testDatabase.dropDatabase();
     },
   };
 }

@@ -9,13 +9,13 @@ async function createPromoCodes(args: string[]): Promise<void> {
   const { codeCount, terms } = parsePromoArguments(args, Date.now());
   if (!process.env.DATABASE_URL) throw new Error('DATABASE_URL is required');
 
-  const { database, close } = await openDatabase(process.env.DATABASE_URL);
+  const { database, closeConnection } = await openDatabase(process.env.DATABASE_URL);
   try {
     const codes = Array.from({ length: codeCount }, generatePromoCode);
     const insertedCodes = await insertPromoCodes(database, codes, terms);
     console.log(insertedCodes.map(formatPromoCode).join('\n'));
   } finally {
-    await close();
+    await closeConnection();
   }
 }
 

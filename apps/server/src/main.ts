@@ -25,7 +25,7 @@ async function startServer(): Promise<void> {
     analysisEngine: createAnalysisEngine(config, connection.pool),
     voiceExtractor: new RuleBasedVoiceExtractor(),
   });
-  app.addHook('onClose', connection.close);
+  app.addHook('onClose', connection.closeConnection);
   closeOnSignal(app);
   await app.listen({ host: config.HOST, port: config.PORT });
 }

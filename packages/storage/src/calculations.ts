@@ -26,7 +26,7 @@ export function saveCalculation(
   store: Store,
   { sessionId, calculation, currency }: CalculationInput,
 ): Promise<string> {
-  return store.write(async (writer) => {
+  return store.runTransaction(async (writer) => {
     Joi.assert(calculation, calculationSchema);
     const session = await getSession(writer, sessionId);
     return insertRecord(writer, 'calculations', {

@@ -36,5 +36,5 @@ export function saveLocalValue<Value>(
   localValue: LocalValue<Value>,
   value: Value,
 ): Promise<void> {
-  return store.write((writer) => writeLocalValue(writer, localValue, value));
+  return store.runTransaction((writer) => writeLocalValue(writer, localValue, value));
 }

@@ -30,7 +30,7 @@ export const ARE_AMOUNTS_HIDDEN: LocalValue<boolean> = {
 };
 
 export function changeDefaultCurrency(store: Store, currency: Currency): Promise<void> {
-  return store.write(async (writer) => {
+  return store.runTransaction(async (writer) => {
     await writeLocalValue(writer, DEFAULT_CURRENCY, currency);
     await writeLocalValue(writer, DEFAULT_CURRENCY_CHANGED_AT, writer.now);
   });

@@ -8,7 +8,7 @@ import { insertRecord } from './records/writer.ts';
 it('rolls back every statement of a failed write', async () => {
   const store = await createTestStore();
 
-  const write = store.write(async (writer) => {
+  const write = store.runTransaction(async (writer) => {
     await insertRecord(writer, 'venues', { name: 'River Club' });
     throw new Error('simulated failure');
   });
@@ -20,9 +20,9 @@ it('rolls back every statement of a failed write', async () => {
 it('tells a listener which tables a write changed', async () => {
   const store = await createTestStore();
   const listener = vi.fn();
-  store.subscribe(listener);
+  store.subscribeToChanges(listener);
 
-  await store.write((writer) => insertRecord(writer, 'venues', { name: 'River Club' }));
+  await store.runTransaction((writer) => insertRecord(writer, 'venues', { name: 'River Club' }));
 
   expect(listener).toHaveBeenCalledExactlyOnceWith(new Set(['logical_clock', 'venues', 'outbox']));
 });
@@ -36,7 +36,7 @@ it('refuses a database from a newer version', async () => {
 
 it('keeps the records through a later migration', async () => {
   const store = await createTestStore();
-  await store.write((writer) => insertRecord(writer, 'venues', { name: 'River Club' }));
+  await store.runTransaction((writer) => insertRecord(writer, 'venues', { name: 'River Club' }));
 
   await migrateDatabase(store.database, [...MIGRATIONS, ['alter table venues add city text']]);
 
@@ -47,7 +47,7 @@ it('keeps the records through a later migration', async () => {
 
 it('leaves the database unchanged when a migration fails halfway', async () => {
   const store = await createTestStore();
-  await store.write((writer) => insertRecord(writer, 'venues', { name: 'River Club' }));
+  await store.runTransaction((writer) => insertRecord(writer, 'venues', { name: 'River Club' }));
 
   const migration = migrateDatabase(store.database, [
     ...MIGRATIONS,

@@ -30,10 +30,10 @@ export interface Store extends Reader, Omit<StoreOptions, 'connection'> {
    * Runs operation in one transaction, then notifies the listeners. Inside operation, read through
    * the writer: the store's own database waits for the transaction to end.
    */
-  write: <Result>(operation: (writer: Writer) => Promise<Result>) => Promise<Result>;
+  runTransaction: <Result>(operation: (writer: Writer) => Promise<Result>) => Promise<Result>;
   /** Returns the function that unsubscribes. */
-  subscribe: (listener: ChangeListener) => () => void;
-  close: () => Promise<void>;
+  subscribeToChanges: (listener: ChangeListener) => () => void;
+  closeStore: () => Promise<void>;
 }
 
 /** Migrates the database and returns its store. On failure it closes the file unchanged. */
@@ -55,7 +55,7 @@ export async function openStore(options: StoreOptions): Promise<Store> {
     deviceId,
     getNow,
     createId,
-    async write(operation) {
+    async runTransaction(operation) {
       const changedTables = new Set<string>();
       const result = await database
         .withPlugin(createChangeTrackingPlugin(changedTables))
@@ -68,10 +68,10 @@ export async function openStore(options: StoreOptions): Promise<Store> {
       for (const listener of listeners) listener(changedTables);
       return result;
     },
-    subscribe(listener) {
+    subscribeToChanges(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => database.destroy(),
+    closeStore: () => database.destroy(),
   };
 }

@@ -18,7 +18,7 @@ let now = Date.now();
 beforeAll(async () => {
   server = await startTestServer({ getNow: () => now, logLevel: 'silent' });
 });
-afterAll(() => server.close());
+afterAll(() => server.closeServer());
 
 function issueToken({ userId }, { secret = server.dependencies.tokenSecret, kind = 'user' }) {
   return createTokenService(secret, () => now).issueToken(kind, userId, 3_600);

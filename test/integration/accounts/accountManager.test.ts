@@ -14,7 +14,7 @@ beforeAll(async () => {
 beforeEach(() => {
   device = createAccountDevice(server);
 });
-afterAll(() => server.close());
+afterAll(() => server.closeServer());
 
 async function getAccountAfterRestart() {
   const { manager } = createAccountDevice(server, { secureStorage: device.secureStorage });
@@ -40,7 +40,7 @@ async function deleteAccountOnAnotherDevice() {
 describe('signIn', () => {
   it('notifies subscribers', async () => {
     const listener = vi.fn();
-    device.manager.subscribe(listener);
+    device.manager.subscribeToAccount(listener);
     await device.manager.signIn();
     expect(listener).toHaveBeenCalledOnce();
   });

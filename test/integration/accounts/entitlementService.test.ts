@@ -15,7 +15,7 @@ beforeAll(async () => {
 beforeEach(async () => {
   device = await signInDevice();
 });
-afterAll(() => server.close());
+afterAll(() => server.closeServer());
 
 async function signInDevice(options) {
   const newDevice = createAccountDevice(server, options);
@@ -60,7 +60,7 @@ it('grants Pro when the store reports an approved purchase', async () => {
   device.service.observeTransactions();
   const { userId } = device.manager.getAccount();
   device.storeKit.deliverTransaction(await device.createPurchase('pro.yearly', userId));
-  await new Promise(device.manager.subscribe);
+  await new Promise(device.manager.subscribeToAccount);
   expect(getCachedPro()).not.toBeNull();
 });
 

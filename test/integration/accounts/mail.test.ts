@@ -24,13 +24,13 @@ beforeEach(async () => {
   sendMail.mockReset().mockResolvedValue(undefined);
   user = await signInTestUser(server, { email: 'alex@example.com', email_verified: true });
 });
-afterAll(() => server.close());
+afterAll(() => server.closeServer());
 
 /** Runs operation with the real SMTP mailer, and returns the first mail that it sends. */
 async function captureMail(operation) {
   const { promise, resolve } = Promise.withResolvers();
   const sink = await startSmtpSink(resolve);
-  onTestFinished(sink.close);
+  onTestFinished(sink.closeServer);
   sendMail.mockImplementation(createSmtpMailer({ url: sink.url, sender: SENDER }).sendMail);
   await operation();
   return promise;

@@ -29,7 +29,7 @@ beforeEach(async () => {
   now = Date.now();
   user = await signInTestUser(server);
 });
-afterAll(() => server.close());
+afterAll(() => server.closeServer());
 
 function redeemCode(code, { client } = user) {
   return client.sendRequest(REDEEM_PROMO_CODE, { code });
@@ -137,7 +137,7 @@ describe('redemption', () => {
 
   it('refuses a valid code after 10 guesses in an hour', async () => {
     const limitedServer = await startTestServer({ rateLimitMultiplier: 1 });
-    onTestFinished(limitedServer.close);
+    onTestFinished(limitedServer.closeServer);
     user = await signInTestUser(limitedServer);
     await Promise.allSettled(Array.from({ length: 10 }, () => redeemCode(UNKNOWN_CODE)));
     const request = redeemCode(await createPromoCode(limitedServer));

@@ -17,7 +17,7 @@ beforeAll(async () => {
 afterEach(() => {
   server.dependencies.fakeApple.appleId.isAvailable = true;
 });
-afterAll(() => server.close());
+afterAll(() => server.closeServer());
 
 function submitCredential(credential) {
   return server.createClient().sendRequest(SIGN_IN_WITH_APPLE, credential);

@@ -31,7 +31,7 @@ beforeAll(async () => {
   server = await startTestServer({ getNow: () => now });
 });
 beforeEach(resetSubscriber);
-afterAll(() => server.close());
+afterAll(() => server.closeServer());
 
 function getTimeOnDay(dayIndex) {
   return PURCHASE_TIME + dayIndex * DAY_MS;

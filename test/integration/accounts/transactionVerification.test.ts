@@ -33,7 +33,7 @@ beforeEach(async () => {
   user = await signInTestUser(server);
   purchase = buildPurchase(server, user);
 });
-afterAll(() => server.close());
+afterAll(() => server.closeServer());
 
 describe('a transaction', () => {
   it.each(['Production', 'Sandbox'])('is recorded with environment %s', async (environment) => {

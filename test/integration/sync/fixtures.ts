@@ -17,7 +17,7 @@ export const it = test
   // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
   .extend('server', { scope: 'file' }, async ({}, { onCleanup }) => {
     const server = await startTestServer();
-    onCleanup(() => server.close());
+    onCleanup(() => server.closeServer());
     return server;
   })
   .extend('user', ({ server }) => signInProUser(server))

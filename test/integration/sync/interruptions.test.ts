@@ -110,7 +110,7 @@ describe('the sync manager', () => {
     }
     const directions = new Set();
     for (const { manager } of [phone, tablet]) {
-      manager.subscribe(() => directions.add(manager.getStatus().progress?.direction));
+      manager.subscribeToStatus(() => directions.add(manager.getStatus().progress?.direction));
     }
     await syncDevices(phone, tablet);
     expect([...directions]).toEqual(['upload', undefined, 'download']);

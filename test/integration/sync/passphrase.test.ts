@@ -48,7 +48,7 @@ describe('turning sync on', () => {
     await phone.syncJournal();
     await addGame(newDevice, 'PLO');
     const onWrite = vi.fn();
-    newDevice.store.subscribe(onWrite);
+    newDevice.store.subscribeToChanges(onWrite);
     newDevice.secureStorage.setItem = onWrite;
 
     expect(await newDevice.manager.unlockVault(NEW_INPUT)).toBe('wrongPassphrase');

@@ -77,7 +77,9 @@ function assertForJournals(numRuns, checkStore) {
   const property = fc.asyncProperty(journal, async (sessions) => {
     const store = await createTestStore();
     for (const { input, rebuyAmounts, tagIds } of sessions) {
-      const sessionId = await store.write((writer) => insertSession(writer, input, 'import'));
+      const sessionId = await store.runTransaction((writer) =>
+        insertSession(writer, input, 'import'),
+      );
       for (const amount of rebuyAmounts)
         await saveRebuy(store, { sessionId, amount, stackAfter: null });
       for (const tagId of tagIds) await saveTagEvent(store, { sessionId, tagId });

@@ -137,7 +137,7 @@ describe('a later import of the same file on another device', async () => {
     const tablet = await createTestStore({ deviceId: 'tablet', getNow: () => TEST_NOW + 60_000 });
     await importSessions(tablet, await parseRows(rows));
     const records = await listAllRecords(tablet);
-    await store.write((writer) => mergeRecords(writer, records));
+    await store.runTransaction((writer) => mergeRecords(writer, records));
   }
 
   it('duplicates no session, rebuy, tag or venue', async () => {

@@ -12,4 +12,4 @@ const development = spawn('npm', ['run', 'dev'], {
 });
 process.on('SIGTERM', () => development.kill());
 await once(development, 'exit');
-await database.drop();
+await database.dropDatabase();

@@ -29,7 +29,7 @@ export async function createTestDevice(options: TestDeviceOptions = {}) {
   jest.useFakeTimers({ now: TEST_NOW });
   Dimensions.set({ window: { ...PHONE_WINDOW, ...options.window } });
 
-  const connection = { ...openNodeSqlite(), close: () => Promise.resolve() };
+  const connection = { ...openNodeSqlite(), closeConnection: () => Promise.resolve() };
   const store = await createTestStore({ connection, getNow: () => Date.now() });
   if (options.isOnboarded ?? true) await saveLocalValue(store, DEFAULT_CURRENCY, 'USD');
 

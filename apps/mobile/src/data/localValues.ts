@@ -18,5 +18,5 @@ export function useLocalValue<Value>(localValue: LocalValue<Value>): Value | und
 
 export function useSaveLocalValue<Value>(localValue: LocalValue<Value>): (value: Value) => void {
   const store = useStore();
-  return useAction((value: Value) => saveLocalValue(store, localValue, value)).run;
+  return useAction((value: Value) => saveLocalValue(store, localValue, value)).runOperation;
 }

@@ -9,6 +9,6 @@ export async function openDatabase(): Promise<SqliteConnection> {
   await database.execAsync('pragma journal_mode = wal');
   return {
     executeQuery: (sql, parameters) => database.getAllAsync(sql, parameters),
-    close: () => database.closeAsync(),
+    closeConnection: () => database.closeAsync(),
   };
 }

@@ -38,7 +38,7 @@ export const storeKit: StoreKit = {
         request: { apple: { sku: productId, appAccountToken } },
       });
       const [transaction] = convertPurchases([purchases ?? []].flat());
-      // Without a transaction here, the outcome arrives through subscribe.
+      // Without a transaction here, the outcome arrives through subscribeToTransactions.
       return transaction ? { status: 'purchased', transaction } : { status: 'pending' };
     } catch (error) {
       const errorCode = getNativeErrorCode(error);
@@ -60,7 +60,7 @@ export const storeKit: StoreKit = {
   },
 
   // Events start once another method has opened the connection.
-  subscribe(listener) {
+  subscribeToTransactions(listener) {
     const subscription = Iap.purchaseUpdatedListener((purchase) => {
       for (const transaction of convertPurchases([purchase])) listener(transaction);
     });

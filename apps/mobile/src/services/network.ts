@@ -4,7 +4,7 @@ export interface NetworkService {
   /** False only if the device is known to have no connection. */
   isOnline: () => boolean;
   /** Calls listener when isOnline changes. Returns the function that unsubscribes. */
-  subscribe: (listener: () => void) => () => void;
+  subscribeToConnectivity: (listener: () => void) => () => void;
 }
 
 export interface NetworkState extends NetworkService {
@@ -17,7 +17,7 @@ export function createNetworkState(): NetworkState {
   let isOnline = true;
   return {
     isOnline: () => isOnline,
-    subscribe(listener) {
+    subscribeToConnectivity(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
@@ -34,7 +34,7 @@ export function createNetworkState(): NetworkState {
  * that unsubscribes.
  */
 export function subscribeToResume(network: NetworkService, listener: () => void): () => void {
-  const unsubscribeFromNetwork = network.subscribe(() => {
+  const unsubscribeFromNetwork = network.subscribeToConnectivity(() => {
     if (network.isOnline()) listener();
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {

@@ -13,7 +13,7 @@ interface ActionOptions {
 
 export interface Action<Parameters extends unknown[]> {
   /** Does nothing while an earlier call is pending, so a double tap saves once. */
-  run: (...parameters: Parameters) => void;
+  runOperation: (...parameters: Parameters) => void;
   isPending: boolean;
 }
 
@@ -32,7 +32,7 @@ export function useAction<Parameters extends unknown[]>(
     if (!state.isPending) isLocked.current = false;
   }, [state]);
 
-  async function runOperation(...parameters: Parameters): Promise<void> {
+  async function runExclusively(...parameters: Parameters): Promise<void> {
     if (isLocked.current) return;
     isLocked.current = true;
     setState({ isPending: true });
@@ -46,5 +46,8 @@ export function useAction<Parameters extends unknown[]>(
     setState({ isPending: false });
   }
 
-  return { run: (...parameters) => void runOperation(...parameters), isPending: state.isPending };
+  return {
+    runOperation: (...parameters) => void runExclusively(...parameters),
+    isPending: state.isPending,
+  };
 }

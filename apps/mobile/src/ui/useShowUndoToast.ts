@@ -8,5 +8,8 @@ export function useShowUndoToast(): (message: string, undoChange: UndoOperation)
   const showToast = useShowToast();
   const undoAction = useAction((undoChange: UndoOperation) => undoChange());
   return (message, undoChange) =>
-    showToast({ message, action: { label: 'Undo', onPress: () => undoAction.run(undoChange) } });
+    showToast({
+      message,
+      action: { label: 'Undo', onPress: () => undoAction.runOperation(undoChange) },
+    });
 }

@@ -10,7 +10,7 @@ export interface DatabaseConnection {
   database: Database;
   /** The pool under database, for libraries that issue their own SQL. */
   pool: pg.Pool;
-  close: () => Promise<void>;
+  closeConnection: () => Promise<void>;
 }
 
 /** Connects to databaseUrl and applies pending migrations. */
@@ -37,5 +37,5 @@ export async function openDatabase(databaseUrl: string): Promise<DatabaseConnect
     await pool.end();
     throw error;
   }
-  return { database, pool, close: () => pool.end() };
+  return { database, pool, closeConnection: () => pool.end() };
 }

@@ -31,7 +31,7 @@ export interface AccountManager {
   loadAccount: () => Promise<void>;
   getAccount: () => Account | null;
   /** Returns the function that unsubscribes. */
-  subscribe: (listener: () => void) => () => void;
+  subscribeToAccount: (listener: () => void) => () => void;
   /** Resolves with null if the player cancels. */
   signIn: () => Promise<Account | null>;
   signOut: () => Promise<void>;
@@ -85,7 +85,7 @@ export function createAccountManager(options: AccountManagerOptions): AccountMan
       if (storedJson !== null) setSignIn(JSON.parse(storedJson));
     },
 
-    subscribe(listener) {
+    subscribeToAccount(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },

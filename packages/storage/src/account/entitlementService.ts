@@ -77,7 +77,8 @@ export function createEntitlementService(
 
   return {
     getEntitlements,
-    observeTransactions: () => storeKit.subscribe((transaction) => void submitOrDefer(transaction)),
+    observeTransactions: () =>
+      storeKit.subscribeToTransactions((transaction) => void submitOrDefer(transaction)),
 
     async getPlans() {
       const productIds = Object.values(PRO_PRODUCT_IDS);

@@ -26,7 +26,7 @@ export interface StoreKit {
   restoreTransactions: () => Promise<StoreTransaction[]>;
   getUnfinishedTransactions: () => Promise<StoreTransaction[]>;
   /** Reports renewals and approved purchases. Returns the function that unsubscribes. */
-  subscribe: (listener: (transaction: StoreTransaction) => void) => () => void;
+  subscribeToTransactions: (listener: (transaction: StoreTransaction) => void) => () => void;
   /** Resolves when the store's subscription sheet closes. */
   showManageSubscriptions: () => Promise<void>;
 }

@@ -69,7 +69,7 @@ export async function listAnalyses(reader: Reader, handId: string): Promise<Anal
 
 /** Cancels a pending analysis, or deletes a finished one. */
 export function deleteAnalysis(store: Store, analysisId: string): Promise<void> {
-  return store.write(async (writer) => {
+  return store.runTransaction(async (writer) => {
     const wasPending = await removeRequest(writer, analysisId);
     if (!wasPending) await deleteRecord(writer, 'analyses', analysisId);
   });

@@ -37,7 +37,7 @@ export function requestAnalysis(
   metrics: DecisionMetrics[],
   style: AnalysisStyle,
 ): Promise<string> {
-  return store.write(async (writer) => {
+  return store.runTransaction(async (writer) => {
     await writeLocalValue(writer, LAST_ANALYSIS_STYLE, style);
     const { units } = await readLocalValue(writer, DISPLAY_SETTINGS);
     return enqueueRequest(writer, ANALYSIS_REQUEST, record.id, {

@@ -13,7 +13,7 @@ export type SqlValue = string | number | null | Uint8Array;
 /** An open SQLite database: expo-sqlite on the phone, node:sqlite in tests and benchmarks. */
 export interface SqliteConnection {
   executeQuery: <Row>(sql: string, parameters: SqlValue[]) => Promise<Row[]>;
-  close: () => Promise<void>;
+  closeConnection: () => Promise<void>;
 }
 
 function createDriver(sqlite: SqliteConnection): Driver {
@@ -38,7 +38,7 @@ function createDriver(sqlite: SqliteConnection): Driver {
     beginTransaction: () => executeStatement('begin immediate'),
     commitTransaction: () => executeStatement('commit'),
     rollbackTransaction: () => executeStatement('rollback'),
-    destroy: () => sqlite.close(),
+    destroy: () => sqlite.closeConnection(),
   };
 }
 

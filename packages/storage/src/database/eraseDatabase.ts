@@ -6,7 +6,7 @@ import type { TableName } from './schema.ts';
 export async function eraseDatabase(store: Store): Promise<void> {
   // Overwrites the rows in the transaction itself, in case the app exits before the vacuum.
   await sql`pragma secure_delete = on`.execute(store.database);
-  await store.write(async ({ database }) => {
+  await store.runTransaction(async ({ database }) => {
     // The logical clock stays, so that this device never issues a version twice.
     const { rows } = await sql<{ name: TableName }>`
       select name from sqlite_schema

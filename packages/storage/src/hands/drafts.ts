@@ -86,7 +86,9 @@ export async function saveDraft(store: Store, record: DraftRecord): Promise<void
     draft_json: JSON.stringify(record.draft),
     currency: record.currency,
   };
-  await store.write(({ database }) => database.replaceInto('hand_drafts').values(row).execute());
+  await store.runTransaction(({ database }) =>
+    database.replaceInto('hand_drafts').values(row).execute(),
+  );
 }
 
 export async function deleteDraftRow({ database }: Writer, id: string): Promise<void> {
@@ -94,5 +96,5 @@ export async function deleteDraftRow({ database }: Writer, id: string): Promise<
 }
 
 export function deleteDraft(store: Store, id: string): Promise<void> {
-  return store.write((writer) => deleteDraftRow(writer, id));
+  return store.runTransaction((writer) => deleteDraftRow(writer, id));
 }

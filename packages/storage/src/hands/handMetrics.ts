@@ -22,7 +22,7 @@ export async function getHandMetrics(
 
   const metrics = await calculateDecisionMetrics(hand.play, calculateEquity);
   const row = { hand_id: id, hand_version: version, metrics_json: JSON.stringify(metrics) };
-  await store.write(({ database, now }) =>
+  await store.runTransaction(({ database, now }) =>
     database
       .replaceInto('hand_metrics')
       .values({ ...row, computed_at: now })

@@ -87,12 +87,12 @@ async function writeHand(writer: Writer, input: HandInput): Promise<void> {
 }
 
 export function saveHand(store: Store, input: HandInput): Promise<void> {
-  return store.write((writer) => writeHand(writer, input));
+  return store.runTransaction((writer) => writeHand(writer, input));
 }
 
 /** The hand's tags stay in its session, since they describe the player. */
 export function deleteHand(store: Store, handId: string): Promise<void> {
-  return store.write(async (writer) => {
+  return store.runTransaction(async (writer) => {
     await deleteRecord(writer, 'hands', handId);
     await deleteDraftRow(writer, handId);
   });
@@ -107,5 +107,7 @@ export async function setDecisionScore(
   if (score !== null && !DECISION_SCORES.some((validScore) => validScore === score)) {
     throw new RangeError(`score (${score}) must be an integer in [1, 5]`);
   }
-  await store.write((writer) => updateRecord(writer, 'hands', handId, { decision_score: score }));
+  await store.runTransaction((writer) =>
+    updateRecord(writer, 'hands', handId, { decision_score: score }),
+  );
 }

@@ -20,7 +20,7 @@ import { listCurrencyTotals, readInsightsSelection } from './selection.ts';
 
 async function createJournal(sessions: Partial<SessionInput>[]) {
   const store = await createTestStore();
-  await store.write(async (writer) => {
+  await store.runTransaction(async (writer) => {
     for (const overrides of sessions) {
       await insertSession(writer, buildEndedSession(overrides), 'import');
     }

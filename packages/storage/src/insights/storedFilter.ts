@@ -14,7 +14,7 @@ export function updateInsightsFilter(
   store: Store,
   changes: Partial<InsightsFilter>,
 ): Promise<void> {
-  return store.write(async (writer) => {
+  return store.runTransaction(async (writer) => {
     const filter = await readLocalValue(writer, INSIGHTS_FILTER);
     await writeLocalValue(writer, INSIGHTS_FILTER, { ...filter, ...changes });
   });

@@ -24,7 +24,7 @@ function buildNote({ id = 'note', atTime = 1, textTime = 1, deletedTime = 0 }) {
 }
 
 function mergeIntoStore(store, ...records) {
-  return store.write((writer) => mergeRecords(writer, records));
+  return store.runTransaction((writer) => mergeRecords(writer, records));
 }
 
 async function createMergedStore(...batches) {
@@ -68,7 +68,7 @@ describe('mergeRecords', () => {
   it('lets a later local write win over a version from the future', async () => {
     const futureNote = buildNote({ deletedTime: TEST_NOW + 3_600_000 });
     const store = await createMergedStore([futureNote]);
-    await store.write((writer) => deleteRecord(writer, 'quick_notes', 'note'));
+    await store.runTransaction((writer) => deleteRecord(writer, 'quick_notes', 'note'));
     await mergeIntoStore(store, futureNote);
     expect(await listAllRecords(store)).toMatchObject([{ values: { deleted: 1 } }]);
   });

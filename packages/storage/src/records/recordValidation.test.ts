@@ -63,7 +63,7 @@ describe('isJournalRecord', () => {
   it.each(['{', '{}', 'null'])('rejects a hand whose JSON is %s', async (handJson) => {
     const store = await createTestStore();
     const sessionId = await addPastSession(store, buildEndedSession());
-    await store.write((writer) =>
+    await store.runTransaction((writer) =>
       insertRecord(writer, 'hands', {
         session_id: sessionId,
         created_at: 0,

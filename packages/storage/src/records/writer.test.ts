@@ -17,7 +17,7 @@ async function createSessionFixture(storeOptions = {}) {
     id,
     readSession,
     updateSession: (changes) =>
-      store.write((writer) => updateRecord(writer, 'sessions', id, changes)),
+      store.runTransaction((writer) => updateRecord(writer, 'sessions', id, changes)),
     async listStampedFields() {
       const { versions } = await readSession();
       return Object.keys(versions).filter((field) => versions[field] > initialVersions[field]);
@@ -48,13 +48,13 @@ describe('the write path', () => {
 
   it('keeps the values of a deleted record', async () => {
     const { store, id, readSession } = await createSessionFixture();
-    await store.write((writer) => deleteRecord(writer, 'sessions', id));
+    await store.runTransaction((writer) => deleteRecord(writer, 'sessions', id));
     expect((await readSession()).values).toMatchObject({ deleted: 1, cash_out: 90_000 });
   });
 
   it('stamps the tombstone of a session when a child is written', async () => {
     const { store, id, listStampedFields } = await createSessionFixture();
-    await store.write((writer) =>
+    await store.runTransaction((writer) =>
       insertRecord(writer, 'quick_notes', { session_id: id, at: null, text: 'Tired' }),
     );
     expect(await listStampedFields()).toEqual(['deleted']);
@@ -64,7 +64,7 @@ describe('the write path', () => {
     const { store, id } = await createSessionFixture();
     const sessionIds = [id, await addPastSession(store, buildEndedSession())];
     for (const sessionId of sessionIds) {
-      await store.write((writer) => deleteRecord(writer, 'sessions', sessionId));
+      await store.runTransaction((writer) => deleteRecord(writer, 'sessions', sessionId));
     }
     const notes = sessionIds.map((sessionId) => ({
       id: store.createId(),
@@ -72,20 +72,22 @@ describe('the write path', () => {
       at: null,
       text: 'Tired',
     }));
-    await store.write((writer) => insertRecords(writer, 'quick_notes', notes));
+    await store.runTransaction((writer) => insertRecords(writer, 'quick_notes', notes));
     expect(await listSessions(store)).toHaveLength(2);
   });
 
   it('keeps one outbox entry for a record that is edited repeatedly', async () => {
     const store = await createTestStore();
-    const id = await store.write((writer) => insertRecord(writer, 'venues', { name: 'A' }));
-    await store.write((writer) => updateRecord(writer, 'venues', id, { name: 'B' }));
+    const id = await store.runTransaction((writer) =>
+      insertRecord(writer, 'venues', { name: 'A' }),
+    );
+    await store.runTransaction((writer) => updateRecord(writer, 'venues', id, { name: 'B' }));
     expect(await countOutboxEntries(store)).toBe(1);
   });
 
   it('rolls the outbox back with a failed transaction', async () => {
     const store = await createTestStore();
-    const failingWrite = store.write(async (writer) => {
+    const failingWrite = store.runTransaction(async (writer) => {
       await insertRecord(writer, 'venues', { name: 'A' });
       throw new Error('disk full');
     });

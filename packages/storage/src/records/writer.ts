@@ -9,7 +9,7 @@ import type { ColumnValues } from './journalRecord.ts';
 import { addToOutbox } from './outbox.ts';
 import { parseFieldVersions, toBaseVersion, type Version } from './version.ts';
 
-/** An open write transaction; see Store.write. */
+/** An open write transaction; see Store.runTransaction. */
 export interface Writer {
   /** For reads and for local tables. Journal tables are written by the functions below. */
   database: Kysely<Schema>;

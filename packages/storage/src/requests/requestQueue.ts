@@ -107,7 +107,7 @@ export async function removeRequest({ database }: Writer, id: string): Promise<b
 
 /** Queues a failed request again, with a new allowance of retries. */
 export async function retryRequest(store: Store, id: string): Promise<void> {
-  await store.write((writer) =>
+  await store.runTransaction((writer) =>
     setRequestState(writer, id, { status: 'queued', failureReason: null }),
   );
 }

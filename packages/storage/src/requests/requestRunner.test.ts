@@ -30,12 +30,12 @@ afterEach(() => vi.useRealTimers());
 function startRunner() {
   const context = { store, api: createTestApiClient(vi.fn()), isOnline: () => isOnline };
   const runner = startRequestRunner(context, { kind: KIND, sendRequest, saveResult });
-  onTestFinished(runner.stop);
+  onTestFinished(runner.stopRunner);
   return runner;
 }
 
 function enqueuePayload(payload: string, kind = KIND) {
-  return store.write((writer) => enqueueRequest(writer, kind, 'parent', payload));
+  return store.runTransaction((writer) => enqueueRequest(writer, kind, 'parent', payload));
 }
 
 function listSavedResults() {
@@ -122,7 +122,7 @@ it('sends a request that a restart interrupted', async () => {
   const runner = startRunner();
   await enqueuePayload('a');
   await waitForState('running', null);
-  runner.stop();
+  runner.stopRunner();
 
   startRunner();
   await expect.poll(listSavedResults).toEqual(['A']);
@@ -135,7 +135,7 @@ it('discards the result of a request that was removed while running', async () =
   const id = await enqueuePayload('a');
   await waitForState('running', null);
 
-  await store.write((writer) => removeRequest(writer, id));
+  await store.runTransaction((writer) => removeRequest(writer, id));
   response.resolve('A');
   await runner.resumeRequests();
   expect(saveResult).not.toHaveBeenCalled();

@@ -36,7 +36,7 @@ export interface RequestRunner {
   /** Sends the requests that wait for the network too. Resolves when each has had its attempt. */
   resumeRequests: () => Promise<void>;
   /** A request that is running stays in the queue, and the next runner sends it again. */
-  stop: () => void;
+  stopRunner: () => void;
 }
 
 /** Sends the stored requests of handler.kind, then each new or retried one, one at a time. */
@@ -50,7 +50,7 @@ export function startRequestRunner<Payload, Result>(
   let isStopped = false;
 
   function saveState(id: string, state: RequestState): Promise<boolean> {
-    return store.write((writer) => setRequestState(writer, id, state));
+    return store.runTransaction((writer) => setRequestState(writer, id, state));
   }
 
   function scheduleReconnect(): void {
@@ -69,7 +69,7 @@ export function startRequestRunner<Payload, Result>(
     try {
       const result = await handler.sendRequest(request, context);
       if (isStopped) return;
-      await store.write(async (writer) => {
+      await store.runTransaction(async (writer) => {
         const wasQueued = await removeRequest(writer, request.id);
         if (wasQueued) await handler.saveResult(writer, request, result);
       });
@@ -100,7 +100,7 @@ export function startRequestRunner<Payload, Result>(
     return scheduleRun((state) => state.status !== 'failed');
   }
 
-  const unsubscribe = store.subscribe((changedTables) => {
+  const unsubscribe = store.subscribeToChanges((changedTables) => {
     if (!changedTables.has('requests')) return;
     void scheduleRun((state) => state.status === 'queued' && !isWaitingForNetwork(state));
   });
@@ -108,7 +108,7 @@ export function startRequestRunner<Payload, Result>(
 
   return {
     resumeRequests,
-    stop() {
+    stopRunner() {
       isStopped = true;
       clearTimeout(reconnectTimer);
       unsubscribe();

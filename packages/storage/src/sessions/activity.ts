@@ -18,5 +18,5 @@ export async function readLastActivityTime(reader: Reader, sessionId: string): P
 
 /** Records activity without an entry, as the answer to "Still playing?". */
 export function recordActivity(store: Store, sessionId: string): Promise<void> {
-  return store.write((writer) => restoreRecord(writer, 'sessions', sessionId));
+  return store.runTransaction((writer) => restoreRecord(writer, 'sessions', sessionId));
 }

@@ -16,7 +16,7 @@ export async function closeOpenBreaks(writer: Writer, session: Session, at: numb
 }
 
 export function pauseSession(store: Store, sessionId: string): Promise<void> {
-  return store.write(async (writer) => {
+  return store.runTransaction(async (writer) => {
     const session = await getSession(writer, sessionId);
     if (session.status !== 'live' || isPaused(session)) return;
     await insertRecord(writer, 'breaks', {
@@ -28,14 +28,14 @@ export function pauseSession(store: Store, sessionId: string): Promise<void> {
 }
 
 export function resumeSession(store: Store, sessionId: string): Promise<void> {
-  return store.write(async (writer) =>
+  return store.runTransaction(async (writer) =>
     closeOpenBreaks(writer, await getSession(writer, sessionId), writer.now),
   );
 }
 
 export async function updateBreak(store: Store, breakId: string, input: BreakInput): Promise<void> {
   assertNoFieldErrors(findBreakErrors(input));
-  await store.write((writer) =>
+  await store.runTransaction((writer) =>
     updateRecord(writer, 'breaks', breakId, {
       started_at: input.startedAt,
       ended_at: input.endedAt,

@@ -12,11 +12,11 @@ export interface DeletedSession extends SessionSummary {
 
 /** The session's entries stay, hidden by its tombstone. */
 export function deleteSession(store: Store, sessionId: string): Promise<void> {
-  return store.write((writer) => deleteRecord(writer, 'sessions', sessionId));
+  return store.runTransaction((writer) => deleteRecord(writer, 'sessions', sessionId));
 }
 
 export function recoverSession(store: Store, sessionId: string): Promise<void> {
-  return store.write(async (writer) => {
+  return store.runTransaction(async (writer) => {
     const [session] = await listSessions(writer, { ids: [sessionId], isDeleted: true });
     if (!session) return;
     if (session.status === 'live') await assertNoLiveSession(writer);

@@ -33,7 +33,7 @@ function saveEntry<Table extends TimedEntryTable>(
   { sessionId, id, at }: EntryTarget,
   buildValues: (session: Session, entryTime: number | null) => RecordValues<Table>,
 ): Promise<string> {
-  return store.write(async (writer) => {
+  return store.runTransaction(async (writer) => {
     const session = await getSession(writer, sessionId);
     const values = buildValues(session, at ?? getDefaultEntryTime(session, writer.now));
     if (id === undefined) return insertRecord(writer, table, values);
@@ -79,9 +79,9 @@ export function saveTagEvent(
 }
 
 export function deleteEntry(store: Store, table: SessionChildTable, id: string): Promise<void> {
-  return store.write((writer) => deleteRecord(writer, table, id));
+  return store.runTransaction((writer) => deleteRecord(writer, table, id));
 }
 
 export function restoreEntry(store: Store, table: SessionChildTable, id: string): Promise<void> {
-  return store.write((writer) => restoreRecord(writer, table, id));
+  return store.runTransaction((writer) => restoreRecord(writer, table, id));
 }

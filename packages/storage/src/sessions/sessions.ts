@@ -111,11 +111,15 @@ async function applySessionEnd(writer: Writer, sessionId: string, end: SessionEn
 }
 
 export function startSession(store: Store, input: SessionInput): Promise<string> {
-  return store.write((writer) => insertSession(writer, { ...input, status: 'live' }, 'live'));
+  return store.runTransaction((writer) =>
+    insertSession(writer, { ...input, status: 'live' }, 'live'),
+  );
 }
 
 export function addPastSession(store: Store, input: SessionInput): Promise<string> {
-  return store.write((writer) => insertSession(writer, { ...input, status: 'ended' }, 'manual'));
+  return store.runTransaction((writer) =>
+    insertSession(writer, { ...input, status: 'ended' }, 'manual'),
+  );
 }
 
 export function updateSession(
@@ -123,11 +127,11 @@ export function updateSession(
   sessionId: string,
   changes: Partial<SessionInput>,
 ): Promise<void> {
-  return store.write((writer) => applySessionChanges(writer, sessionId, changes));
+  return store.runTransaction((writer) => applySessionChanges(writer, sessionId, changes));
 }
 
 export function endSession(store: Store, sessionId: string, end: SessionEnd): Promise<void> {
-  return store.write((writer) => applySessionEnd(writer, sessionId, end));
+  return store.runTransaction((writer) => applySessionEnd(writer, sessionId, end));
 }
 
 /** Ends a session and starts the next in one transaction. Returns the ID of the next. */
@@ -137,7 +141,7 @@ export function changeGame(
   end: SessionEnd,
   nextGame: Pick<SessionInput, 'game' | 'smallBlind' | 'bigBlind'>,
 ): Promise<string> {
-  return store.write(async (writer) => {
+  return store.runTransaction(async (writer) => {
     const liveInput = toSessionInput(await getSession(writer, sessionId));
     await applySessionEnd(writer, sessionId, end);
     const nextInput = {

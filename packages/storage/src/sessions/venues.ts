@@ -71,7 +71,7 @@ export async function resolveVenueId(writer: Writer, name: string): Promise<stri
  */
 export async function renameVenue(store: Store, venueId: string, name: string): Promise<void> {
   assertNoFieldErrors(findVenueNameErrors(name));
-  await store.write(async (writer) => {
+  await store.runTransaction(async (writer) => {
     const venuesById = await readVenuesById(writer);
     const targetVenue = findVenueByName(venuesById.values(), name);
     const recordIds = [venueId, targetVenue?.id ?? venueId].flatMap((id) =>

@@ -41,7 +41,7 @@ export async function pullBatches(
     const request = { ...toBatchRequest(link), cursor: link.cursor };
     const page = await client.sendRequest(PULL_BATCHES, request);
     if (page.batches.length > 0 || page.keyRecord.wrappedKey !== link.keyRecord.wrappedKey) {
-      await store.write((writer) => applyPage(writer, vault, page));
+      await store.runTransaction((writer) => applyPage(writer, vault, page));
     }
     if (page.remainingBytes === 0) return;
     downloadedBytes += page.pageBytes;

@@ -22,7 +22,7 @@ async function pushBatch(
   const blob = encryptBatch(vault, { batchId, records }, crypto.getRandomBytes);
   const request = { ...toBatchRequest(link), batchId, blob };
   const { timestamp, previousTimestamp } = await client.sendRequest(PUSH_BATCH, request);
-  await store.write(async (writer) => {
+  await store.runTransaction(async (writer) => {
     await removeFromOutbox(writer, records, maxVersion);
     await writeLocalValue(writer, VAULT_LINK, {
       ...link,

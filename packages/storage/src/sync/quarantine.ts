@@ -42,5 +42,6 @@ async function retryBatch(writer: Writer, vault: UnlockedVault, batchId: string)
 /** Applies the quarantined batches that this version of the app can read. */
 export async function retryQuarantinedBatches(store: Store, vault: UnlockedVault): Promise<void> {
   const rows = await store.database.selectFrom('quarantined_batches').select('batch_id').execute();
-  for (const row of rows) await store.write((writer) => retryBatch(writer, vault, row.batch_id));
+  for (const row of rows)
+    await store.runTransaction((writer) => retryBatch(writer, vault, row.batch_id));
 }

@@ -25,7 +25,7 @@ import {
 export interface SyncManager {
   getStatus: () => SyncStatus;
   /** Returns the function that unsubscribes. */
-  subscribe: (listener: () => void) => () => void;
+  subscribeToStatus: (listener: () => void) => () => void;
   /** Resolves after a sync that started after this call. Never rejects: see getStatus. */
   syncJournal: () => Promise<void>;
   /** Call at launch and when the account changes. */
@@ -96,7 +96,7 @@ export function createSyncManager(baseContext: SyncContext): SyncManager {
 
   return {
     getStatus: () => status,
-    subscribe(listener) {
+    subscribeToStatus(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },

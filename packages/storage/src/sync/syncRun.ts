@@ -46,7 +46,7 @@ function isServerDataLoss(error: unknown): boolean {
 async function recoverVault({ store, client }: SyncContext): Promise<void> {
   const { userId, generation, keyRecord } = await getVaultLink(store);
   const vault = { userId, generation, keyRecord };
-  await store.write((writer) => scheduleFullSync(writer, vault));
+  await store.runTransaction((writer) => scheduleFullSync(writer, vault));
   await client.sendRequest(CREATE_VAULT, vault);
 }
 

@@ -23,7 +23,7 @@ describe('startSyncTriggers', () => {
 
   it('does not sync after a write that empties the outbox', async () => {
     const { store, syncJournal } = await startTriggers();
-    await store.write(({ database }) => database.deleteFrom('outbox').execute());
+    await store.runTransaction(({ database }) => database.deleteFrom('outbox').execute());
     await vi.advanceTimersByTimeAsync(WRITE_DEBOUNCE_MS);
     expect(syncJournal).not.toHaveBeenCalled();
   });

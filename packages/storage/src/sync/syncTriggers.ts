@@ -20,7 +20,7 @@ export function startSyncTriggers(
     if ((await countOutboxEntries(store)) > 0) await syncJournal();
   }
 
-  const unsubscribe = store.subscribe((changedTables) => {
+  const unsubscribe = store.subscribeToChanges((changedTables) => {
     if (!changedTables.has('outbox')) return;
     clearTimeout(debounceTimer);
     debounceTimer = setTimeout(syncPendingChanges, WRITE_DEBOUNCE_MS);

@@ -75,7 +75,7 @@ export async function linkVault(
 ): Promise<void> {
   const storedKey: StoredDataKey = { vault, dataKey: fromByteArray(dataKey) };
   await secureStorage.setItem(DATA_KEY_ITEM, JSON.stringify(storedKey));
-  await store.write(async (writer) => {
+  await store.runTransaction(async (writer) => {
     await scheduleFullSync(writer, vault);
     await writeLocalValue(writer, IS_SYNC_ENABLED, true);
   });
@@ -88,13 +88,14 @@ export async function linkVault(
 export async function restoreVaultLink(context: SyncContext): Promise<void> {
   if (await readLocalValue(context.store, VAULT_LINK)) return;
   const storedKey = await readStoredDataKey(context);
-  if (storedKey) await context.store.write((writer) => scheduleFullSync(writer, storedKey.vault));
+  if (storedKey)
+    await context.store.runTransaction((writer) => scheduleFullSync(writer, storedKey.vault));
 }
 
 /** Turns sync off and discards the link and the data key. The journal and the vault stay. */
 export async function unlinkVault(context: SyncContext): Promise<void> {
   await deleteDataKey(context);
-  await context.store.write(async (writer) => {
+  await context.store.runTransaction(async (writer) => {
     await writeLocalValue(writer, VAULT_LINK, null);
     await writeLocalValue(writer, IS_SYNC_ENABLED, false);
     await clearQuarantine(writer);

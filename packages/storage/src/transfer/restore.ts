@@ -63,7 +63,7 @@ export function restoreBackup(
     ...backup.records.filter(({ table }) => table !== 'sessions'),
     ...backup.records.filter(({ table }) => table === 'sessions'),
   ]);
-  return store.write(async (writer) => {
+  return store.runTransaction(async (writer) => {
     let changedCount = 0;
     for (const [index, chunk] of chunks.entries()) {
       const changedKeys = (await mergeRecords(writer, chunk)).filter(({ isChanged }) => isChanged);

@@ -75,7 +75,7 @@ export function importSessions(
   sessions: readonly ImportedSession[],
   onProgress?: (fraction: number) => void,
 ): Promise<number> {
-  return store.write(async (writer) => {
+  return store.runTransaction(async (writer) => {
     const newSessions = await selectNewSessions(writer, sessions);
     const venueIds = await resolveVenueIds(writer, newSessions);
     const chunks = splitIntoChunks(newSessions);

@@ -92,7 +92,7 @@ async function writeTranscript(writer: Writer, draftId: string, transcript: stri
 
 /** Creates or updates the draft, and discards its extraction. A blank transcript removes it. */
 export function saveVoiceDraft(store: Store, draftId: string, transcript: string): Promise<void> {
-  return store.write((writer) =>
+  return store.runTransaction((writer) =>
     transcript.trim() === ''
       ? removeVoiceDraft(writer, draftId)
       : writeTranscript(writer, draftId, transcript),
@@ -107,12 +107,12 @@ export async function submitVoiceDraft(
 ): Promise<void> {
   assertNoFieldErrors(findTranscriptErrors(transcript));
   const payload = { transcript: transcript.trim() };
-  await store.write(async (writer) => {
+  await store.runTransaction(async (writer) => {
     await writeTranscript(writer, draftId, payload.transcript);
     await enqueueRequest(writer, EXTRACTION_REQUEST, draftId, payload);
   });
 }
 
 export function discardVoiceDraft(store: Store, draftId: string): Promise<void> {
-  return store.write((writer) => removeVoiceDraft(writer, draftId));
+  return store.runTransaction((writer) => removeVoiceDraft(writer, draftId));
 }

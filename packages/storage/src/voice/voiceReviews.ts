@@ -80,7 +80,7 @@ export function confirmVoiceReview(
   store: Store,
   { draftId, form, sessionId }: ReviewConfirmation,
 ): Promise<string> {
-  return store.write(async (writer) => {
+  return store.runTransaction(async (writer) => {
     const draft = await findVoiceDraft(writer, draftId);
     if (!draft?.extraction) {
       throw new RuleError(

@@ -70,7 +70,12 @@ export function AccountActions(): ReactNode {
 
   return (
     <ListPanel>
-      <ListRow icon={LogOut} title="Sign out" trailing={null} onPress={signOutAction.run} />
+      <ListRow
+        icon={LogOut}
+        title="Sign out"
+        trailing={null}
+        onPress={signOutAction.runOperation}
+      />
       <ListRow
         icon={UserRoundX}
         iconColor="loss"
@@ -78,7 +83,7 @@ export function AccountActions(): ReactNode {
         titleColor="loss"
         aria-busy={deleteAction.isPending}
         trailing={deleteAction.isPending && <RowSpinner />}
-        onPress={deleteAction.run}
+        onPress={deleteAction.runOperation}
       />
     </ListPanel>
   );

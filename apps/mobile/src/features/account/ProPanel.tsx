@@ -53,7 +53,7 @@ export function ProPanel(): ReactNode {
           variant={isPaymentDue ? 'primary' : 'secondary'}
           size="small"
           isLoading={manageAction.isPending}
-          onPress={manageAction.run}
+          onPress={manageAction.runOperation}
         />
       )}
       {!pro && (

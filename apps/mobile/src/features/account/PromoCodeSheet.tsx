@@ -57,7 +57,7 @@ function CodeStep({ onRedeemed }: { onRedeemed: (grant: PromoGrant) => void }): 
           label="Redeem"
           isDisabled={codeText === ''}
           isLoading={redeemAction.isPending}
-          onPress={redeemAction.run}
+          onPress={redeemAction.runOperation}
         />
       }
     >
@@ -74,7 +74,7 @@ function CodeStep({ onRedeemed }: { onRedeemed: (grant: PromoGrant) => void }): 
         keyboardType="ascii-capable"
         returnKeyType="go"
         onChangeText={handleChangeText}
-        onSubmitEditing={() => redeemAction.run()}
+        onSubmitEditing={() => redeemAction.runOperation()}
       />
     </Sheet>
   );

@@ -16,7 +16,7 @@ export function RestoreRow(): ReactNode {
     if (result === 'subscribed') showToast({ message: 'Your subscription is restored.' });
     else showToast({ message: PURCHASE_NOTICES[result].message });
   }
-  const { run, isPending } = useAction(restorePurchases, {
+  const { runOperation, isPending } = useAction(restorePurchases, {
     failureMessage:
       'Couldn’t restore. Check your connection and App Store sign-in, then try again.',
   });
@@ -27,7 +27,7 @@ export function RestoreRow(): ReactNode {
       title="Restore purchases"
       aria-busy={isPending}
       trailing={isPending && <RowSpinner />}
-      onPress={run}
+      onPress={runOperation}
     />
   );
 }

@@ -26,7 +26,14 @@ export function SignInButton({ onSignedIn }: SignInButtonProps): ReactNode {
 
   // Apple's button has no loading state.
   if (signInAction.isPending) {
-    return <Button label="Signing in" variant="secondary" isLoading onPress={signInAction.run} />;
+    return (
+      <Button
+        label="Signing in"
+        variant="secondary"
+        isLoading
+        onPress={signInAction.runOperation}
+      />
+    );
   }
-  return <AppleButton onPress={signInAction.run} />;
+  return <AppleButton onPress={signInAction.runOperation} />;
 }

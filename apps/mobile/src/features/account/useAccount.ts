@@ -7,8 +7,8 @@ import type { AccountServices } from '../../services/account.ts';
 import { useServices } from '../../services/services.ts';
 import { useNow } from '../../ui/useNow.ts';
 
-const SIGNED_OUT_MANAGER: Pick<AccountManager, 'subscribe' | 'getAccount'> = {
-  subscribe: () => () => undefined,
+const SIGNED_OUT_MANAGER: Pick<AccountManager, 'subscribeToAccount' | 'getAccount'> = {
+  subscribeToAccount: () => () => undefined,
   getAccount: () => null,
 };
 
@@ -22,7 +22,7 @@ export function useAccountServices(): AccountServices {
 /** Returns null while signed out, and on a platform without accounts. */
 export function useAccount(): Account | null {
   const manager = useServices().account?.manager ?? SIGNED_OUT_MANAGER;
-  return useSyncExternalStore(manager.subscribe, manager.getAccount);
+  return useSyncExternalStore(manager.subscribeToAccount, manager.getAccount);
 }
 
 export function useActivePro(): ProEntitlement | null {

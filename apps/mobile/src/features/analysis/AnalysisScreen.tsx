@@ -159,5 +159,5 @@ function DeleteButton({ analysis, isLast }: { analysis: Analysis; isLast: boolea
   });
 
   const label = isDone ? 'Delete analysis' : 'Cancel analysis';
-  return <TextButton label={label} color="loss" onPress={deleteAction.run} />;
+  return <TextButton label={label} color="loss" onPress={deleteAction.runOperation} />;
 }

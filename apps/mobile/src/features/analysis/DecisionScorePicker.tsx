@@ -50,7 +50,7 @@ export function DecisionScorePicker({
               role="radio"
               label={`Score ${score} of 5`}
               aria-checked={isSelected}
-              onPress={() => toggleAction.run(score)}
+              onPress={() => toggleAction.runOperation(score)}
               style={[
                 styles.score,
                 score === suggestedScore && record.decisionScore === null && styles.suggestedScore,

@@ -27,5 +27,5 @@ export function ShareAnalysisButton({ analysis }: { analysis: Analysis }): React
   const shareAction = useAction(() => shareText(formatAnalysisText(analysis)), {
     failureMessage: 'The analysis couldn’t be shared. Try again.',
   });
-  return <IconButton icon={Share} label="Share analysis" onPress={shareAction.run} />;
+  return <IconButton icon={Share} label="Share analysis" onPress={shareAction.runOperation} />;
 }

@@ -40,7 +40,7 @@ export function DeleteDataScreen(): ReactNode {
             variant="destructive"
             label="Delete everything"
             isLoading={deleteAction.isPending}
-            onPress={deleteAction.run}
+            onPress={deleteAction.runOperation}
           />
         </>
       }

@@ -77,7 +77,7 @@ function EndSessionForm({ session }: SessionProps): ReactNode {
           <Button
             label="End session"
             isDisabled={entry.amount === null || Boolean(errors.cashOut ?? endTimeError)}
-            onPress={endAction.run}
+            onPress={endAction.runOperation}
           />
         </>
       }

@@ -46,7 +46,7 @@ export function useHandActions(record: HandRecord): HandActions {
   return {
     editHand: () => router.navigate(`/hand/${record.id}/edit`),
     addActions: () => router.navigate(`/hand/${record.id}/edit?step=stacks`),
-    shareHand: shareAction.run,
-    confirmDelete: deleteAction.run,
+    shareHand: shareAction.runOperation,
+    confirmDelete: deleteAction.runOperation,
   };
 }

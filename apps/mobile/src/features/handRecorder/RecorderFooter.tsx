@@ -35,7 +35,12 @@ function SaveButton({ record, draft }: { record: DraftRecord; draft: HandDraft }
     else router.replace(`/hand/${id}`);
   });
   return (
-    <Button label="Save hand" isDisabled={!hand} onPress={saveAction.run} style={styles.next} />
+    <Button
+      label="Save hand"
+      isDisabled={!hand}
+      onPress={saveAction.runOperation}
+      style={styles.next}
+    />
   );
 }
 

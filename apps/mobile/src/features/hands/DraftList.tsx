@@ -51,7 +51,7 @@ function DraftRow({ record, isSessionShown }: DraftRowProps): ReactNode {
         icon={Trash}
         label="Discard draft"
         color="textSecondary"
-        onPress={discardAction.run}
+        onPress={discardAction.runOperation}
       />
       <RowDivider />
     </Row>

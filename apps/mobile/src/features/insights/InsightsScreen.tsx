@@ -26,7 +26,7 @@ function FilteredInsights({ filter }: { filter: InsightsFilter }): ReactNode {
   const store = useStore();
   const updateFilter = useAction((changes: Partial<InsightsFilter>) =>
     updateInsightsFilter(store, changes),
-  ).run;
+  ).runOperation;
   const selection = useSelectionQuery(filter);
   const filterProps = selection && { filter, currency: selection.currency, onChange: updateFilter };
   const TabComponent = TAB_COMPONENTS[tab];

@@ -31,14 +31,14 @@ function PauseButton({ session }: SessionProps): ReactNode {
   });
 
   return isOnBreak ? (
-    <Button size="small" icon={Play} label="Resume" onPress={toggleAction.run} />
+    <Button size="small" icon={Play} label="Resume" onPress={toggleAction.runOperation} />
   ) : (
     <Button
       size="small"
       variant="secondary"
       icon={Pause}
       label="Pause"
-      onPress={toggleAction.run}
+      onPress={toggleAction.runOperation}
     />
   );
 }

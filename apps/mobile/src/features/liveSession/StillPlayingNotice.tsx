@@ -48,7 +48,12 @@ export function StillPlayingNotice({ session }: SessionProps): ReactNode {
     >
       <Row>
         <Fill>
-          <Button size="small" variant="secondary" label="Yes, I am" onPress={continueAction.run} />
+          <Button
+            size="small"
+            variant="secondary"
+            label="Yes, I am"
+            onPress={continueAction.runOperation}
+          />
         </Fill>
         <Fill>
           <Button size="small" label="I left earlier" onPress={() => openSheet(endTimeSheet)} />

@@ -61,7 +61,7 @@ export function PaywallFooter({ plan, flow }: PaywallFooterProps): ReactNode {
             isDisabled={isBusy}
             onPress={() => openSheet(<PromoCodeSheet />)}
           />
-          <TextButton {...LINK_STYLE} label="Terms" onPress={termsAction.run} />
+          <TextButton {...LINK_STYLE} label="Terms" onPress={termsAction.runOperation} />
           <TextButton
             {...LINK_STYLE}
             label="Privacy"

@@ -57,8 +57,8 @@ export function usePurchaseFlow(): PurchaseFlow {
     noticeName,
     isPurchasing: purchaseAction.isPending || confirmationAction.isPending,
     isRestoring: restoreAction.isPending,
-    startPurchase: (period) => startAttempt(() => purchaseAction.run(period)),
-    startRestore: () => startAttempt(restoreAction.run),
-    confirmPurchase: confirmationAction.run,
+    startPurchase: (period) => startAttempt(() => purchaseAction.runOperation(period)),
+    startRestore: () => startAttempt(restoreAction.runOperation),
+    confirmPurchase: confirmationAction.runOperation,
   };
 }

@@ -17,7 +17,7 @@ function useRequestRunner<Payload, Result>(handler: RequestHandler<Payload, Resu
     const unsubscribe = subscribeToResume(network, runner.resumeRequests);
     return () => {
       unsubscribe();
-      runner.stop();
+      runner.stopRunner();
     };
   }, [api, handler, network, store]);
 }

@@ -48,7 +48,7 @@ export function RequestStatusNotice({
   const store = useStore();
   const { colors } = useTheme();
   const { network } = useServices();
-  const isOnline = useSyncExternalStore(network.subscribe, network.isOnline);
+  const isOnline = useSyncExternalStore(network.subscribeToConnectivity, network.isOnline);
   const retryAction = useAction(() => retryRequest(store, request.id));
 
   if (isWaitingForNetwork(request)) {
@@ -59,7 +59,7 @@ export function RequestStatusNotice({
     const message = FAILURE_MESSAGES[request.failureReason];
     return (
       <Notice icon={CircleAlert} color="loss" title={failedTitle} message={message}>
-        <Button label="Retry" icon={RotateCw} size="small" onPress={retryAction.run} />
+        <Button label="Retry" icon={RotateCw} size="small" onPress={retryAction.runOperation} />
       </Notice>
     );
   }

@@ -54,7 +54,7 @@ export function CurrencyField({ form }: SessionFormProps): ReactNode {
     <CurrencySheet
       subtitle="Your numbers stay as you typed them."
       selectedCurrency={form.input.currency}
-      onSelect={changeAction.run}
+      onSelect={changeAction.runOperation}
     />
   );
   return <FieldRow label="Currency" value={form.input.currency} onPress={() => openSheet(sheet)} />;

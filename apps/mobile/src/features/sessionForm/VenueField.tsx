@@ -24,7 +24,7 @@ export function useRestoreVenue(form: SessionForm): (venueName: string) => void 
     // The cash-out is the one amount that setup does not replace, and it keeps its number.
     const retainedInput = { ...form.input, smallBlind: null, bigBlind: null, buyIn: null };
     form.updateInput({ ...changeSessionCurrency(retainedInput, setup.currency), ...setup });
-  }).run;
+  }).runOperation;
 }
 
 interface VenueSheetProps {

@@ -51,6 +51,6 @@ export function useSessionForm<Result>(options: SessionFormOptions<Result>): Ses
     changes,
     updateInput: (values) => setInput((previousInput) => ({ ...previousInput, ...values })),
     getError,
-    submitForm: submitAction.run,
+    submitForm: submitAction.runOperation,
   };
 }

@@ -46,7 +46,7 @@ function DeletedSessionRow({ session }: { session: SessionSummary }): ReactNode 
           label="Recover"
           accessibilityLabel={`Recover ${title}`}
           color="accentText"
-          onPress={recoverAction.run}
+          onPress={recoverAction.runOperation}
         />
       }
     />

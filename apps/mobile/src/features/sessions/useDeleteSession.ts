@@ -25,5 +25,5 @@ export function useDeleteSession(onDeleted?: () => void): (session: SessionSumma
     playHaptic('success');
     showUndoToast('Moved to Recently deleted', () => recoverSession(store, id));
     onDeleted?.();
-  }).run;
+  }).runOperation;
 }

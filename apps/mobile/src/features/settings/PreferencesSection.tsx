@@ -42,7 +42,7 @@ export function PreferencesSection(): ReactNode {
       title="Default currency"
       subtitle="For your next session. Past sessions keep theirs."
       selectedCurrency={defaultCurrency}
-      onSelect={currencyAction.run}
+      onSelect={currencyAction.runOperation}
     />
   );
   const themeSheet = (

@@ -30,7 +30,7 @@ export function StoreProvider({ children }: { children: ReactNode }): ReactNode 
       getNow: services.getNow,
       createId: services.createId,
     });
-    store.subscribe((changedTables) => void invalidateTables(queryClient, changedTables));
+    store.subscribeToChanges((changedTables) => void invalidateTables(queryClient, changedTables));
     return store;
   }
 

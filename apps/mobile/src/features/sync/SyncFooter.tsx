@@ -16,7 +16,7 @@ function SyncNowButton({ isSyncing }: { isSyncing: boolean }): ReactNode {
     <Button
       label={isLoading ? 'Syncing' : 'Sync now'}
       isLoading={isLoading}
-      onPress={syncAction.run}
+      onPress={syncAction.runOperation}
     />
   );
 }
@@ -34,7 +34,7 @@ function UploadJournalButton({ label }: { label: string }): ReactNode {
     await manager.unlinkVault();
     router.replace('/sync/setup');
   });
-  return <Button label={label} onPress={uploadAction.run} />;
+  return <Button label={label} onPress={uploadAction.runOperation} />;
 }
 
 function EraseDeviceButton(): ReactNode {
@@ -53,7 +53,9 @@ function EraseDeviceButton(): ReactNode {
     await manager.eraseLocalData();
     router.dismissAll();
   });
-  return <Button variant="destructive" label="Erase this device" onPress={eraseAction.run} />;
+  return (
+    <Button variant="destructive" label="Erase this device" onPress={eraseAction.runOperation} />
+  );
 }
 
 /** The action that resolves state. */

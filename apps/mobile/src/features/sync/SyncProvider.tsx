@@ -51,7 +51,7 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   // The server can refuse a cached entitlement that has not expired, as after a refund.
   useEffect(
     () =>
-      manager?.subscribe(() => {
+      manager?.subscribeToStatus(() => {
         if (manager.getStatus().state !== 'proRequired') return;
         void services.account?.entitlementService.getEntitlements();
       }),

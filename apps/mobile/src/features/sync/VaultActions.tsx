@@ -43,7 +43,7 @@ export function VaultActions({ state }: { state: SyncState }): ReactNode {
         subtitle="This device keeps its journal"
         trailing={null}
         isDisabled={resetAction.isPending}
-        onPress={resetAction.run}
+        onPress={resetAction.runOperation}
       />
     </ListPanel>
   );

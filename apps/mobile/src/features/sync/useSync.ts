@@ -12,8 +12,8 @@ export interface SyncSummary extends SyncStatus {
 /** Null on a platform without accounts. */
 export const SyncManagerContext = createContext<SyncManager | null>(null);
 
-const UNAVAILABLE_MANAGER: Pick<SyncManager, 'subscribe' | 'getStatus'> = {
-  subscribe: () => () => undefined,
+const UNAVAILABLE_MANAGER: Pick<SyncManager, 'subscribeToStatus' | 'getStatus'> = {
+  subscribeToStatus: () => () => undefined,
   getStatus: () => OFF_STATUS,
 };
 
@@ -30,7 +30,7 @@ export function useSyncManager(): SyncManager {
 
 export function useSyncStatus(): SyncStatus {
   const manager = useOptionalSyncManager() ?? UNAVAILABLE_MANAGER;
-  return useSyncExternalStore(manager.subscribe, manager.getStatus);
+  return useSyncExternalStore(manager.subscribeToStatus, manager.getStatus);
 }
 
 export function useSyncSummary(): SyncSummary {

@@ -16,7 +16,7 @@ export function useSyncRefreshControl(): ScrollViewProps['refreshControl'] {
   return (
     <RefreshControl
       refreshing={syncAction.isPending}
-      onRefresh={syncAction.run}
+      onRefresh={syncAction.runOperation}
       tintColor={colors.textSecondary}
     />
   );

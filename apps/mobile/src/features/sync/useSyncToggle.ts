@@ -23,5 +23,5 @@ export function useSyncToggle(): SyncToggle {
     else if (shouldEnable && !vaultLink) router.navigate('/sync/setup');
     else await manager.setEnabled(shouldEnable);
   });
-  return { isEnabled, setEnabled: toggleAction.run };
+  return { isEnabled, setEnabled: toggleAction.runOperation };
 }

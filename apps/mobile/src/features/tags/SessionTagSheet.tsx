@@ -29,7 +29,7 @@ export function SessionTagSheet({ session: initialSession }: SessionProps): Reac
 
   function toggleTag(tag: Tag): void {
     const events = selectedEvents.filter(({ tagId }) => tagId === tag.id);
-    if (events.length > 0) removeAction.run(tag, events);
+    if (events.length > 0) removeAction.runOperation(tag, events);
     else addTag(tag);
   }
 

@@ -19,5 +19,5 @@ export function useAddTag(session: Session): (tag: Tag) => void {
     const timeText = session.status === 'live' ? ` at ${formatTime(getNow())}` : '';
     playHaptic('success');
     showUndoToast(`${tag.label} added${timeText}`, () => deleteEntry(store, 'tag_events', eventId));
-  }).run;
+  }).runOperation;
 }

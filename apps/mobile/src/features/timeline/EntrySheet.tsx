@@ -105,12 +105,14 @@ export function EntrySheet({
               icon={Trash}
               color="loss"
               label={`Delete ${noun}`}
-              onPress={() => deleteAction.run(entryId)}
+              onPress={() => deleteAction.runOperation(entryId)}
             />
           </>
         )
       }
-      footer={<Button label={`Save ${noun}`} isDisabled={!isValid} onPress={saveAction.run} />}
+      footer={
+        <Button label={`Save ${noun}`} isDisabled={!isValid} onPress={saveAction.runOperation} />
+      }
     >
       {children}
     </Sheet>

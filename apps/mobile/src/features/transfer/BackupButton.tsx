@@ -5,6 +5,6 @@ import { Button } from '../../ui/controls/Button.tsx';
 import { useShareAction } from './useShareAction.ts';
 
 export function BackupButton({ label }: { label: string }): ReactNode {
-  const { run, isPending } = useShareAction(createBackup);
-  return <Button label={label} icon={Share} isLoading={isPending} onPress={run} />;
+  const { runOperation, isPending } = useShareAction(createBackup);
+  return <Button label={label} icon={Share} isLoading={isPending} onPress={runOperation} />;
 }

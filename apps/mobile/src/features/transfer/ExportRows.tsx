@@ -16,13 +16,13 @@ interface ExportRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle
 }
 
 function ExportRow({ createFile, ...rowProps }: ExportRowProps): ReactNode {
-  const { run, isPending } = useShareAction(createFile);
+  const { runOperation, isPending } = useShareAction(createFile);
   const trailing = isPending ? (
     <RowSpinner />
   ) : (
     <Icon icon={Share} color="textSecondary" size={18} />
   );
-  return <ListRow {...rowProps} aria-busy={isPending} trailing={trailing} onPress={run} />;
+  return <ListRow {...rowProps} aria-busy={isPending} trailing={trailing} onPress={runOperation} />;
 }
 
 export function ExportRows(): ReactNode {

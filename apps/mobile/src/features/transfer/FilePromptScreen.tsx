@@ -34,7 +34,7 @@ export function FilePromptScreen({
         <Button
           label={failure ? 'Choose another file' : buttonLabel}
           isLoading={pickAction.isPending}
-          onPress={pickAction.run}
+          onPress={pickAction.runOperation}
         />
       }
     >

@@ -60,7 +60,7 @@ function VenueRow({ venue, otherVenues }: VenueRowProps): ReactNode {
       title={`Merge ${venue.name}`}
       subtitle="Pick the venue to keep."
       options={otherVenues.map(({ name }) => ({ value: name, label: name, icon: MapPin }))}
-      onSelect={mergeAction.run}
+      onSelect={mergeAction.runOperation}
     />
   );
   const renameSheet = (

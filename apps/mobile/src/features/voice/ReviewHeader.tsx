@@ -44,7 +44,7 @@ export function EditTranscriptButton({
       icon={Pencil}
       label="Edit transcript"
       color="textSecondary"
-      onPress={editAction.run}
+      onPress={editAction.runOperation}
     />
   );
 }
@@ -76,7 +76,7 @@ export function DiscardReviewButton({ draftId, onDiscarded }: DiscardReviewButto
       icon={Trash}
       label="Discard review"
       color="textSecondary"
-      onPress={discardAction.run}
+      onPress={discardAction.runOperation}
     />
   );
 }

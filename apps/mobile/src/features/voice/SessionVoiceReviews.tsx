@@ -35,7 +35,7 @@ export function SessionVoiceReviews({ sessionId }: { sessionId: string }): React
             icon={Trash}
             label="Delete transcript"
             color="textSecondary"
-            onPress={() => deleteAction.run(id)}
+            onPress={() => deleteAction.runOperation(id)}
           />
         }
       />

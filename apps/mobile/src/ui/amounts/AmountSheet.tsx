@@ -76,7 +76,7 @@ export function AmountSheet({
         <Button
           label="Done"
           isDisabled={entry.amount === null || amount < minAmount || error !== undefined}
-          onPress={submitAction.run}
+          onPress={submitAction.runOperation}
         />
       }
     >

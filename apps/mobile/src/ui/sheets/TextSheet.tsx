@@ -49,7 +49,11 @@ export function TextSheet({
       title={title}
       subtitle={subtitle}
       footer={
-        <Button label={submitLabel} isDisabled={error !== undefined} onPress={submitAction.run} />
+        <Button
+          label={submitLabel}
+          isDisabled={error !== undefined}
+          onPress={submitAction.runOperation}
+        />
       }
     >
       <TextField

@@ -73,7 +73,7 @@ export function StylePickerSheet({
         <Button
           label="Run analysis"
           isLoading={submitAction.isPending}
-          onPress={submitAction.run}
+          onPress={submitAction.runOperation}
         />
       }
     >

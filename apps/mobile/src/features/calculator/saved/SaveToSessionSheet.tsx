@@ -77,7 +77,7 @@ export function SaveToSessionSheet({
               session={session}
               // Neighbours at the table can see this sheet, so it shows no result.
               {...(session.status === 'ended' && { isAmountHidden: true, trailing: null })}
-              onPress={() => saveAction.run(session)}
+              onPress={() => saveAction.runOperation(session)}
             />
           ))}
         </ListPanel>

@@ -64,7 +64,7 @@ function SavedCalculator({ session }: SessionProps): ReactNode {
           icon={Trash}
           color="loss"
           label="Delete calculation"
-          onPress={deleteAction.run}
+          onPress={deleteAction.runOperation}
         />
       }
     />

@@ -39,7 +39,7 @@ export function NewPassphraseForm({
   }
 
   function handleSubmit(): void {
-    if (validateForm()) action.run(passphrase);
+    if (validateForm()) action.runOperation(passphrase);
   }
 
   return (

@@ -50,7 +50,7 @@ export function UnlockForm({
 
   function handleSubmit(): void {
     if (passphrase === '') showError('Enter your passphrase.');
-    else action.run(passphrase);
+    else action.runOperation(passphrase);
   }
 
   return (
@@ -86,7 +86,7 @@ export function UnlockForm({
           label="Reset cloud data"
           isDisabled={action.isPending}
           isLoading={resetAction.isPending}
-          onPress={resetAction.run}
+          onPress={resetAction.runOperation}
         />
       </Panel>
     </PassphraseLayout>

@@ -52,7 +52,7 @@ export function ImportPreview({ file, onPickFile }: ImportPreviewProps): ReactNo
     const label = isParsing
       ? 'Reading your file'
       : `Import ${formatCount(newSessions.length, 'session')}`;
-    return <Button label={label} isLoading={isParsing} onPress={importAction.run} />;
+    return <Button label={label} isLoading={isParsing} onPress={importAction.runOperation} />;
   }
 
   return (

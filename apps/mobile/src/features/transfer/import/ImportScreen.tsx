@@ -12,7 +12,7 @@ import { ImportPreview } from './ImportPreview.tsx';
 export function ImportScreen(): ReactNode {
   const selection = useFileSelection(readCsvTable);
   const { file, pickAction } = selection;
-  if (file) return <ImportPreview key={file.id} file={file} onPickFile={pickAction.run} />;
+  if (file) return <ImportPreview key={file.id} file={file} onPickFile={pickAction.runOperation} />;
 
   return (
     <FilePromptScreen

@@ -85,7 +85,9 @@ export function RestorePreview({ file }: { file: SelectedFile<Backup> }): ReactN
   return (
     <Screen
       header={<Header title="Restore a backup" subtitle={file.name} />}
-      footer={<Button label="Restore" isLoading={!deletedKeys} onPress={restoreAction.run} />}
+      footer={
+        <Button label="Restore" isLoading={!deletedKeys} onPress={restoreAction.runOperation} />
+      }
     >
       <BackupPanel backup={backup} />
       <Notice

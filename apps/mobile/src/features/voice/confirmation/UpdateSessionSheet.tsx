@@ -88,7 +88,7 @@ export function UpdateSessionSheet({ review, form, onSaved }: UpdateSessionSheet
     closeSheet();
     onSaved(sessionId);
   });
-  if (update === null) return <SessionPicker onSelect={selectAction.run} />;
+  if (update === null) return <SessionPicker onSelect={selectAction.runOperation} />;
 
   const [error] = Object.values(findReviewErrors(update.form, update.session, store.getNow()));
   return (
@@ -103,7 +103,7 @@ export function UpdateSessionSheet({ review, form, onSaved }: UpdateSessionSheet
           ) : (
             <Button
               label="Update session"
-              onPress={() => saveAction.run(update.session.id, update.form)}
+              onPress={() => saveAction.runOperation(update.session.id, update.form)}
             />
           )}
           <Button variant="secondary" label="Choose another" onPress={() => setUpdate(null)} />

@@ -59,7 +59,7 @@ export function useReviewForm(draftId: string, createInput: () => ReviewForm): R
     hasChanges,
     updateInput,
     getError,
-    submitForm: submitAction.run,
+    submitForm: submitAction.runOperation,
     releaseGuard,
     openSavedSession,
   };

@@ -70,7 +70,7 @@ export function RecordingStep({ draftId, initialTranscript }: RecordingStepProps
           <Button
             label="Continue"
             isDisabled={!isComplete || error !== undefined}
-            onPress={submitAction.run}
+            onPress={submitAction.runOperation}
           />
         </>
       }

@@ -10,7 +10,7 @@ describe('the serialized equity worklets', () => {
 
   beforeAll(async () => {
     const script = await bundleScript(
-      path.join(import.meta.dirname, '../support/serializedEquity.ts'),
+      path.join(import.meta.dirname, '../support/equity/serializedEquity.ts'),
     );
     bundle = runInThisContext(`${script}; entry`);
   });

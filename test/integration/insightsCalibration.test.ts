@@ -3,7 +3,7 @@ import { groupSessions } from '@poker-journal/journal/insights/groups';
 import { calculateHourlyRateInterval } from '@poker-journal/journal/insights/rateEstimate';
 import { createRandomGenerator, type RandomGenerator } from '@poker-journal/poker/random';
 import { expect, it } from 'vitest';
-import { simulateResults } from '../support/simulatedResults.ts';
+import { simulateResults } from '../support/builders/simulatedResults.ts';
 
 const TRIAL_COUNT = 2000;
 const TRUE_RATE = 3000;

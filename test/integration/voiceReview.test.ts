@@ -25,9 +25,13 @@ import {
   readReviewDefaults,
 } from '@poker-journal/storage/voice/voiceReviews';
 import { afterAll, assert, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { buildEndedSession, buildLiveSession, TEST_NOW } from '../support/sessionBuilders.ts';
-import { startTestServer, type TestServer } from '../support/testServer.ts';
-import { createTestStore } from '../support/testStore.ts';
+import {
+  buildEndedSession,
+  buildLiveSession,
+  TEST_NOW,
+} from '../support/builders/sessionBuilders.ts';
+import { startTestServer, type TestServer } from '../support/server/testServer.ts';
+import { createTestStore } from '../support/storage/testStore.ts';
 
 const DRAFT_ID = 'draft';
 const TILTED_TAG_ID = 2;

@@ -12,7 +12,7 @@ import {
   FakeAnalysisEngine,
 } from '../../dev/fakes/fakeAnalysisEngine.ts';
 import { createErrorResponse } from '../../dev/fakes/fakeServer.ts';
-import { addHand, buildHand, buildPlay } from '../support/handBuilders.ts';
+import { addHand, buildHand, buildPlay } from '../support/builders/handBuilders.ts';
 import { advanceTime, pressButton, pressControl } from '../support/screens/actions.ts';
 import { openHand } from '../support/screens/handActions.ts';
 import { rejectWithPhoneFetchError } from '../support/screens/testNetwork.ts';

@@ -1,5 +1,6 @@
 import { startSession } from '@poker-journal/storage/sessions/sessions';
 import { screen } from 'expo-router/testing-library';
+import { buildLiveSession } from '../support/builders/sessionBuilders.ts';
 import { enterAmount, pressButton } from '../support/screens/actions.ts';
 import {
   ACES_EQUITY,
@@ -9,7 +10,6 @@ import {
 } from '../support/screens/calculatorActions.ts';
 import { pickCards } from '../support/screens/cardActions.ts';
 import { createTestDevice } from '../support/screens/testDevice.tsx';
-import { buildLiveSession } from '../support/sessionBuilders.ts';
 
 test('acceptance check 5: aces have about 85% against a random hand in 20,000 deals', async () => {
   await openCalculator('AhAs');

@@ -3,6 +3,7 @@ import { addPastSession } from '@poker-journal/storage/sessions/sessions';
 import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
 import { deleteAllData } from '@poker-journal/storage/sync/deletion';
 import { act, screen } from 'expo-router/testing-library';
+import { buildEndedSession } from '../support/builders/sessionBuilders.ts';
 import { advanceTime, openTab, pressButton, typeText } from '../support/screens/actions.ts';
 import { createTestDevice } from '../support/screens/testDevice.tsx';
 import {
@@ -10,8 +11,7 @@ import {
   createSyncedDevice,
   setUpOtherDevice,
 } from '../support/screens/testVault.ts';
-import { buildEndedSession } from '../support/sessionBuilders.ts';
-import { TEST_PASSPHRASE, TEST_SYNC_CRYPTO } from '../support/testSyncCrypto.ts';
+import { TEST_PASSPHRASE, TEST_SYNC_CRYPTO } from '../support/sync/testSyncCrypto.ts';
 
 describe('Delete all data', () => {
   async function requestDeletion(device, alertButtonLabel) {

@@ -9,7 +9,8 @@ import {
   buildSetup,
   FULL_SCRIPT,
   PREFLOP_SCRIPT,
-} from '../support/handBuilders.ts';
+} from '../support/builders/handBuilders.ts';
+import { buildEndedSession } from '../support/builders/sessionBuilders.ts';
 import {
   enterAmount,
   pressButton,
@@ -20,7 +21,6 @@ import {
 import { pickCards } from '../support/screens/cardActions.ts';
 import { openDraft, openHand } from '../support/screens/handActions.ts';
 import { createDeviceWithLiveSession, createTestDevice } from '../support/screens/testDevice.tsx';
-import { buildEndedSession } from '../support/sessionBuilders.ts';
 
 const SHOWDOWN_DRAFT = buildDraft(FULL_SCRIPT, {
   step: 'result',

@@ -3,7 +3,7 @@ import { listDrafts } from '@poker-journal/storage/hands/drafts';
 import { listHands } from '@poker-journal/storage/hands/handRecords';
 import { saveLocalValue } from '@poker-journal/storage/localValues';
 import { screen, waitFor } from 'expo-router/testing-library';
-import { addHand, buildDraft, buildHand, buildPlay } from '../support/handBuilders.ts';
+import { addHand, buildDraft, buildHand, buildPlay } from '../support/builders/handBuilders.ts';
 import { pressButton, pressControl } from '../support/screens/actions.ts';
 import { openDraft, openHand } from '../support/screens/handActions.ts';
 import { createDeviceWithLiveSession, createTestDevice } from '../support/screens/testDevice.tsx';

@@ -4,10 +4,10 @@ import { setDecisionScore } from '@poker-journal/storage/hands/hands';
 import { saveTagEvent } from '@poker-journal/storage/sessions/entries';
 import { addPastSession } from '@poker-journal/storage/sessions/sessions';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { addHand } from '../support/handBuilders.ts';
+import { addHand } from '../support/builders/handBuilders.ts';
+import { buildEndedSession } from '../support/builders/sessionBuilders.ts';
 import { pressButton, pressControl, typeText } from '../support/screens/actions.ts';
 import { createTestDevice } from '../support/screens/testDevice.tsx';
-import { buildEndedSession } from '../support/sessionBuilders.ts';
 
 interface SessionFixture extends Partial<SessionInput> {
   tagLabel?: string;

@@ -1,6 +1,7 @@
 import { addPastSession } from '@poker-journal/storage/sessions/sessions';
 import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { buildEndedSession } from '../support/builders/sessionBuilders.ts';
 import {
   enterAmount,
   pressButton,
@@ -14,7 +15,6 @@ import {
   TOKYO_SESSION,
 } from '../support/screens/journalFixtures.ts';
 import { createTestDevice } from '../support/screens/testDevice.tsx';
-import { buildEndedSession } from '../support/sessionBuilders.ts';
 
 const TABLET_WINDOW = { width: 1024, height: 1366 };
 

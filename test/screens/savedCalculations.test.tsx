@@ -2,12 +2,12 @@ import { saveCalculation } from '@poker-journal/storage/calculations';
 import { addPastSession, startSession } from '@poker-journal/storage/sessions/sessions';
 import { screen } from 'expo-router/testing-library';
 import { sql } from 'kysely';
-import { buildCalculation } from '../support/calculationBuilders.ts';
+import { buildCalculation } from '../support/builders/calculationBuilders.ts';
+import { buildEndedSession, buildLiveSession } from '../support/builders/sessionBuilders.ts';
 import { enterAmount, pressButton } from '../support/screens/actions.ts';
 import { openCalculator } from '../support/screens/calculatorActions.ts';
 import { pickCards } from '../support/screens/cardActions.ts';
 import { createTestDevice } from '../support/screens/testDevice.tsx';
-import { buildEndedSession, buildLiveSession } from '../support/sessionBuilders.ts';
 
 const SAVED_ROW = /^40\.0% equity vs/;
 

@@ -1,9 +1,9 @@
 import { saveRebuy } from '@poker-journal/storage/sessions/entries';
 import { startSession } from '@poker-journal/storage/sessions/sessions';
 import { screen } from 'expo-router/testing-library';
+import { buildLiveSession } from '../support/builders/sessionBuilders.ts';
 import { pressButton, pressControl, typeAmount, typeText } from '../support/screens/actions.ts';
 import { createTestDevice } from '../support/screens/testDevice.tsx';
-import { buildLiveSession } from '../support/sessionBuilders.ts';
 
 async function openLiveSession(rebuyAmount = 0) {
   const { store, launchApp } = await createTestDevice();

@@ -9,7 +9,7 @@ import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
 import { WRITE_DEBOUNCE_MS } from '@poker-journal/storage/sync/syncTriggers';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createErrorResponse } from '../../dev/fakes/fakeServer.ts';
-import { listAllRecords } from '../support/journalRecords.ts';
+import { buildEndedSession, buildLiveSession } from '../support/builders/sessionBuilders.ts';
 import { advanceTime, pressButton, typeText } from '../support/screens/actions.ts';
 import { createTestDevice } from '../support/screens/testDevice.tsx';
 import {
@@ -17,9 +17,9 @@ import {
   createSyncedDevice,
   setUpOtherDevice,
 } from '../support/screens/testVault.ts';
-import { buildEndedSession, buildLiveSession } from '../support/sessionBuilders.ts';
-import { createTestStore } from '../support/testStore.ts';
-import { TEST_PASSPHRASE } from '../support/testSyncCrypto.ts';
+import { listAllRecords } from '../support/storage/journalRecords.ts';
+import { createTestStore } from '../support/storage/testStore.ts';
+import { TEST_PASSPHRASE } from '../support/sync/testSyncCrypto.ts';
 
 async function setSyncToggle(isOn) {
   await fireEvent(await screen.findByRole('switch', { name: 'Cloud sync' }), 'valueChange', isOn);

@@ -5,10 +5,10 @@ import { createBackup } from '@poker-journal/storage/transfer/backup';
 import { importSessions } from '@poker-journal/storage/transfer/sessionImport';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { sql } from 'kysely';
-import { createInputFile, parseCompleteCsv } from '../support/inputFiles.ts';
+import { createInputFile, parseCompleteCsv } from '../support/builders/inputFiles.ts';
+import { buildEndedSession } from '../support/builders/sessionBuilders.ts';
 import { pressButton, pressControl } from '../support/screens/actions.ts';
 import { createTestDevice } from '../support/screens/testDevice.tsx';
-import { buildEndedSession } from '../support/sessionBuilders.ts';
 
 const CSV_TEXT = `Date,Venue,Buy-in,Cash-out,Profit
 2026-03-14,Pier 9,200,500,280

@@ -3,13 +3,13 @@ import { addPastSession } from '@poker-journal/storage/sessions/sessions';
 import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
 import { screen } from 'expo-router/testing-library';
 import { SAMPLE_UTTERANCE } from '../../dev/fakes/fakeSpeechRecognizer.ts';
+import { buildEndedSession } from '../support/builders/sessionBuilders.ts';
 import { pressButton } from '../support/screens/actions.ts';
 import {
   createVoiceDevice,
   recordByTapping,
   submitTypedReview,
 } from '../support/screens/voiceDevice.ts';
-import { buildEndedSession } from '../support/sessionBuilders.ts';
 
 test('a spoken review becomes a session that keeps its transcript', async () => {
   const { launchApp } = await createVoiceDevice();

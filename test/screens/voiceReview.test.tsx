@@ -8,6 +8,11 @@ import { createErrorResponse } from '../../dev/fakes/fakeServer.ts';
 import { SAMPLE_UTTERANCE, WORD_INTERVAL_MS } from '../../dev/fakes/fakeSpeechRecognizer.ts';
 import { FakeVoiceExtractor } from '../../dev/fakes/fakeVoiceExtractor.ts';
 import {
+  buildEndedSession,
+  buildLiveSession,
+  TEST_NOW,
+} from '../support/builders/sessionBuilders.ts';
+import {
   advanceTime,
   pressButton,
   pressControl,
@@ -19,7 +24,6 @@ import {
   recordByTapping,
   submitTypedReview,
 } from '../support/screens/voiceDevice.ts';
-import { buildEndedSession, buildLiveSession, TEST_NOW } from '../support/sessionBuilders.ts';
 
 const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 const findTranscriptField = () => screen.findByLabelText('Transcript');

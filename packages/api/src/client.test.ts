@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { createTestApiClient } from '../../../test/support/testApiClient.ts';
+import { createTestApiClient } from '../../../test/support/server/testApiClient.ts';
 import type { Endpoint } from './endpoint.ts';
 
 const rowCountSchema = Joi.object({ rowCount: Joi.number().required() });

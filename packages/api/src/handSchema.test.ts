@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildHand, buildPlay, buildSetup } from '../../../test/support/handBuilders.ts';
+import { buildHand, buildPlay, buildSetup } from '../../../test/support/builders/handBuilders.ts';
 import { handSchema } from './handSchema.ts';
 
 describe('handSchema', () => {

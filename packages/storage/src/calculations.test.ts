@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { buildCalculation } from '../../../test/support/calculationBuilders.ts';
+import { buildCalculation } from '../../../test/support/builders/calculationBuilders.ts';
 import {
   buildEndedSession,
   buildLiveSession,
   TEST_NOW,
-} from '../../../test/support/sessionBuilders.ts';
-import { createTestStore } from '../../../test/support/testStore.ts';
+} from '../../../test/support/builders/sessionBuilders.ts';
+import { createTestStore } from '../../../test/support/storage/testStore.ts';
 import { listCalculations, saveCalculation } from './calculations.ts';
 import { deleteEntry } from './sessions/entries.ts';
 import { getSession } from './sessions/sessionDetail.ts';

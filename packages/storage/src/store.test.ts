@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest';
-import { openNodeSqlite } from '../../../test/support/nodeSqlite.ts';
-import { createTestStore } from '../../../test/support/testStore.ts';
+import { openNodeSqlite } from '../../../test/support/storage/nodeSqlite.ts';
+import { createTestStore } from '../../../test/support/storage/testStore.ts';
 import { migrateDatabase, NewerSchemaError } from './database/migrate.ts';
 import { MIGRATIONS } from './database/migrations.ts';
 import { insertRecord } from './records/writer.ts';

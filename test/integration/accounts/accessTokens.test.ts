@@ -6,10 +6,14 @@ import { DAY_MS } from '@poker-journal/journal/time/duration';
 import { createTokenService } from '@poker-journal/server/auth/tokens';
 import { decodeJwt, UnsecuredJWT } from 'jose';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { getHttpFailure } from '../../support/apiFailures.ts';
-import { replaceJwsPayload } from '../../support/jwsTampering.ts';
-import { startTestServer, type TestServer } from '../../support/testServer.ts';
-import { fetchEntitlements, signInProUser, signInTestUser } from '../../support/testUsers.ts';
+import { replaceJwsPayload } from '../../support/accounts/jwsTampering.ts';
+import {
+  fetchEntitlements,
+  signInProUser,
+  signInTestUser,
+} from '../../support/accounts/testUsers.ts';
+import { getHttpFailure } from '../../support/server/apiFailures.ts';
+import { startTestServer, type TestServer } from '../../support/server/testServer.ts';
 
 const USER_ENDPOINTS = [RENEW_SIGN_IN, DELETE_ACCOUNT, SUBMIT_TRANSACTION, REDEEM_PROMO_CODE];
 

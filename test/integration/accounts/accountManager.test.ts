@@ -1,7 +1,7 @@
 import { DAY_MS } from '@poker-journal/journal/time/duration';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
-import { createAccountDevice } from '../../support/testAccountDevice.ts';
-import { startTestServer, type TestServer } from '../../support/testServer.ts';
+import { createAccountDevice } from '../../support/accounts/testAccountDevice.ts';
+import { startTestServer, type TestServer } from '../../support/server/testServer.ts';
 
 const NETWORK_ERROR = new TypeError('fetch failed');
 

@@ -1,9 +1,9 @@
 import { formatPromoCode } from '@poker-journal/api/promoCodes';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { createAccountDevice } from '../../support/testAccountDevice.ts';
-import { createPromoCode } from '../../support/testPromoCodes.ts';
-import { startTestServer, type TestServer } from '../../support/testServer.ts';
-import { refundPurchase, sendNotification } from '../../support/testUsers.ts';
+import { createAccountDevice } from '../../support/accounts/testAccountDevice.ts';
+import { createPromoCode } from '../../support/accounts/testPromoCodes.ts';
+import { refundPurchase, sendNotification } from '../../support/accounts/testUsers.ts';
+import { startTestServer, type TestServer } from '../../support/server/testServer.ts';
 
 const NETWORK_ERROR = new TypeError('fetch failed');
 

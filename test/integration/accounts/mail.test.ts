@@ -2,7 +2,6 @@ import { DELETE_ACCOUNT } from '@poker-journal/api/accounts';
 import { createSmtpMailer } from '@poker-journal/server/mail/mailer';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startSmtpSink } from '../../../dev/server/smtpSink.ts';
-import { startTestServer, type TestServer } from '../../support/testServer.ts';
 import {
   buildPurchase,
   purchasePro,
@@ -10,7 +9,8 @@ import {
   sendNotification,
   signInTestUser,
   submitTransaction,
-} from '../../support/testUsers.ts';
+} from '../../support/accounts/testUsers.ts';
+import { startTestServer, type TestServer } from '../../support/server/testServer.ts';
 
 const SENDER = 'Poker Journal <mail@example.com>';
 

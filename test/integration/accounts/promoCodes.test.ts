@@ -4,9 +4,7 @@ import { DELETE_ACCOUNT } from '@poker-journal/api/accounts';
 import { normalizePromoCode, REDEEM_PROMO_CODE } from '@poker-journal/api/promoCodes';
 import { DAY_MS } from '@poker-journal/journal/time/duration';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
-import { getHttpFailure } from '../../support/apiFailures.ts';
-import { createPromoCode } from '../../support/testPromoCodes.ts';
-import { startTestServer, type TestServer } from '../../support/testServer.ts';
+import { createPromoCode } from '../../support/accounts/testPromoCodes.ts';
 import {
   buildPurchase,
   fetchEntitlements,
@@ -14,7 +12,9 @@ import {
   refundPurchase,
   sendNotification,
   signInTestUser,
-} from '../../support/testUsers.ts';
+} from '../../support/accounts/testUsers.ts';
+import { getHttpFailure } from '../../support/server/apiFailures.ts';
+import { startTestServer, type TestServer } from '../../support/server/testServer.ts';
 
 const UNKNOWN_CODE = '000000000000';
 const CLUB_GRANT = { entitlement: 'club', clubName: '台北撲克協會' };

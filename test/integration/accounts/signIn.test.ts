@@ -4,10 +4,10 @@ import { MINUTE_MS } from '@poker-journal/journal/time/duration';
 import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { createFakeApple } from '../../../dev/server/apple/fakeApple.ts';
-import { getHttpFailure } from '../../support/apiFailures.ts';
-import { replaceJwsPayload } from '../../support/jwsTampering.ts';
-import { startTestServer, type TestServer } from '../../support/testServer.ts';
-import { issueAppleCredential, signInTestUser } from '../../support/testUsers.ts';
+import { replaceJwsPayload } from '../../support/accounts/jwsTampering.ts';
+import { issueAppleCredential, signInTestUser } from '../../support/accounts/testUsers.ts';
+import { getHttpFailure } from '../../support/server/apiFailures.ts';
+import { startTestServer, type TestServer } from '../../support/server/testServer.ts';
 
 let server: TestServer;
 let now = Date.now();

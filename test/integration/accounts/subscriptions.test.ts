@@ -2,8 +2,6 @@ import { DELETE_ACCOUNT } from '@poker-journal/api/accounts';
 import { DAY_MS } from '@poker-journal/journal/time/duration';
 import * as fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { getHttpFailure } from '../../support/apiFailures.ts';
-import { startTestServer, type TestServer } from '../../support/testServer.ts';
 import {
   buildPurchase,
   fetchEntitlements,
@@ -11,7 +9,9 @@ import {
   sendNotification,
   signInTestUser,
   submitTransaction,
-} from '../../support/testUsers.ts';
+} from '../../support/accounts/testUsers.ts';
+import { getHttpFailure } from '../../support/server/apiFailures.ts';
+import { startTestServer, type TestServer } from '../../support/server/testServer.ts';
 
 const PURCHASE_TIME = Date.now();
 

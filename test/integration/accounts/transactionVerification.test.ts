@@ -7,15 +7,15 @@ import { RECEIVE_NOTIFICATION } from '@poker-journal/server/entitlements/entitle
 import { decodeJwt, decodeProtectedHeader, UnsecuredJWT } from 'jose';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { generateCertificateChain } from '../../../dev/server/apple/certificateChain.ts';
-import { getHttpFailure } from '../../support/apiFailures.ts';
-import { replaceJwsPayload } from '../../support/jwsTampering.ts';
-import { startTestServer, type TestServer } from '../../support/testServer.ts';
+import { replaceJwsPayload } from '../../support/accounts/jwsTampering.ts';
 import {
   buildPurchase,
   fetchEntitlements,
   signInTestUser,
   submitTransaction,
-} from '../../support/testUsers.ts';
+} from '../../support/accounts/testUsers.ts';
+import { getHttpFailure } from '../../support/server/apiFailures.ts';
+import { startTestServer, type TestServer } from '../../support/server/testServer.ts';
 
 let server: TestServer;
 let appStore;

@@ -1,9 +1,9 @@
 import { DELETE_ACCOUNT } from '@poker-journal/api/accounts';
 import { PULL_BATCHES } from '@poker-journal/api/sync';
 import { describe, expect } from 'vitest';
-import { listStoredBatches } from '../../support/serverVaults.ts';
-import { interceptPath, syncDevices } from '../../support/syncDevice.ts';
-import { purchasePro, refundPurchase, signInProUser } from '../../support/testUsers.ts';
+import { purchasePro, refundPurchase, signInProUser } from '../../support/accounts/testUsers.ts';
+import { listStoredBatches } from '../../support/sync/serverVaults.ts';
+import { interceptPath, syncDevices } from '../../support/sync/syncDevice.ts';
 import { addGame, it as baseIt, listGames } from './fixtures.ts';
 
 const it = baseIt.extend('otherUser', ({ server }) => signInProUser(server));

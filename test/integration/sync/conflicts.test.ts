@@ -16,8 +16,12 @@ import {
 import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
 import { listVenues } from '@poker-journal/storage/sessions/venues';
 import { describe, expect } from 'vitest';
-import { buildEndedSession, buildLiveSession, TEST_NOW } from '../../support/sessionBuilders.ts';
-import { syncDevices } from '../../support/syncDevice.ts';
+import {
+  buildEndedSession,
+  buildLiveSession,
+  TEST_NOW,
+} from '../../support/builders/sessionBuilders.ts';
+import { syncDevices } from '../../support/sync/syncDevice.ts';
 import { it as baseIt } from './fixtures.ts';
 
 const SESSION_END = { cashOut: 90_000, endedAt: TEST_NOW };

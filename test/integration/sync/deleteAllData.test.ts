@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import { describe, expect } from 'vitest';
-import { listStoredBatches } from '../../support/serverVaults.ts';
-import { rejectRequest } from '../../support/syncDevice.ts';
-import { refundPurchase, signInProUser } from '../../support/testUsers.ts';
+import { refundPurchase, signInProUser } from '../../support/accounts/testUsers.ts';
+import { listStoredBatches } from '../../support/sync/serverVaults.ts';
+import { rejectRequest } from '../../support/sync/syncDevice.ts';
 import { addGame, it, listGames } from './fixtures.ts';
 
 async function deleteAllWhileOffline(device) {

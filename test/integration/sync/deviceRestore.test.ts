@@ -2,9 +2,9 @@ import { eraseDatabase } from '@poker-journal/storage/database/eraseDatabase';
 import { updateSession } from '@poker-journal/storage/sessions/sessions';
 import { describe, expect } from 'vitest';
 import { createFakeSecureStorage } from '../../../dev/fakes/fakeSecureStorage.ts';
-import { listStoredBatches } from '../../support/serverVaults.ts';
-import { syncDevices } from '../../support/syncDevice.ts';
-import { signInProUser } from '../../support/testUsers.ts';
+import { signInProUser } from '../../support/accounts/testUsers.ts';
+import { listStoredBatches } from '../../support/sync/serverVaults.ts';
+import { syncDevices } from '../../support/sync/syncDevice.ts';
 import { addGame, it, listGames } from './fixtures.ts';
 
 /** iOS deletes an app's database and keeps its keychain items. */

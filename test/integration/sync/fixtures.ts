@@ -1,10 +1,10 @@
 import { addPastSession } from '@poker-journal/storage/sessions/sessions';
 import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
 import { test } from 'vitest';
-import { buildEndedSession } from '../../support/sessionBuilders.ts';
-import { createSyncDevice } from '../../support/syncDevice.ts';
-import { startTestServer } from '../../support/testServer.ts';
-import { signInProUser } from '../../support/testUsers.ts';
+import { signInProUser } from '../../support/accounts/testUsers.ts';
+import { buildEndedSession } from '../../support/builders/sessionBuilders.ts';
+import { startTestServer } from '../../support/server/testServer.ts';
+import { createSyncDevice } from '../../support/sync/syncDevice.ts';
 
 async function createSyncedDevice(server, user, deviceId) {
   const device = await createSyncDevice(server, user, deviceId);

@@ -2,14 +2,14 @@ import { PULL_BATCHES, PUSH_BATCH } from '@poker-journal/api/sync';
 import { countOutboxEntries } from '@poker-journal/storage/records/outbox';
 import { addPastSession, updateSession } from '@poker-journal/storage/sessions/sessions';
 import { describe, expect, vi } from 'vitest';
-import { listStoredBatches } from '../../support/serverVaults.ts';
-import { buildEndedSession } from '../../support/sessionBuilders.ts';
+import { buildEndedSession } from '../../support/builders/sessionBuilders.ts';
+import { listStoredBatches } from '../../support/sync/serverVaults.ts';
 import {
   dropResponse,
   interceptPath,
   rejectRequest,
   syncDevices,
-} from '../../support/syncDevice.ts';
+} from '../../support/sync/syncDevice.ts';
 import { addGame, it, listGames } from './fixtures.ts';
 
 describe('an interrupted sync', () => {

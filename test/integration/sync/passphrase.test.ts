@@ -1,9 +1,9 @@
 import { CREATE_VAULT } from '@poker-journal/api/sync';
 import { describe, expect, vi } from 'vitest';
 import { createFakeSecureStorage } from '../../../dev/fakes/fakeSecureStorage.ts';
-import { listStoredBatches } from '../../support/serverVaults.ts';
-import { createSyncDevice, interceptPath, syncDevices } from '../../support/syncDevice.ts';
-import { TEST_PASSPHRASE } from '../../support/testSyncCrypto.ts';
+import { listStoredBatches } from '../../support/sync/serverVaults.ts';
+import { createSyncDevice, interceptPath, syncDevices } from '../../support/sync/syncDevice.ts';
+import { TEST_PASSPHRASE } from '../../support/sync/testSyncCrypto.ts';
 import { addGame, it, listGames } from './fixtures.ts';
 
 const OLD_INPUT = { passphrase: TEST_PASSPHRASE };

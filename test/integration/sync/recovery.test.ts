@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
-import { listStoredBatches, restoreOlderBackup } from '../../support/serverVaults.ts';
-import { syncDevices } from '../../support/syncDevice.ts';
+import { listStoredBatches, restoreOlderBackup } from '../../support/sync/serverVaults.ts';
+import { syncDevices } from '../../support/sync/syncDevice.ts';
 import { addGame, it, listGames } from './fixtures.ts';
 
 const FORMAT_BYTE_INDEX = 0;

@@ -11,9 +11,9 @@ import {
   UPDATE_VAULT,
 } from '@poker-journal/api/sync';
 import { describe, expect } from 'vitest';
-import { getHttpFailure } from '../../support/apiFailures.ts';
-import { listStoredBatches } from '../../support/serverVaults.ts';
-import { refundPurchase, signInProUser } from '../../support/testUsers.ts';
+import { refundPurchase, signInProUser } from '../../support/accounts/testUsers.ts';
+import { getHttpFailure } from '../../support/server/apiFailures.ts';
+import { listStoredBatches } from '../../support/sync/serverVaults.ts';
 import { it as baseIt } from './fixtures.ts';
 
 const KEY_RECORD = { salt: 'c2FsdA==', scrypt: SCRYPT_PARAMETERS, wrappedKey: 'a2V5' };

@@ -1,10 +1,10 @@
 import { JOURNAL_TABLE_NAMES } from '@poker-journal/storage/records/fields';
 import { describe, expect } from 'vitest';
-import { fillJournal, PRIVATE_TEXT } from '../../support/fullJournal.ts';
-import { listAllRecords } from '../../support/journalRecords.ts';
-import { listStoredBatches } from '../../support/serverVaults.ts';
-import { syncDevices } from '../../support/syncDevice.ts';
-import { TEST_PASSPHRASE } from '../../support/testSyncCrypto.ts';
+import { fillJournal, PRIVATE_TEXT } from '../../support/storage/fullJournal.ts';
+import { listAllRecords } from '../../support/storage/journalRecords.ts';
+import { listStoredBatches } from '../../support/sync/serverVaults.ts';
+import { syncDevices } from '../../support/sync/syncDevice.ts';
+import { TEST_PASSPHRASE } from '../../support/sync/testSyncCrypto.ts';
 import { it } from './fixtures.ts';
 
 describe('a journal with every kind of record', () => {

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@poker-journal/journal/time/duration';
 import { describe, expect, it } from 'vitest';
-import { parseCompleteCsv, parseCsv } from '../../support/inputFiles.ts';
+import { parseCompleteCsv, parseCsv } from '../../support/builders/inputFiles.ts';
 
 /** Parses one row dated 2026-03-14. */
 function parseRow(headers, cells, settings) {

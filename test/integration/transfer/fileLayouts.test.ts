@@ -1,6 +1,6 @@
 import { readCsvTable } from '@poker-journal/journal/csv/csvTable';
 import { describe, expect, it, vi } from 'vitest';
-import { createInputFile, parseCompleteCsv } from '../../support/inputFiles.ts';
+import { createInputFile, parseCompleteCsv } from '../../support/builders/inputFiles.ts';
 
 const HEADER = 'Date,Venue,Profit';
 const ROWS = ['2026-03-14,"Oak, Upstairs",1200.50', '2026-03-21,Pier 9,-80'];

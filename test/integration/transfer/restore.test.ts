@@ -7,9 +7,9 @@ import { listSessions } from '@poker-journal/storage/sessions/sessionSummaries';
 import { createBackup, readBackup } from '@poker-journal/storage/transfer/backup';
 import { listRecordsDeletedSince, restoreBackup } from '@poker-journal/storage/transfer/restore';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createInputFile } from '../../support/inputFiles.ts';
-import { buildEndedSession } from '../../support/sessionBuilders.ts';
-import { createTestStore } from '../../support/testStore.ts';
+import { createInputFile } from '../../support/builders/inputFiles.ts';
+import { buildEndedSession } from '../../support/builders/sessionBuilders.ts';
+import { createTestStore } from '../../support/storage/testStore.ts';
 
 let store, sessionId, rebuyId, backup;
 

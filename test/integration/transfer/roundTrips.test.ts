@@ -14,11 +14,11 @@ import { exportSessions } from '@poker-journal/storage/transfer/sessionExport';
 import { importSessions } from '@poker-journal/storage/transfer/sessionImport';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { fillJournal } from '../../support/fullJournal.ts';
-import { createInputFile, parseCompleteCsv } from '../../support/inputFiles.ts';
-import { listAllRecords } from '../../support/journalRecords.ts';
-import { TEST_NOW } from '../../support/sessionBuilders.ts';
-import { createTestStore } from '../../support/testStore.ts';
+import { createInputFile, parseCompleteCsv } from '../../support/builders/inputFiles.ts';
+import { TEST_NOW } from '../../support/builders/sessionBuilders.ts';
+import { fillJournal } from '../../support/storage/fullJournal.ts';
+import { listAllRecords } from '../../support/storage/journalRecords.ts';
+import { createTestStore } from '../../support/storage/testStore.ts';
 
 const TEXT_PARTS = [
   ...'=+-@\'",; \t\n\r',

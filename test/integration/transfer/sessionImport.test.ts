@@ -9,10 +9,10 @@ import { listVenues, renameVenue } from '@poker-journal/storage/sessions/venues'
 import { importSessions } from '@poker-journal/storage/transfer/sessionImport';
 import * as fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { parseCompleteCsv } from '../../support/inputFiles.ts';
-import { listAllRecords } from '../../support/journalRecords.ts';
-import { TEST_NOW } from '../../support/sessionBuilders.ts';
-import { createTestStore } from '../../support/testStore.ts';
+import { parseCompleteCsv } from '../../support/builders/inputFiles.ts';
+import { TEST_NOW } from '../../support/builders/sessionBuilders.ts';
+import { listAllRecords } from '../../support/storage/journalRecords.ts';
+import { createTestStore } from '../../support/storage/testStore.ts';
 
 const HEADER = 'Date,Venue,Buy-in,Rebuy amount,Cash-out,Tags';
 const ROW = '2026-03-14,Pier 9,200,100,450,Tilted; Vegas trip';

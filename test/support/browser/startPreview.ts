@@ -2,7 +2,7 @@
 
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createTestDatabase } from '../testDatabase.ts';
+import { createTestDatabase } from '../server/testDatabase.ts';
 
 const database = await createTestDatabase();
 const development = spawn('npm', ['run', 'dev'], {

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { TEST_PASSPHRASE } from '../testSyncCrypto.ts';
+import { TEST_PASSPHRASE } from '../sync/testSyncCrypto.ts';
 import { signIn } from './accountActions.ts';
 import { pressButton } from './actions.ts';
 

@@ -1,7 +1,7 @@
 import type { HandDraft } from '@poker-journal/poker/recorder/draft';
 import { createDraftRecord, saveDraft } from '@poker-journal/storage/hands/drafts';
 import type { HandInput } from '@poker-journal/storage/hands/hands';
-import { addHand } from '../handBuilders.ts';
+import { addHand } from '../builders/handBuilders.ts';
 import { createDeviceWithLiveSession } from './testDevice.tsx';
 
 export async function openDraft(draft: HandDraft) {

@@ -1,7 +1,7 @@
 import type { SessionInput } from '@poker-journal/journal/sessions/session';
 import { DAY_MS } from '@poker-journal/journal/time/duration';
 import { addPastSession } from '@poker-journal/storage/sessions/sessions';
-import { buildEndedSession, TEST_NOW } from '../sessionBuilders.ts';
+import { buildEndedSession, TEST_NOW } from '../builders/sessionBuilders.ts';
 import { createTestDevice } from './testDevice.tsx';
 
 export const RIVER_SESSION = buildEndedSession();

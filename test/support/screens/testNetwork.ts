@@ -1,6 +1,6 @@
 import { createNetworkState } from '@poker-journal/mobile/services/network.ts';
 import { FakeServer } from '../../../dev/fakes/fakeServer.ts';
-import { createTestApiClient } from '../testApiClient.ts';
+import { createTestApiClient } from '../server/testApiClient.ts';
 
 /** Rejects as Expo's fetch does on a phone: with a plain Error, where a browser has a TypeError. */
 export function rejectWithPhoneFetchError(): Promise<never> {

@@ -6,7 +6,7 @@ import { FakeDateTimePicker } from '../../../dev/fakes/FakeDateTimePicker.tsx';
 import { createFakeSecureStorage } from '../../../dev/fakes/fakeSecureStorage.ts';
 import { FakeSpeechRecognizer } from '../../../dev/fakes/fakeSpeechRecognizer.ts';
 import { runWorkletOnMainThread } from '../../../dev/fakes/fakeWorkletRunner.ts';
-import { TEST_SYNC_CRYPTO } from '../testSyncCrypto.ts';
+import { TEST_SYNC_CRYPTO } from '../sync/testSyncCrypto.ts';
 
 export function createTestServices(
   connection: SqliteConnection,

@@ -8,8 +8,8 @@ import {
 } from '@poker-journal/api/sync';
 import { createVault } from '@poker-journal/storage/sync/vaultSetup';
 import { createFakeSecureStorage } from '../../../dev/fakes/fakeSecureStorage.ts';
-import { createTestStore } from '../testStore.ts';
-import { TEST_PASSPHRASE, TEST_SYNC_CRYPTO } from '../testSyncCrypto.ts';
+import { createTestStore } from '../storage/testStore.ts';
+import { TEST_PASSPHRASE, TEST_SYNC_CRYPTO } from '../sync/testSyncCrypto.ts';
 import { createTestDevice } from './testDevice.tsx';
 
 /** Stores one key record and accepts every batch. The protocol is tested against the real server. */

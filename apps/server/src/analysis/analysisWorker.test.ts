@@ -5,9 +5,9 @@ import {
 } from '@poker-journal/api/analysis';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { buildAnalysisRequest } from '../../../../test/support/analysisBuilders.ts';
-import { historyArbitrary } from '../../../../test/support/handArbitraries.ts';
-import { buildPlay } from '../../../../test/support/handBuilders.ts';
+import { buildAnalysisRequest } from '../../../../test/support/builders/analysisBuilders.ts';
+import { historyArbitrary } from '../../../../test/support/builders/handArbitraries.ts';
+import { buildPlay } from '../../../../test/support/builders/handBuilders.ts';
 import { runAnalysis } from './analysisWorker.ts';
 
 it("answers any legal hand with a response that passes the app's validation", async () => {

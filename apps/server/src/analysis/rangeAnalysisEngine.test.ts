@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest';
-import { buildAnalysisRequest } from '../../../../test/support/analysisBuilders.ts';
-import { buildPlay } from '../../../../test/support/handBuilders.ts';
+import { buildAnalysisRequest } from '../../../../test/support/builders/analysisBuilders.ts';
+import { buildPlay } from '../../../../test/support/builders/handBuilders.ts';
 import { RangeAnalysisEngine } from './rangeAnalysisEngine.ts';
 
 const engine = new RangeAnalysisEngine({ minThreads: 1, maxThreads: 1 });

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildResults } from '../../../../test/support/resultBuilders.ts';
+import { buildResults } from '../../../../test/support/builders/resultBuilders.ts';
 import { HOUR_MS } from '../time/duration.ts';
 import { compareGroups } from './groupComparison.ts';
 import { groupSessions } from './groups.ts';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildResults } from '../../../../test/support/resultBuilders.ts';
+import { buildResults } from '../../../../test/support/builders/resultBuilders.ts';
 import type { SessionSource } from '../sessions/session.ts';
 import { compareTags } from './tagComparisons.ts';
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildResult, buildResults } from '../../../../test/support/resultBuilders.ts';
+import { buildResult, buildResults } from '../../../../test/support/builders/resultBuilders.ts';
 import { HOUR_MS } from '../time/duration.ts';
 import { calculateTotals } from './totals.ts';
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildEndedSession, TEST_NOW } from '../../../../test/support/sessionBuilders.ts';
+import { buildEndedSession, TEST_NOW } from '../../../../test/support/builders/sessionBuilders.ts';
 import { HOUR_MS } from '../time/duration.ts';
 import { createBlankSessionInput } from './session.ts';
 import { findQuickNoteErrors, findRebuyErrors, findSessionErrors } from './validation.ts';

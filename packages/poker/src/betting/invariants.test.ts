@@ -1,6 +1,9 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { historyArbitrary, listOfferedActions } from '../../../../test/support/handArbitraries.ts';
+import {
+  historyArbitrary,
+  listOfferedActions,
+} from '../../../../test/support/builders/handArbitraries.ts';
 import { findActionError } from './legalActions.ts';
 import { calculateFinalStacks, listPots } from './pots.ts';
 import { replayActions } from './replay.ts';

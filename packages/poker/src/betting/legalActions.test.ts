@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildState } from '../../../../test/support/handBuilders.ts';
+import { buildState } from '../../../../test/support/builders/handBuilders.ts';
 import { findActionError, getLegalActions } from './legalActions.ts';
 
 describe('getLegalActions', () => {

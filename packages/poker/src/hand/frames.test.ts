@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildPlay, buildSetup } from '../../../../test/support/handBuilders.ts';
+import { buildPlay, buildSetup } from '../../../../test/support/builders/handBuilders.ts';
 import { listPlayedStreets, listReplayFrames } from './frames.ts';
 
 describe('listPlayedStreets', () => {

@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { buildPlay, buildSetup } from '../../../../test/support/handBuilders.ts';
+import { buildPlay, buildSetup } from '../../../../test/support/builders/handBuilders.ts';
 import { calculateDecisionMetrics, listBettingMetrics } from './metrics.ts';
 
 function getLastMetrics(script, stacks) {

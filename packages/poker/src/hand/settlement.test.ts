@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { buildPlay, buildSetup, FULL_SCRIPT } from '../../../../test/support/handBuilders.ts';
+import {
+  buildPlay,
+  buildSetup,
+  FULL_SCRIPT,
+} from '../../../../test/support/builders/handBuilders.ts';
 import { settleHand } from './settlement.ts';
 
 const NO_SHOWDOWN = { shownCards: [], pickedWinners: [], rake: 0 };

@@ -1,12 +1,15 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { historyArbitrary, listOfferedActions } from '../../../../test/support/handArbitraries.ts';
+import {
+  historyArbitrary,
+  listOfferedActions,
+} from '../../../../test/support/builders/handArbitraries.ts';
 import {
   buildDraft,
   buildState,
   FULL_SCRIPT,
   PREFLOP_SCRIPT,
-} from '../../../../test/support/handBuilders.ts';
+} from '../../../../test/support/builders/handBuilders.ts';
 import { createBetOrRaise, createCheckOrCall, createFold } from '../betting/legalActions.ts';
 import { replayActions } from '../betting/replay.ts';
 import {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildDraft } from '../../../../test/support/handBuilders.ts';
+import { buildDraft } from '../../../../test/support/builders/handBuilders.ts';
 import { resolveCards } from './assumedCards.ts';
 import { listUnavailableCards } from './cardEdits.ts';
 

@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { buildDraft, buildHand, PREFLOP_SCRIPT } from '../../../../test/support/handBuilders.ts';
+import {
+  buildDraft,
+  buildHand,
+  PREFLOP_SCRIPT,
+} from '../../../../test/support/builders/handBuilders.ts';
 import { toDraft, toHand } from './conversion.ts';
 
 describe('toHand', () => {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildDraft, PREFLOP_SCRIPT } from '../../../../test/support/handBuilders.ts';
+import { buildDraft, PREFLOP_SCRIPT } from '../../../../test/support/builders/handBuilders.ts';
 import { pushDraft, restoreHistory, undoChange } from './history.ts';
 
 describe('undoChange', () => {

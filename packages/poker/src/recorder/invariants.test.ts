@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { editedDraftsArbitrary } from '../../../../test/support/draftArbitraries.ts';
+import { editedDraftsArbitrary } from '../../../../test/support/builders/draftArbitraries.ts';
 import { findHandError } from '../hand/validation.ts';
 import { settleDraft, toDraft, toHand } from './conversion.ts';
 import { listReachableSteps } from './steps.ts';

@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { buildDraft, buildSetup, FULL_SCRIPT } from '../../../../test/support/handBuilders.ts';
+import {
+  buildDraft,
+  buildSetup,
+  FULL_SCRIPT,
+} from '../../../../test/support/builders/handBuilders.ts';
 import {
   setBigBlind,
   setBombPot,

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildState, PREFLOP_SCRIPT } from '../../../../test/support/handBuilders.ts';
+import { buildState, PREFLOP_SCRIPT } from '../../../../test/support/builders/handBuilders.ts';
 import { listSizePresets } from './sizePresets.ts';
 
 describe('listSizePresets', () => {

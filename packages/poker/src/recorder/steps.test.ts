@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { buildDraft, buildSetup, PREFLOP_SCRIPT } from '../../../../test/support/handBuilders.ts';
+import {
+  buildDraft,
+  buildSetup,
+  PREFLOP_SCRIPT,
+} from '../../../../test/support/builders/handBuilders.ts';
 import { setCard } from './cardEdits.ts';
 import { createDraft } from './draft.ts';
 import { getNextStep, getPreviousStep, listReachableSteps } from './steps.ts';

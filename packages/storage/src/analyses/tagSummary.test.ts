@@ -1,8 +1,8 @@
 import { DAY_MS, HOUR_MS } from '@poker-journal/journal/time/duration';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { addHand } from '../../../../test/support/handBuilders.ts';
-import { buildEndedSession, TEST_NOW } from '../../../../test/support/sessionBuilders.ts';
-import { createTestStore } from '../../../../test/support/testStore.ts';
+import { addHand } from '../../../../test/support/builders/handBuilders.ts';
+import { buildEndedSession, TEST_NOW } from '../../../../test/support/builders/sessionBuilders.ts';
+import { createTestStore } from '../../../../test/support/storage/testStore.ts';
 import { listHands } from '../hands/handRecords.ts';
 import type { HandInput } from '../hands/hands.ts';
 import { deleteSession } from '../sessions/deletedSessions.ts';

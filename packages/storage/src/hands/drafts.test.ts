@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { addHand, buildDraft, buildSetup } from '../../../../test/support/handBuilders.ts';
-import { buildLiveSession, TEST_NOW } from '../../../../test/support/sessionBuilders.ts';
-import { createTestStore } from '../../../../test/support/testStore.ts';
+import { addHand, buildDraft, buildSetup } from '../../../../test/support/builders/handBuilders.ts';
+import { buildLiveSession, TEST_NOW } from '../../../../test/support/builders/sessionBuilders.ts';
+import { createTestStore } from '../../../../test/support/storage/testStore.ts';
 import { saveRebuy } from '../sessions/entries.ts';
 import { startSession, updateSession } from '../sessions/sessions.ts';
 import { createDraftRecord, listDrafts, openDraftRecord, saveDraft } from './drafts.ts';

@@ -4,13 +4,13 @@ import {
   buildHand,
   buildPlay,
   buildSetup,
-} from '../../../../test/support/handBuilders.ts';
+} from '../../../../test/support/builders/handBuilders.ts';
 import {
   buildEndedSession,
   buildLiveSession,
   TEST_NOW,
-} from '../../../../test/support/sessionBuilders.ts';
-import { createTestStore } from '../../../../test/support/testStore.ts';
+} from '../../../../test/support/builders/sessionBuilders.ts';
+import { createTestStore } from '../../../../test/support/storage/testStore.ts';
 import { deleteSession } from '../sessions/deletedSessions.ts';
 import { getSession } from '../sessions/sessionDetail.ts';
 import { addPastSession, startSession, updateSession } from '../sessions/sessions.ts';

@@ -11,8 +11,8 @@ import {
   buildEndedSession,
   buildLiveSession,
   TEST_NOW,
-} from '../../../../test/support/sessionBuilders.ts';
-import { createTestStore } from '../../../../test/support/testStore.ts';
+} from '../../../../test/support/builders/sessionBuilders.ts';
+import { createTestStore } from '../../../../test/support/storage/testStore.ts';
 import { deleteSession } from '../sessions/deletedSessions.ts';
 import { insertSession, startSession } from '../sessions/sessions.ts';
 import type { Store } from '../store.ts';

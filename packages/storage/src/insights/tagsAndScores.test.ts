@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
-import { addHand } from '../../../../test/support/handBuilders.ts';
-import { buildEndedSession } from '../../../../test/support/sessionBuilders.ts';
-import { createTestStore } from '../../../../test/support/testStore.ts';
+import { addHand } from '../../../../test/support/builders/handBuilders.ts';
+import { buildEndedSession } from '../../../../test/support/builders/sessionBuilders.ts';
+import { createTestStore } from '../../../../test/support/storage/testStore.ts';
 import { deleteHand, setDecisionScore } from '../hands/hands.ts';
 import { deleteEntry, saveTagEvent } from '../sessions/entries.ts';
 import { addPastSession } from '../sessions/sessions.ts';

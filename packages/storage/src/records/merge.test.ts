@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { listAllRecords } from '../../../../test/support/journalRecords.ts';
-import { TEST_NOW } from '../../../../test/support/sessionBuilders.ts';
-import { createTestStore } from '../../../../test/support/testStore.ts';
+import { TEST_NOW } from '../../../../test/support/builders/sessionBuilders.ts';
+import { listAllRecords } from '../../../../test/support/storage/journalRecords.ts';
+import { createTestStore } from '../../../../test/support/storage/testStore.ts';
 import { mergeRecords } from './merge.ts';
 import { countOutboxEntries } from './outbox.ts';
 import { formatVersion } from './version.ts';

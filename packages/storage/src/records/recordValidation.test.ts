@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { insertSampleData } from '../../../../dev/sampleData/datasets.ts';
-import { listAllRecords } from '../../../../test/support/journalRecords.ts';
-import { buildEndedSession } from '../../../../test/support/sessionBuilders.ts';
-import { createTestStore } from '../../../../test/support/testStore.ts';
+import { buildEndedSession } from '../../../../test/support/builders/sessionBuilders.ts';
+import { listAllRecords } from '../../../../test/support/storage/journalRecords.ts';
+import { createTestStore } from '../../../../test/support/storage/testStore.ts';
 import { addPastSession } from '../sessions/sessions.ts';
 import { isJournalRecord } from './recordValidation.ts';
 import { insertRecord } from './writer.ts';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { buildEndedSession, TEST_NOW } from '../../../../test/support/sessionBuilders.ts';
-import { createTestStore } from '../../../../test/support/testStore.ts';
+import { buildEndedSession, TEST_NOW } from '../../../../test/support/builders/sessionBuilders.ts';
+import { createTestStore } from '../../../../test/support/storage/testStore.ts';
 import { addPastSession } from '../sessions/sessions.ts';
 import { listSessions } from '../sessions/sessionSummaries.ts';
 import { readRecordsById } from './journalRecord.ts';

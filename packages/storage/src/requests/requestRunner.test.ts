@@ -1,7 +1,7 @@
 import { ApiError, type ApiFailure } from '@poker-journal/api/apiError';
 import { afterEach, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
-import { createTestApiClient } from '../../../../test/support/testApiClient.ts';
-import { createTestStore } from '../../../../test/support/testStore.ts';
+import { createTestApiClient } from '../../../../test/support/server/testApiClient.ts';
+import { createTestStore } from '../../../../test/support/storage/testStore.ts';
 import type { Store } from '../store.ts';
 import {
   enqueueRequest,

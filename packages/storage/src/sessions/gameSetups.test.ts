@@ -4,8 +4,8 @@ import {
   buildEndedSession,
   buildLiveSession,
   TEST_NOW,
-} from '../../../../test/support/sessionBuilders.ts';
-import { createTestStore } from '../../../../test/support/testStore.ts';
+} from '../../../../test/support/builders/sessionBuilders.ts';
+import { createTestStore } from '../../../../test/support/storage/testStore.ts';
 import { changeDefaultCurrency } from '../preferences.ts';
 import { readNewSessionInput } from './gameSetups.ts';
 import { addPastSession, changeGame, startSession } from './sessions.ts';

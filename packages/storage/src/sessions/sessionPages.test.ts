@@ -1,7 +1,7 @@
 import { DAY_MS } from '@poker-journal/journal/time/duration';
 import { expect, it } from 'vitest';
-import { buildEndedSession } from '../../../../test/support/sessionBuilders.ts';
-import { createTestStore } from '../../../../test/support/testStore.ts';
+import { buildEndedSession } from '../../../../test/support/builders/sessionBuilders.ts';
+import { createTestStore } from '../../../../test/support/storage/testStore.ts';
 import { listSessionPage } from './sessionPages.ts';
 import { addPastSession } from './sessions.ts';
 

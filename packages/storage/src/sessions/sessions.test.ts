@@ -4,8 +4,8 @@ import {
   buildEndedSession,
   buildLiveSession,
   TEST_NOW,
-} from '../../../../test/support/sessionBuilders.ts';
-import { createTestStore } from '../../../../test/support/testStore.ts';
+} from '../../../../test/support/builders/sessionBuilders.ts';
+import { createTestStore } from '../../../../test/support/storage/testStore.ts';
 import { pauseSession } from './breaks.ts';
 import { deleteSession, recoverSession } from './deletedSessions.ts';
 import { saveRebuy } from './entries.ts';

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { buildEndedSession } from '../../../../test/support/sessionBuilders.ts';
-import { createTestStore } from '../../../../test/support/testStore.ts';
+import { buildEndedSession } from '../../../../test/support/builders/sessionBuilders.ts';
+import { createTestStore } from '../../../../test/support/storage/testStore.ts';
 import { addPastSession } from './sessions.ts';
 import { findVenueByName, listVenues, renameVenue } from './venues.ts';
 

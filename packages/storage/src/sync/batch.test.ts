@@ -1,6 +1,6 @@
 import { createDecipheriv } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { TEST_SYNC_CRYPTO } from '../../../../test/support/testSyncCrypto.ts';
+import { TEST_SYNC_CRYPTO } from '../../../../test/support/sync/testSyncCrypto.ts';
 import { decryptBatch, encryptBatch, splitIntoBatches } from './batch.ts';
 
 const vault = { userId: 'user', generation: 'generation', dataKey: new Uint8Array(32).fill(7) };

@@ -1,6 +1,6 @@
 import { scryptSync } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { TEST_PASSPHRASE, TEST_SYNC_CRYPTO } from '../../../../test/support/testSyncCrypto.ts';
+import { TEST_PASSPHRASE, TEST_SYNC_CRYPTO } from '../../../../test/support/sync/testSyncCrypto.ts';
 import { deriveScryptKey, unwrapDataKey, wrapDataKey } from './keyRecord.ts';
 
 const vaultId = { userId: 'user', generation: 'generation' };

@@ -1,6 +1,6 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { buildEndedSession } from '../../../../test/support/sessionBuilders.ts';
-import { createTestStore } from '../../../../test/support/testStore.ts';
+import { buildEndedSession } from '../../../../test/support/builders/sessionBuilders.ts';
+import { createTestStore } from '../../../../test/support/storage/testStore.ts';
 import { addPastSession } from '../sessions/sessions.ts';
 import { POLL_INTERVAL_MS, startSyncTriggers, WRITE_DEBOUNCE_MS } from './syncTriggers.ts';
 

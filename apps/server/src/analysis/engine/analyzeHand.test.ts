@@ -5,9 +5,12 @@ import { DECK } from '@poker-journal/poker/cards';
 import { OPPONENT_TYPES } from '@poker-journal/poker/hand/hand';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { buildLivePlay, buildTagSummary } from '../../../../../test/support/analyzedHands.ts';
-import { historyArbitrary } from '../../../../../test/support/handArbitraries.ts';
-import { buildPlay, PREFLOP_SCRIPT } from '../../../../../test/support/handBuilders.ts';
+import {
+  buildLivePlay,
+  buildTagSummary,
+} from '../../../../../test/support/builders/analyzedHands.ts';
+import { historyArbitrary } from '../../../../../test/support/builders/handArbitraries.ts';
+import { buildPlay, PREFLOP_SCRIPT } from '../../../../../test/support/builders/handBuilders.ts';
 import { formatAnalysis } from '../format/formatAnalysis.ts';
 import { analyzeHand, NO_TAGS } from './analyzeHand.ts';
 

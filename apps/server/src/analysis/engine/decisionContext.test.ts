@@ -1,5 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { analyzeLastDecision, BUTTON_OPEN } from '../../../../../test/support/analyzedHands.ts';
+import {
+  analyzeLastDecision,
+  BUTTON_OPEN,
+} from '../../../../../test/support/builders/analyzedHands.ts';
 
 function estimateRange(actions, overrides = {}) {
   return analyzeLastDecision({ position: 'BB', cards: '7d2c', actions, ...overrides }).facts

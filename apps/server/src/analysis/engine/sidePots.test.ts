@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildLivePlay } from '../../../../../test/support/analyzedHands.ts';
+import { buildLivePlay } from '../../../../../test/support/builders/analyzedHands.ts';
 import { listDecisionContexts } from './decisionContext.ts';
 import { listContestedPots } from './sidePots.ts';
 

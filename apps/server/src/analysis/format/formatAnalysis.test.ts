@@ -5,12 +5,12 @@ import {
   buildTagSummary,
   BUTTON_OPEN,
   SIX_WAY_LIMP,
-} from '../../../../../test/support/analyzedHands.ts';
+} from '../../../../../test/support/builders/analyzedHands.ts';
 import {
   buildPlay,
   FULL_SCRIPT,
   PREFLOP_SCRIPT,
-} from '../../../../../test/support/handBuilders.ts';
+} from '../../../../../test/support/builders/handBuilders.ts';
 import { analyzeHand, NO_TAGS } from '../engine/analyzeHand.ts';
 import { formatAnalysis } from './formatAnalysis.ts';
 

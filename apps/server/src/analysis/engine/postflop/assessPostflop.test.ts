@@ -3,7 +3,7 @@ import {
   analyzeLastDecision,
   BUTTON_OPEN,
   SIX_WAY_LIMP,
-} from '../../../../../../test/support/analyzedHands.ts';
+} from '../../../../../../test/support/builders/analyzedHands.ts';
 
 function analyzeOnButton(cards, board, actions) {
   return analyzeLastDecision({

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { analyzeLastDecision } from '../../../../../../test/support/analyzedHands.ts';
+import { analyzeLastDecision } from '../../../../../../test/support/builders/analyzedHands.ts';
 
 describe('preflop recommendations', () => {
   it.each([

@@ -5,7 +5,7 @@ import {
   buildLivePlay,
   buildTagSummary,
   BUTTON_OPEN,
-} from '../../../../../../test/support/analyzedHands.ts';
+} from '../../../../../../test/support/builders/analyzedHands.ts';
 import { analyzeHand } from '../analyzeHand.ts';
 import { SCOPES_BY_TAG_LABEL } from './relevance.ts';
 

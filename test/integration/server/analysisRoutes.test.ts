@@ -1,9 +1,9 @@
 import { ANALYZE_HAND, GET_ANALYSIS_PROVIDER } from '@poker-journal/api/analysis';
 import { convertKeysToSnakeCase } from '@poker-journal/api/keyCase';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { buildAnalysisRequest } from '../support/analysisBuilders.ts';
-import { buildPlay } from '../support/handBuilders.ts';
-import { startTestServer, type TestServer } from '../support/testServer.ts';
+import { buildAnalysisRequest } from '../../support/builders/analysisBuilders.ts';
+import { buildPlay } from '../../support/builders/handBuilders.ts';
+import { startTestServer, type TestServer } from '../../support/server/testServer.ts';
 
 let server: TestServer;
 beforeAll(async () => {

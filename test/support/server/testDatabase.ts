@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createDatabase, dropDatabase, getDatabaseUrl } from '../../dev/server/databases.ts';
+import { createDatabase, dropDatabase, getDatabaseUrl } from '../../../dev/server/databases.ts';
 
 export interface TestDatabase {
   url: string;

@@ -7,15 +7,15 @@ import { CREATE_NONCE } from '@poker-journal/api/accounts';
 import { ANALYZE_HAND } from '@poker-journal/api/analysis';
 import { EXTRACT_VOICE_FIELDS } from '@poker-journal/api/voice';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { createAccountEnvironment } from '../support/accountEnvironment.ts';
-import { buildAnalysisRequest } from '../support/analysisBuilders.ts';
+import { createAccountEnvironment } from '../../support/accounts/accountEnvironment.ts';
+import { buildAnalysisRequest } from '../../support/builders/analysisBuilders.ts';
 import {
   DEVELOPMENT_ENTRY_PATH,
   PRODUCTION_ENTRY_PATH,
   spawnServer,
-} from '../support/serverProcess.ts';
-import { createTestApiClient } from '../support/testApiClient.ts';
-import { createTestDatabase } from '../support/testDatabase.ts';
+} from '../../support/server/serverProcess.ts';
+import { createTestApiClient } from '../../support/server/testApiClient.ts';
+import { createTestDatabase } from '../../support/server/testDatabase.ts';
 
 let temporaryDirectory: string;
 let environment: NodeJS.ProcessEnv;

@@ -4,9 +4,9 @@ import { RangeAnalysisEngine } from '@poker-journal/server/analysis/rangeAnalysi
 import { openDatabase, type DatabaseConnection } from '@poker-journal/server/database/connection';
 import Fastify from 'fastify';
 import { beforeAll, beforeEach, expect, it, vi } from 'vitest';
-import { buildAnalysisRequest } from '../support/analysisBuilders.ts';
-import { buildPlay } from '../support/handBuilders.ts';
-import { createTestDatabase } from '../support/testDatabase.ts';
+import { buildAnalysisRequest } from '../../support/builders/analysisBuilders.ts';
+import { buildPlay } from '../../support/builders/handBuilders.ts';
+import { createTestDatabase } from '../../support/server/testDatabase.ts';
 
 const PROVIDER_NAME = 'Example AI';
 const REWRITTEN_TEXT = 'With AA, 3-bet to $50 for value.';

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { createAccountManager } from '@poker-journal/storage/account/accountManager';
 import { createEntitlementService } from '@poker-journal/storage/account/entitlementService';
 import { vi } from 'vitest';
-import { createFakeSecureStorage } from '../../dev/fakes/fakeSecureStorage.ts';
-import { createFakeStoreKit } from '../../dev/fakes/fakeStoreKit.ts';
-import { SAMPLE_PRODUCTS } from '../../dev/fakes/sampleProducts.ts';
-import type { TestServer } from './testServer.ts';
+import { createFakeSecureStorage } from '../../../dev/fakes/fakeSecureStorage.ts';
+import { createFakeStoreKit } from '../../../dev/fakes/fakeStoreKit.ts';
+import { SAMPLE_PRODUCTS } from '../../../dev/fakes/sampleProducts.ts';
+import type { TestServer } from '../server/testServer.ts';
 
 /** Returns the app's account logic on one device, connected to server. Only Apple is faked. */
 export function createAccountDevice(

@@ -13,7 +13,7 @@ import type {
 } from '@poker-journal/server/entitlements/appStoreVerifier';
 import { RECEIVE_NOTIFICATION } from '@poker-journal/server/entitlements/entitlementRoutes';
 import type { JWTPayload } from 'jose';
-import type { TestServer } from './testServer.ts';
+import type { TestServer } from '../server/testServer.ts';
 
 export interface TestUser {
   userId: string;

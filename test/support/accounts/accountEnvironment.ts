@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { createFakeApple } from '../../dev/server/apple/fakeApple.ts';
+import { createFakeApple } from '../../../dev/server/apple/fakeApple.ts';
 
 /**
  * Returns the Apple and mail variables that the account routes require, and writes the generated

@@ -4,7 +4,7 @@ import { createApp, type AppDependencies } from '@poker-journal/server/app';
 import { openDatabase } from '@poker-journal/server/database/connection';
 import type { Database } from '@poker-journal/server/database/schema';
 import type { FastifyInstance } from 'fastify';
-import { createDevDependencies, type DevDependencies } from '../../dev/server/dependencies.ts';
+import { createDevDependencies, type DevDependencies } from '../../../dev/server/dependencies.ts';
 import { createTestApiClient } from './testApiClient.ts';
 import { createTestDatabase } from './testDatabase.ts';
 

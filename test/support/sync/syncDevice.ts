@@ -5,13 +5,13 @@ import type { SecureStorage } from '@poker-journal/storage/secureStorage';
 import type { Store } from '@poker-journal/storage/store';
 import { createSyncManager, type SyncManager } from '@poker-journal/storage/sync/syncManager';
 import type { SyncState } from '@poker-journal/storage/sync/syncStatus';
-import { createFakeSecureStorage } from '../../dev/fakes/fakeSecureStorage.ts';
-import { openNodeSqlite } from './nodeSqlite.ts';
-import { TEST_NOW } from './sessionBuilders.ts';
-import type { TestServer } from './testServer.ts';
-import { createTestStore } from './testStore.ts';
+import { createFakeSecureStorage } from '../../../dev/fakes/fakeSecureStorage.ts';
+import type { TestUser } from '../accounts/testUsers.ts';
+import { TEST_NOW } from '../builders/sessionBuilders.ts';
+import type { TestServer } from '../server/testServer.ts';
+import { openNodeSqlite } from '../storage/nodeSqlite.ts';
+import { createTestStore } from '../storage/testStore.ts';
 import { TEST_PASSPHRASE, TEST_SYNC_CRYPTO } from './testSyncCrypto.ts';
-import type { TestUser } from './testUsers.ts';
 
 export const rejectRequest: Fetch = () => Promise.reject(new TypeError('The device is offline'));
 

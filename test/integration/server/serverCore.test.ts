@@ -1,6 +1,6 @@
 import { CREATE_INSTALLATION } from '@poker-journal/api/installations';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { startTestServer, type TestServer } from '../support/testServer.ts';
+import { startTestServer, type TestServer } from '../../support/server/testServer.ts';
 
 let server: TestServer;
 beforeAll(async () => {

@@ -4,7 +4,7 @@ import {
   insertPromoCodes,
   type PromoTerms,
 } from '@poker-journal/server/entitlements/promoCodes';
-import type { TestServer } from './testServer.ts';
+import type { TestServer } from '../server/testServer.ts';
 
 /** By default, the code grants 30 days of Pro to one account and expires in a day. */
 export async function createPromoCode(

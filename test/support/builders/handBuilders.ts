@@ -11,7 +11,7 @@ import { toDraft } from '@poker-journal/poker/recorder/conversion';
 import type { HandDraft } from '@poker-journal/poker/recorder/draft';
 import { saveHand, type HandInput } from '@poker-journal/storage/hands/hands';
 import type { Store } from '@poker-journal/storage/store';
-import { buildActions } from '../../dev/sampleData/actionScript.ts';
+import { buildActions } from '../../../dev/sampleData/actionScript.ts';
 
 /** CO raises to $15, hero to $50, the blinds fold and CO calls. */
 export const PREFLOP_SCRIPT = 'f f f f 1500 5000 f f c';

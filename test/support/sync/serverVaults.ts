@@ -1,6 +1,6 @@
 import type { SyncTables } from '@poker-journal/server/sync/tables';
-import type { TestServer } from './testServer.ts';
-import type { TestUser } from './testUsers.ts';
+import type { TestUser } from '../accounts/testUsers.ts';
+import type { TestServer } from '../server/testServer.ts';
 
 export function listStoredBatches(
   { database }: TestServer,

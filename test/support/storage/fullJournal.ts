@@ -7,11 +7,11 @@ import {
   saveTagEvent,
 } from '@poker-journal/storage/sessions/entries';
 import { startSession } from '@poker-journal/storage/sessions/sessions';
-import { CANNED_EXTRACTION } from '../../dev/fakes/fakeVoiceExtractor.ts';
-import { buildMetrics } from './analysisBuilders.ts';
-import { buildCalculation } from './calculationBuilders.ts';
-import { addHand, buildPlay } from './handBuilders.ts';
-import { buildLiveSession } from './sessionBuilders.ts';
+import { CANNED_EXTRACTION } from '../../../dev/fakes/fakeVoiceExtractor.ts';
+import { buildMetrics } from '../builders/analysisBuilders.ts';
+import { buildCalculation } from '../builders/calculationBuilders.ts';
+import { addHand, buildPlay } from '../builders/handBuilders.ts';
+import { buildLiveSession } from '../builders/sessionBuilders.ts';
 
 export const PRIVATE_TEXT = 'Seat 4 never bluffs 河牌';
 

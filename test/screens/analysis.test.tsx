@@ -1,53 +1,19 @@
-import { ANALYZE_HAND, GET_ANALYSIS_PROVIDER } from '@poker-journal/api/analysis';
+import { ANALYZE_HAND } from '@poker-journal/api/analysis';
 import { getTagByLabel } from '@poker-journal/journal/tags/catalogue';
 import { DISPLAY_SETTINGS } from '@poker-journal/storage/hands/displaySettings';
 import { findHand } from '@poker-journal/storage/hands/handRecords';
-import { deleteHand, type HandInput } from '@poker-journal/storage/hands/hands';
 import { writeLocalValue } from '@poker-journal/storage/localValues';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
-import {
-  CANNED_GOOD_TEXT,
-  CANNED_MISTAKE_TEXT,
-  FakeAnalysisEngine,
-} from '../../dev/fakes/fakeAnalysisEngine.ts';
-import { createErrorResponse } from '../../dev/fakes/fakeServer.ts';
+import { CANNED_GOOD_TEXT, CANNED_MISTAKE_TEXT } from '../../dev/fakes/fakeAnalysisEngine.ts';
 import { addHand, buildHand, buildPlay } from '../support/builders/handBuilders.ts';
 import { advanceTime, pressButton, pressControl } from '../support/screens/actions.ts';
-import { openHand } from '../support/screens/handActions.ts';
-import { rejectWithPhoneFetchError } from '../support/screens/testNetwork.ts';
+import {
+  completeAnalysis,
+  openHandWithEngine,
+  submitAnalysis,
+} from '../support/screens/analysisActions.ts';
 
-/** Hero calls $15, then calls $20 on the flop. */
-const HAND = buildHand(buildPlay('f f f f 1500 c f f 2000 c'));
 const CHASING_LOSSES_ID = getTagByLabel('Chasing losses').id;
-
-/** Launches the app at the detail of HAND, with the fake engine behind the API client. */
-async function openHandWithEngine(overrides: Partial<HandInput> = {}) {
-  const device = await openHand({ hand: HAND, ...overrides });
-  const engine = new FakeAnalysisEngine();
-  const restoreServer = () =>
-    device.server.setHandler(ANALYZE_HAND, (request) => engine.analyzeHand(request));
-  restoreServer();
-  device.server.setHandler(GET_ANALYSIS_PROVIDER, () => ({ providerName: engine.providerName }));
-  return {
-    ...device,
-    engine,
-    restoreServer,
-    reopenHand: () => device.restartApp(0, `/hand/${device.handId}`),
-    setOnline: (isOnline: boolean) => act(() => device.network.setOnline(isOnline)),
-  };
-}
-
-async function submitAnalysis() {
-  await pressButton('Analyse');
-  await pressButton('Run analysis');
-  await screen.findByRole('heading', { name: 'Analysis' });
-}
-
-async function completeAnalysis() {
-  await submitAnalysis();
-  await screen.findByText('Analysis done');
-}
 
 describe('requesting an analysis', () => {
   test('shows the metrics first, then the text of each street', async () => {
@@ -184,93 +150,6 @@ describe('a finished analysis', () => {
     await pressButton('Delete');
     expect(await screen.findByRole('button', { name: 'Analyse' })).toBeOnTheScreen();
     expect(screen.queryByText('Coach · Standard')).toBeNull();
-  });
-});
-
-describe('the queue', () => {
-  test('keeps a request across a restart and runs it when the network returns', async () => {
-    const { setOnline, reopenHand } = await openHandWithEngine();
-    await setOnline(false);
-    await submitAnalysis();
-    await reopenHand();
-    expect(await screen.findByText('Will run when online')).toBeOnTheScreen();
-
-    await setOnline(true);
-    expect(
-      await screen.findByRole('button', { name: /^Coach · Standard,.*Done/ }),
-    ).toBeOnTheScreen();
-  });
-
-  test("stays queued through any number of the phone's fetch errors", async () => {
-    const { server, restoreServer } = await openHandWithEngine();
-    server.setResponder(ANALYZE_HAND, rejectWithPhoneFetchError);
-    await submitAnalysis();
-    await advanceTime(160_000);
-    expect(server.countRequests(ANALYZE_HAND)).toBe(6);
-    expect(screen.getByText('Will run when online')).toBeOnTheScreen();
-
-    restoreServer();
-    await advanceTime(30_000);
-    expect(screen.getByText('Analysis done')).toBeOnTheScreen();
-  });
-
-  test('runs a waiting request when the app enters the foreground', async () => {
-    const { server, restoreServer } = await openHandWithEngine();
-    server.setResponder(ANALYZE_HAND, rejectWithPhoneFetchError);
-    await submitAnalysis();
-    await screen.findByText('Will run when online');
-
-    restoreServer();
-    await act(() => {
-      for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
-        listener('active');
-    });
-    expect(await screen.findByText('Analysis done')).toBeOnTheScreen();
-  });
-
-  test('sends nothing for a cancelled request', async () => {
-    const { server, setOnline } = await openHandWithEngine();
-    await setOnline(false);
-    await submitAnalysis();
-    await pressButton('Cancel analysis');
-    await setOnline(true);
-    await advanceTime(1_000);
-    expect(server.countRequests(ANALYZE_HAND)).toBe(0);
-  });
-
-  test('sends nothing for a hand that was deleted while queued', async () => {
-    const { server, store, handId, setOnline } = await openHandWithEngine();
-    await setOnline(false);
-    await submitAnalysis();
-    await screen.findByText('Will run when online');
-    await deleteHand(store, handId);
-    await setOnline(true);
-    await advanceTime(1_000);
-    expect(server.countRequests(ANALYZE_HAND)).toBe(0);
-  });
-
-  test.each([
-    ['429', async () => createErrorResponse(429, 'rate_limited'), 4, /a lot of requests/],
-    ['5xx', async () => createErrorResponse(503, 'overloaded'), 4, /having trouble/],
-    ['a timeout', () => new Promise<Response>(() => undefined), 1, /took too long/],
-    ['malformed JSON', async () => new Response('{"streets":'), 1, /couldn’t be read/],
-  ])('fails on %s and says why', async (_name, createResponse, expectedCount, expectedMessage) => {
-    const { server } = await openHandWithEngine();
-    server.setResponder(ANALYZE_HAND, createResponse);
-    await submitAnalysis();
-    await advanceTime(61_000);
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(server.countRequests(ANALYZE_HAND)).toBe(expectedCount);
-  });
-
-  test('runs a failed request again on Retry', async () => {
-    const { server, restoreServer } = await openHandWithEngine();
-    server.setResponder(ANALYZE_HAND, async () => new Response('<html></html>'));
-    await submitAnalysis();
-    await screen.findByText('The analysis failed');
-    restoreServer();
-    await pressButton('Retry');
-    expect(await screen.findByText('Analysis done')).toBeOnTheScreen();
   });
 });
 

@@ -4,12 +4,14 @@ import { downsamplePoints } from './downsample.ts';
 
 type Points = readonly { index: number; value: number }[];
 
-async function assertProperty(assertion: (points: Points, sampled: Points, limit: number) => void) {
+async function assertProperty(
+  assertSample: (points: Points, sampled: Points, limit: number) => void,
+) {
   const values = fc.array(fc.integer(), { minLength: 1, maxLength: 500, size: 'max' });
   await fc.assert(
     fc.property(values, fc.integer({ min: 4, max: 100 }), (pointValues, limit) => {
       const points = pointValues.map((value, index) => ({ index, value }));
-      assertion(points, downsamplePoints(points, limit), limit);
+      assertSample(points, downsamplePoints(points, limit), limit);
     }),
     { seed: 1 },
   );

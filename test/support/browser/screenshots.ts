@@ -21,13 +21,26 @@ export const test = baseTest.extend({
   },
 });
 
+/** Waits for a frame with a ResizeObserver, since page.clock replaces requestAnimationFrame. */
+function readMarkupAfterLayout(page: Page) {
+  return page.locator('#root').evaluate(
+    (root) =>
+      new Promise<string>((resolve) => {
+        new ResizeObserver((_entries, observer) => {
+          observer.disconnect();
+          resolve(root.innerHTML);
+        }).observe(root);
+      }),
+  );
+}
+
 /** Resolves once the markup is the same twice in a row, since layout takes several renders. */
 async function waitForStableLayout(page: Page) {
   let previousMarkup = '';
   await expect
     .poll(
       async () => {
-        const markup = await page.locator('#root').innerHTML();
+        const markup = await readMarkupAfterLayout(page);
         const isStable = markup === previousMarkup;
         previousMarkup = markup;
         return isStable;

@@ -1,12 +1,19 @@
 import { useIsFocused } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { TextButton } from './controls/Button.tsx';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
-import { createStyles, MAX_CONTENT_WIDTH, radius, spacing, TRANSITION_MS } from './theme.ts';
+import {
+  MAX_CONTENT_WIDTH,
+  radius,
+  spacing,
+  ThemeContext,
+  THEMES,
+  TRANSITION_MS,
+} from './theme.ts';
 
 const TOAST_DURATION_MS = 6000;
 
@@ -46,7 +53,6 @@ export function useShowToast(): (toast: Toast) => void {
  * covers any view of the root. isErrorOnly keeps an earlier confirmation off a sheet's controls.
  */
 export function ToastOutlet({ isErrorOnly = false }: { isErrorOnly?: boolean }): ReactNode {
-  const styles = useStyles();
   const toast = use(ToastContext);
   const setToast = use(SetToastContext);
   const isFocused = useIsFocused();
@@ -56,25 +62,27 @@ export function ToastOutlet({ isErrorOnly = false }: { isErrorOnly?: boolean }):
   return (
     <View style={styles.anchor}>
       <Animated.View key={message} entering={FadeIn.duration(TRANSITION_MS)} style={styles.toast}>
-        {isError && <Icon icon={CircleAlert} color="loss" size={20} />}
-        <Text role="alert" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <TextButton
-            label={action.label}
-            onPress={() => {
-              setToast(null);
-              action.onPress();
-            }}
-          />
-        )}
+        <ThemeContext value={THEMES.dark}>
+          {isError && <Icon icon={CircleAlert} color="loss" size={20} />}
+          <Text role="alert" style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <TextButton
+              label={action.label}
+              onPress={() => {
+                setToast(null);
+                action.onPress();
+              }}
+            />
+          )}
+        </ThemeContext>
       </Animated.View>
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   anchor: { zIndex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   toast: {
     position: 'absolute',
@@ -87,8 +95,8 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: 52,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.control,
-    backgroundColor: colors.border,
+    backgroundColor: THEMES.dark.colors.border,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.22)',
   },
   message: { flex: 1, paddingVertical: spacing.md },
-}));
+});

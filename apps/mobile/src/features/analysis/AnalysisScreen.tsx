@@ -3,10 +3,11 @@ import type { HandRecord } from '@poker-journal/storage/hands/handRecords';
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useStore } from '../../data/store.ts';
 import { useServices } from '../../services/services.ts';
-import { Button, TextButton } from '../../ui/controls/Button.tsx';
+import { Button } from '../../ui/controls/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Header } from '../../ui/layout/Header.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
@@ -159,5 +160,12 @@ function DeleteButton({ analysis, isLast }: { analysis: Analysis; isLast: boolea
   });
 
   const label = isDone ? 'Delete analysis' : 'Cancel analysis';
-  return <TextButton label={label} color="loss" onPress={deleteAction.runOperation} />;
+  return (
+    <Button
+      variant="destructive"
+      icon={isDone ? Trash : undefined}
+      label={label}
+      onPress={deleteAction.runOperation}
+    />
+  );
 }

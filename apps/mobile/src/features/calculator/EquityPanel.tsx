@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   panel: { gap: spacing.sm },
   figures: { flexWrap: 'wrap', alignItems: 'flex-end', justifyContent: 'space-between', rowGap: 0 },
   potOdds: { alignSelf: 'flex-start', marginBottom: -spacing.xs },
-  details: { paddingBottom: 6 },
+  details: { flexGrow: 1, paddingBottom: 6 },
 });

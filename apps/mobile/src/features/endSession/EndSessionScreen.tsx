@@ -15,6 +15,7 @@ import { useAmountEntry } from '../../ui/amounts/useAmountEntry.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Header } from '../../ui/layout/Header.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
+import { useIsShortWindow } from '../../ui/layout/useIsShortWindow.ts';
 import { ListPanel } from '../../ui/lists/ListPanel.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { StatGrid } from '../../ui/StatGrid.tsx';
@@ -50,6 +51,7 @@ function EndSessionForm({ session }: SessionProps): ReactNode {
   const store = useStore();
   const router = useRouter();
   const { playHaptic } = useServices();
+  const isShortWindow = useIsShortWindow();
   const now = useNow(MINUTE_MS);
   const parameters = useLocalSearchParams<{ endedAt?: string }>();
   // Null ends the session at the moment of saving.
@@ -94,7 +96,7 @@ function EndSessionForm({ session }: SessionProps): ReactNode {
           onChange={setPickedEndTime}
         />
       </ListPanel>
-      <StackChart session={endedSession} phonePlotHeight={120} />
+      {!isShortWindow && <StackChart session={endedSession} phonePlotHeight={96} />}
     </Screen>
   );
 }

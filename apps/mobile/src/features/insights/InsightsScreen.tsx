@@ -7,7 +7,7 @@ import { LargeHeader } from '../../ui/layout/Header.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
 import { useAction } from '../../ui/useAction.ts';
 import { DimensionsTab } from './dimensions/DimensionsTab.tsx';
-import { NoMatchState, NoSessionsState } from './emptyStates.tsx';
+import { AddPastSessionButton, NoMatchState, NoSessionsState } from './emptyStates.tsx';
 import { GameAndStakesFilters, PeriodAndCurrencyFilters } from './filter/FilterControls.tsx';
 import { INSIGHTS_TABS, type InsightsTab } from './insightsTab.ts';
 import { OverviewTab } from './overview/OverviewTab.tsx';
@@ -41,6 +41,7 @@ function FilteredInsights({ filter }: { filter: InsightsFilter }): ReactNode {
           trailing={filterProps && <PeriodAndCurrencyFilters {...filterProps} />}
         />
       }
+      footer={selection === null && <AddPastSessionButton />}
     >
       <SegmentedControl label="Insights" options={INSIGHTS_TABS} value={tab} onChange={setTab} />
       {filterProps && <GameAndStakesFilters {...filterProps} />}

@@ -26,17 +26,21 @@ const PROMPTS: Record<InsightsTab, { title: string; message: string }> = {
 };
 
 export function NoSessionsState({ tab }: { tab: InsightsTab }): ReactNode {
-  const router = useRouter();
   return (
     <TabScrollView>
-      <EmptyState {...PROMPTS[tab]} illustration={<TabIllustration tab={tab} />}>
-        <Button
-          icon={Plus}
-          label="Add a past session"
-          onPress={() => router.navigate('/session/past')}
-        />
-      </EmptyState>
+      <EmptyState {...PROMPTS[tab]} illustration={<TabIllustration tab={tab} />} />
     </TabScrollView>
+  );
+}
+
+export function AddPastSessionButton(): ReactNode {
+  const router = useRouter();
+  return (
+    <Button
+      icon={Plus}
+      label="Add a past session"
+      onPress={() => router.navigate('/session/past')}
+    />
   );
 }
 

@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../data/store.ts';
 import { useServices } from '../../services/services.ts';
 import { Button } from '../../ui/controls/Button.tsx';
-import { Fill, Row } from '../../ui/layout/Row.tsx';
+import { Row } from '../../ui/layout/Row.tsx';
 import { FeltPanel } from '../../ui/Panel.tsx';
 import { useOpenSheet } from '../../ui/sheets/useOpenSheet.ts';
 import { StatGrid } from '../../ui/StatGrid.tsx';
@@ -31,10 +31,17 @@ function PauseButton({ session }: SessionProps): ReactNode {
   });
 
   return isOnBreak ? (
-    <Button size="small" icon={Play} label="Resume" onPress={toggleAction.runOperation} />
+    <Button
+      size="small"
+      style={styles.action}
+      icon={Play}
+      label="Resume"
+      onPress={toggleAction.runOperation}
+    />
   ) : (
     <Button
       size="small"
+      style={styles.action}
       variant="secondary"
       icon={Pause}
       label="Pause"
@@ -70,24 +77,24 @@ export function LivePanel({ session }: SessionProps): ReactNode {
           { label: 'Started', value: formatTime(session.startedAt) },
         ]}
       />
-      <Row>
-        <Fill>
-          <PauseButton session={session} />
-        </Fill>
-        <Fill>
-          <Button
-            size="small"
-            variant="secondary"
-            icon={Layers}
-            label="Update stack"
-            onPress={() => openSheet(<StackSheet session={session} />)}
-          />
-        </Fill>
+      <Row style={styles.actions}>
+        <PauseButton session={session} />
+
+        <Button
+          size="small"
+          style={styles.action}
+          variant="secondary"
+          icon={Layers}
+          label="Update stack"
+          onPress={() => openSheet(<StackSheet session={session} />)}
+        />
       </Row>
     </FeltPanel>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { alignItems: 'stretch' },
+  action: { flex: 1 },
   timer: { alignItems: 'center', gap: spacing.xs },
 });

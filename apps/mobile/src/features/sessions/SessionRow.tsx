@@ -8,10 +8,14 @@ import type { LocalTime } from '@poker-journal/journal/time/localTime';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/Badge.tsx';
+import { FittedText } from '../../ui/FittedText.tsx';
 import { ListRow, type ListRowProps } from '../../ui/lists/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { getProfitColor } from '../../ui/theme.ts';
 import { getVenueName, HIDDEN_AMOUNT, joinParts } from './sessionText.ts';
+
+/** A longer result shrinks to share the row equally with the venue. */
+const MAX_UNFITTED_RESULT_LENGTH = 10;
 
 function DayLabel({ localTime }: { localTime: LocalTime }): ReactNode {
   return (
@@ -37,17 +41,29 @@ function listResultTexts(session: SessionSummary): string[] {
 }
 
 function SessionResult({ session }: { session: SessionSummary }): ReactNode {
-  const [profitText, rateText] = listResultTexts(session);
+  const [profitText = '', rateText] = listResultTexts(session);
   if (session.status === 'live') return <Badge label="Live" color="profit" hasDot />;
+  const isLong = profitText.length > MAX_UNFITTED_RESULT_LENGTH;
+  const AmountText = isLong ? FittedText : Text;
   return (
-    <View style={styles.result}>
-      <Text variant="headline" color={getProfitColor(session.profit)} maxFontSizeMultiplier={1.3}>
+    <View style={[styles.result, isLong && styles.longResult]}>
+      <AmountText
+        variant="headline"
+        color={getProfitColor(session.profit)}
+        align="right"
+        maxFontSizeMultiplier={1.3}
+      >
         {profitText}
-      </Text>
+      </AmountText>
       {rateText !== undefined && (
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
+        <AmountText
+          variant="caption"
+          color="textSecondary"
+          align="right"
+          maxFontSizeMultiplier={1.3}
+        >
           {rateText}
-        </Text>
+        </AmountText>
       )}
     </View>
   );
@@ -102,5 +118,6 @@ export function SessionRow({
 
 const styles = StyleSheet.create({
   day: { alignItems: 'center', minWidth: 36 },
-  result: { alignItems: 'flex-end', gap: 1 },
+  result: { gap: 1 },
+  longResult: { flex: 1 },
 });

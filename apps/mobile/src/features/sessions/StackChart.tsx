@@ -17,7 +17,7 @@ const METRIC_OPTIONS = [
   { value: 'profit', label: 'Profit' },
 ] as const;
 
-const TABLET_PLOT_HEIGHT = 300;
+const TABLET_PLOT_HEIGHT = 272;
 
 interface StackChartProps extends SessionProps {
   phonePlotHeight?: number;
@@ -71,5 +71,5 @@ export function StackChart({ session, phonePlotHeight }: StackChartProps): React
 }
 
 const styles = StyleSheet.create({
-  metricControl: { width: 160 },
+  metricControl: { flexShrink: 1, width: 160 },
 });

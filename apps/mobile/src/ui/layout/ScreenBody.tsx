@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { MAX_CONTENT_WIDTH, spacing } from '../theme.ts';
 import { ToastOutlet } from '../Toast.tsx';
 import { useScreenInsets } from './insets.ts';
+import { ScrollEdgeFade } from './ScrollEdgeFade.tsx';
 import { useIsDetailPane } from './SplitView.tsx';
 
 export interface ScreenBodyProps {
@@ -57,6 +58,7 @@ export function ScreenBody({
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             style={[styles.footer, styles.column, { backgroundColor, paddingBottom: footerInset }]}
           >
+            {isScrollable && <ScrollEdgeFade color={backgroundColor} />}
             {footer}
           </View>
         )}

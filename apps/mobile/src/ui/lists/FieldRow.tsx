@@ -42,7 +42,7 @@ export function FieldRow({
           weight="semibold"
           color={error === undefined ? valueColor : 'loss'}
           align="right"
-          numberOfLines={3}
+          numberOfLines={6}
           style={styles.value}
         >
           {value || placeholder}
@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   // At large text sizes, the label would otherwise leave value no width.
   label: { maxWidth: '60%' },
   value: { flex: 1 },
-  error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  error: { marginTop: -spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -83,13 +83,13 @@ describe('the queue', () => {
     expect(server.countRequests(ANALYZE_HAND)).toBe(expectedCount);
   });
 
-  test('runs a failed request again on Retry', async () => {
+  test('runs a failed request again on "Try again"', async () => {
     const { server, restoreServer } = await openHandWithEngine();
     server.setResponder(ANALYZE_HAND, async () => new Response('<html></html>'));
     await submitAnalysis();
     await screen.findByText('The analysis failed');
     restoreServer();
-    await pressButton('Retry');
+    await pressButton('Try again');
     expect(await screen.findByText('Analysis done')).toBeOnTheScreen();
   });
 });

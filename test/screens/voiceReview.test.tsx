@@ -144,10 +144,10 @@ describe('an unconfirmed review', () => {
       createErrorResponse(400, 'invalid_request'),
     );
     await submitTypedReview('any text');
-    await findButton('Retry');
+    await findButton('Try again');
 
     setExtractor(new FakeVoiceExtractor());
-    await pressButton('Retry');
+    await pressButton('Try again');
     expect(await findButton('Venue, River Club')).toBeVisible();
   });
 

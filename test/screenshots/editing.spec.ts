@@ -37,3 +37,10 @@ test('editing venues', async ({ page }) => {
   await pressButton(page, 'Rename River Club');
   await captureScreen(page, 'venues-rename', 'Save name');
 });
+
+test('swiping a session', async ({ page }) => {
+  await page.goto('/sessions?sample=one,long');
+  const row = page.getByRole('button', { name: /· River Club/ });
+  await row.dragTo(row, { targetPosition: { x: 20, y: 30 }, steps: 10 });
+  await captureScreen(page, 'sessions-swiped', 'January 2027');
+});

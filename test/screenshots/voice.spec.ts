@@ -92,6 +92,6 @@ test('waiting for the server', async ({ page, context }) => {
   await pressButton(page, /^Failed/);
   await captureScreen(page, 'voice-failed', 'Couldn’t read your review');
   await page.route(EXTRACTION_ROUTE, () => undefined);
-  await pressButton(page, 'Retry');
+  await pressButton(page, 'Try again');
   await captureScreen(page, 'voice-extracting', 'Picking out the details');
 });

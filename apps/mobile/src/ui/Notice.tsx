@@ -4,7 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { IconBadge } from './Icon.tsx';
 import { Panel } from './Panel.tsx';
 import { Text } from './Text.tsx';
-import { spacing, useTint, type ColorName } from './theme.ts';
+import {
+  applyOpacity,
+  spacing,
+  ThemeContext,
+  THEMES,
+  useTheme,
+  useTint,
+  type ColorName,
+} from './theme.ts';
+
+const { dark, light } = THEMES;
+
+/** A secondary button's usual background has no contrast with a tint. */
+const ACTION_THEMES = {
+  dark: { ...dark, colors: { ...dark.colors, surfaceRaised: applyOpacity(dark.colors.text, 0.1) } },
+  light: { ...light, colors: { ...light.colors, surfaceRaised: light.colors.surface } },
+};
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -17,6 +33,7 @@ interface NoticeProps {
 
 /** A tinted panel that explains a state, such as offline or failed. */
 export function Notice({ icon, color, title, message, children }: NoticeProps): ReactNode {
+  const { scheme } = useTheme();
   const backgroundColor = useTint(color, 0.1);
   return (
     <Panel style={{ backgroundColor }}>
@@ -31,7 +48,7 @@ export function Notice({ icon, color, title, message, children }: NoticeProps): 
           )}
         </View>
       </View>
-      {children}
+      <ThemeContext value={ACTION_THEMES[scheme]}>{children}</ThemeContext>
     </Panel>
   );
 }

@@ -6,7 +6,6 @@ import {
 } from '@poker-journal/storage/requests/requestQueue';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useStore } from '../../data/store.ts';
@@ -23,12 +22,12 @@ const OFFLINE_MESSAGE = 'It’s saved, and starts by itself when you’re back o
 
 const FAILURE_MESSAGES: Record<FailureReason, string> = {
   network: 'We can’t reach the server. It’s saved, and we’ll keep trying.',
-  timeout: 'The server took too long to answer. Check your signal, then retry.',
-  rateLimited: 'That’s a lot of requests in a short time. Wait a while, then retry.',
-  serverError: 'The server is having trouble. Retry in a few minutes.',
-  rejected: 'The server couldn’t accept this. Update the app, then retry.',
-  invalidResponse: 'The answer couldn’t be read. Check your connection, then retry.',
-  unexpected: 'It couldn’t be saved. Check that your phone has free storage, then retry.',
+  timeout: 'The server took too long to answer. Check your signal, then try again.',
+  rateLimited: 'That’s a lot of requests in a short time. Wait a while, then try again.',
+  serverError: 'The server is having trouble. Try again in a few minutes.',
+  rejected: 'The server couldn’t accept this. Update the app, then try again.',
+  invalidResponse: 'The answer couldn’t be read. Check your connection, then try again.',
+  unexpected: 'It couldn’t be saved. Check that your phone has free storage, then try again.',
 };
 
 interface RequestStatusNoticeProps {
@@ -59,7 +58,7 @@ export function RequestStatusNotice({
     const message = FAILURE_MESSAGES[request.failureReason];
     return (
       <Notice icon={CircleAlert} color="loss" title={failedTitle} message={message}>
-        <Button label="Retry" icon={RotateCw} size="small" onPress={retryAction.runOperation} />
+        <Button label="Try again" size="small" onPress={retryAction.runOperation} />
       </Notice>
     );
   }

@@ -9,13 +9,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../ui/Badge.tsx';
 import { FittedText } from '../../ui/FittedText.tsx';
-import { ListRow, type ListRowProps } from '../../ui/lists/ListRow.tsx';
+import { ListRow, MAX_UNFITTED_AMOUNT_LENGTH, type ListRowProps } from '../../ui/lists/ListRow.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { getProfitColor } from '../../ui/theme.ts';
 import { getVenueName, HIDDEN_AMOUNT, joinParts } from './sessionText.ts';
-
-/** A longer result shrinks to share the row equally with the venue. */
-const MAX_UNFITTED_RESULT_LENGTH = 10;
 
 function DayLabel({ localTime }: { localTime: LocalTime }): ReactNode {
   return (
@@ -43,7 +40,7 @@ function listResultTexts(session: SessionSummary): string[] {
 function SessionResult({ session }: { session: SessionSummary }): ReactNode {
   const [profitText = '', rateText] = listResultTexts(session);
   if (session.status === 'live') return <Badge label="Live" color="profit" hasDot />;
-  const isLong = profitText.length > MAX_UNFITTED_RESULT_LENGTH;
+  const isLong = profitText.length > MAX_UNFITTED_AMOUNT_LENGTH;
   const AmountText = isLong ? FittedText : Text;
   return (
     <View style={[styles.result, isLong && styles.longResult]}>

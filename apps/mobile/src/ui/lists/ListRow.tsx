@@ -2,11 +2,16 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable, type TouchableProps } from '../controls/Touchable.tsx';
+import { FittedText } from '../FittedText.tsx';
 import { IconBadge } from '../Icon.tsx';
-import { Text } from '../Text.tsx';
+import { Fill } from '../layout/Row.tsx';
+import { Text, type TextProps } from '../Text.tsx';
 import { createStyles, spacing, type ColorName } from '../theme.ts';
 import { RowDivider } from './ListPanel.tsx';
 import { RowChevron } from './RowAccessories.tsx';
+
+/** A longer amount shrinks to share its row equally with the title. */
+export const MAX_UNFITTED_AMOUNT_LENGTH = 10;
 
 export interface ListRowProps extends Partial<Omit<TouchableProps, 'style' | 'onPress'>> {
   title: string;
@@ -25,6 +30,28 @@ export interface ListRowProps extends Partial<Omit<TouchableProps, 'style' | 'on
   /** Marks the row whose detail is open beside the list. */
   isHighlighted?: boolean;
   onPress?: () => void;
+}
+
+function RowValue({ value, color }: { value: string; color?: ColorName }): ReactNode {
+  const styles = useStyles();
+  const textProps = {
+    color: color ?? 'textSecondary',
+    weight: color && 'semibold',
+    align: 'right',
+  } satisfies TextProps;
+  const canWrap = value.includes(' ');
+  if (!canWrap && value.length > MAX_UNFITTED_AMOUNT_LENGTH) {
+    return (
+      <Fill>
+        <FittedText {...textProps}>{value}</FittedText>
+      </Fill>
+    );
+  }
+  return (
+    <Text {...textProps} numberOfLines={2} style={styles.value}>
+      {value}
+    </Text>
+  );
 }
 
 export function ListRow({
@@ -60,17 +87,7 @@ export function ListRow({
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text
-          color={valueColor ?? 'textSecondary'}
-          weight={valueColor && 'semibold'}
-          align="right"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      )}
+      {value !== undefined && <RowValue value={value} color={valueColor} />}
       {trailing}
     </>
   );

@@ -52,22 +52,50 @@ export async function readRecordsById(
   return recordsById;
 }
 
-function selectRecordsAsJson(table: JournalTableName): RawBuilder<unknown> {
+/** Bounds the buffer in which SQLite concatenates records. */
+const RECORDS_PER_CHUNK = 1000;
+
+interface SerializedChunk {
+  /** Comma-separated JSON objects. */
+  records_json: string;
+  last_row_id: number;
+}
+
+/** Returns the next records of table after afterRowId, or undefined if there is none. */
+async function serializeChunk(
+  { database }: Reader,
+  table: JournalTableName,
+  afterRowId: number,
+): Promise<SerializedChunk | undefined> {
   const columns = Object.values(getFieldColumns(table)).flat();
-  const values = columns.map((column) => `'${column}', "${column}"`).join(', ');
-  return sql.raw(`select json_object(
-    'table', '${table}', 'id', id, 'versions', json(updated_at), 'values', json_object(${values})
-  ) as record_json from ${table}`);
+  const values = sql.join(columns.map((column) => sql`${sql.lit(column)}, ${sql.ref(column)}`));
+  const { rows } = await sql<SerializedChunk>`
+    select group_concat(record_json, ',') as records_json, max(row_id) as last_row_id
+    from (
+      select rowid as row_id, json_object(
+        'table', ${table}, 'id', id, 'versions', json(updated_at), 'values', json_object(${values})
+      ) as record_json
+      from ${sql.table(table)} where rowid > ${afterRowId} order by rowid limit ${RECORDS_PER_CHUNK}
+    )
+    having count(*) > 0
+  `.execute(database);
+  return rows[0];
 }
 
 /**
- * Returns a JSON array of every JournalRecord, tombstones included. One SQLite statement builds it,
- * so it is a consistent snapshot and no record occupies the JavaScript thread or heap.
+ * Returns a JSON array of every JournalRecord, tombstones included, as one consistent snapshot.
+ * SQLite builds the text, so no record occupies the JavaScript thread.
  */
-export async function serializeAllRecords({ database }: Reader): Promise<string> {
-  const selections = sql.join(JOURNAL_TABLE_NAMES.map(selectRecordsAsJson), sql` union all `);
-  const { rows } = await sql<{ records_json: string | null }>`
-    select group_concat(record_json, ',') as records_json from (${selections})
-  `.execute(database);
-  return `[${rows[0]?.records_json ?? ''}]`;
+export function serializeAllRecords(reader: Reader): Promise<string> {
+  return reader.database.transaction().execute(async (database) => {
+    let recordsJson = '';
+    for (const table of JOURNAL_TABLE_NAMES) {
+      let chunk = await serializeChunk({ database }, table, 0);
+      while (chunk) {
+        recordsJson += (recordsJson === '' ? '' : ',') + chunk.records_json;
+        chunk = await serializeChunk({ database }, table, chunk.last_row_id);
+      }
+    }
+    return `[${recordsJson}]`;
+  });
 }

@@ -15,7 +15,6 @@ import { useAmountEntry } from '../../ui/amounts/useAmountEntry.ts';
 import { Button } from '../../ui/controls/Button.tsx';
 import { Header } from '../../ui/layout/Header.tsx';
 import { Screen } from '../../ui/layout/Screen.tsx';
-import { useIsShortWindow } from '../../ui/layout/useIsShortWindow.ts';
 import { ListPanel } from '../../ui/lists/ListPanel.tsx';
 import { Panel } from '../../ui/Panel.tsx';
 import { StatGrid } from '../../ui/StatGrid.tsx';
@@ -51,7 +50,6 @@ function EndSessionForm({ session }: SessionProps): ReactNode {
   const store = useStore();
   const router = useRouter();
   const { playHaptic } = useServices();
-  const isShortWindow = useIsShortWindow();
   const now = useNow(MINUTE_MS);
   const parameters = useLocalSearchParams<{ endedAt?: string }>();
   // Null ends the session at the moment of saving.
@@ -96,7 +94,7 @@ function EndSessionForm({ session }: SessionProps): ReactNode {
           onChange={setPickedEndTime}
         />
       </ListPanel>
-      {!isShortWindow && <StackChart session={endedSession} phonePlotHeight={96} />}
+      <StackChart session={endedSession} phonePlotHeight={96} />
     </Screen>
   );
 }

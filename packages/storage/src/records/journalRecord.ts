@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { JournalTableName, RecordColumns } from '../database/schema.ts';
 import { splitIntoChunks } from '../database/chunks.ts';
 import type { Reader } from '../store.ts';

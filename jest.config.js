@@ -1,3 +1,6 @@
+// Screen tests expect clock times in UTC, whatever the machine's time zone.
+process.env.TZ = 'UTC';
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
